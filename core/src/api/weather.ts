@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+/** Degrees Celsius, and a chance of rain from 0 to 100. */
+export const weatherSchema = z.object({
+  high: z.number().min(-90).max(60),
+  low: z.number().min(-90).max(60),
+  rainChance: z.number().min(0).max(100),
+});
+export type Weather = z.infer<typeof weatherSchema>;

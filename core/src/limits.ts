@@ -1,0 +1,17 @@
+export const limits = {
+  photoBytes: 25 * 1024 * 1024,
+  photoPixels: 110_000_000,
+  jsonBytes: 1024 * 1024,
+  pieces: 20_000,
+  outfits: 20_000,
+  outfitItems: 30,
+  nameLength: 60,
+  notesLength: 2000,
+  goalsLength: 500,
+  tags: 30,
+  tagLength: 30,
+  aiRequestsPerDay: 30,
+  aiDeadlineSeconds: 45,
+  lensPhotos: 20,
+  lensItems: 10,
+} as const;
