@@ -1,0 +1,75 @@
+import {
+  allYear,
+  coldDays,
+  mildDays,
+  notSummer,
+  notWinter,
+  piece,
+  summer,
+  warmDays,
+  type SamplePiece,
+} from './samplePiece.ts';
+
+const charcoal = '#46484F';
+
+export const menswear: SamplePiece[] = [
+  piece('White tee', 't-shirt', ['white'], 'cotton', allYear, '22.00', { tags: ['basics'] }),
+  piece('Striped tee', 't-shirt', ['cream', 'navy'], 'cotton', notWinter, '30.00', { pattern: 'stripe' }),
+  piece('Green polo', 'polo', ['green'], 'cotton', warmDays, '55.00', { tags: ['weekend'], tone: '#35654D' }),
+  piece('White dress shirt', 'shirt', ['white'], 'cotton', allYear, '85.00', { tags: ['office', 'evening'] }),
+  piece('Blue oxford shirt', 'shirt', ['blue'], 'cotton', allYear, '70.00', { tags: ['office'], tone: '#AFC9E8' }),
+  piece('Pink linen shirt', 'shirt', ['pink'], 'linen', warmDays, '65.00', {
+    warmth: 1,
+    formality: 3,
+    tags: ['holiday'],
+    tone: '#EBC3BD',
+  }),
+  piece('Flannel shirt', 'shirt', ['red', 'navy'], 'cotton', coldDays, '58.00', {
+    pattern: 'check',
+    warmth: 3,
+    formality: 2,
+    tags: ['weekend'],
+    tone: '#AE3B34',
+  }),
+  piece('Cream cable knit', 'sweater', ['cream'], 'wool', coldDays, '125.00', { favorite: true, wearsPerWash: 6 }),
+  piece('Navy turtleneck', 'turtleneck', ['navy'], 'cashmere', coldDays, '140.00', { wearsPerWash: 3 }),
+  piece('Rust sweatshirt', 'sweatshirt', ['orange'], 'cotton', notSummer, '60.00', { formality: 2, tone: '#B9603A' }),
+  piece('Grey hoodie', 'hoodie', ['grey'], 'fleece', notSummer, '65.00', { tags: ['weekend'], tone: '#B4B5B9' }),
+  piece('Running tank', 'sports top', ['blue'], 'synthetic', allYear, '28.00', { tags: ['gym'] }),
+
+  piece('Indigo jeans', 'jeans', ['navy'], 'denim', allYear, '110.00', { wearsPerWash: 8, tone: '#334A70' }),
+  piece('Stone chinos', 'chinos', ['beige'], 'cotton', allYear, '72.00', { tags: ['office'], wearsPerWash: 3 }),
+  piece('Navy trousers', 'trousers', ['navy'], 'wool', allYear, '115.00', { tags: ['office'], wearsPerWash: 4 }),
+  piece('Charcoal suit trousers', 'suit trousers', ['grey'], 'wool', allYear, '160.00', { tone: charcoal }),
+  piece('Olive cargo trousers', 'cargo trousers', ['olive'], 'cotton', notSummer, '80.00', { tags: ['hiking'] }),
+  piece('Tan shorts', 'shorts', ['tan'], 'cotton', summer, '45.00', { tags: ['holiday'], tone: '#C5A071' }),
+  piece('Running shorts', 'sports shorts', ['black'], 'synthetic', notWinter, '30.00', { tags: ['gym'] }),
+  piece('Floral swim shorts', 'swim shorts', ['teal', 'white'], 'synthetic', summer, '40.00', { pattern: 'floral' }),
+  piece('Black joggers', 'joggers', ['black'], 'jersey', notSummer, '50.00', { tags: ['gym'] }),
+
+  piece('Charcoal suit jacket', 'suit jacket', ['grey'], 'wool', allYear, '340.00', { tone: charcoal }),
+  piece('Tweed blazer', 'blazer', ['brown', 'tan'], 'tweed', notSummer, null, { pattern: 'check', tags: ['vintage'] }),
+  piece('Olive bomber', 'bomber jacket', ['olive'], 'synthetic', mildDays, '150.00', { favorite: true }),
+  piece('Camel overcoat', 'coat', ['tan'], 'wool', coldDays, '320.00', { tags: ['office'], favorite: true }),
+  piece('Navy puffer', 'puffer coat', ['navy'], 'down', coldDays, '210.00', { tags: ['hiking'] }),
+  piece('Teal raincoat', 'raincoat', ['teal'], 'synthetic', notWinter, '120.00', { tone: '#2B6A70' }),
+
+  piece('White sneakers', 'sneakers', ['white', 'green'], 'leather', allYear, '100.00', { tags: ['basics'] }),
+  piece('Running shoes', 'running shoes', ['blue', 'orange'], 'mesh', allYear, '120.00', { tags: ['gym'] }),
+  piece('Black oxfords', 'oxfords', ['black'], 'leather', allYear, '210.00', { tags: ['office', 'evening'] }),
+  piece('Burgundy loafers', 'loafers', ['burgundy'], 'leather', notWinter, '165.00', { tags: ['office'] }),
+  piece('Brown Chelsea boots', 'ankle boots', ['brown'], 'leather', notSummer, '195.00', { favorite: true }),
+  piece('Hiking boots', 'hiking boots', ['tan', 'red'], 'leather', allYear, '170.00', { tags: ['hiking'] }),
+  piece('Brown sandals', 'sandals', ['brown'], 'leather', summer, '65.00', { tags: ['holiday'] }),
+  piece('Felt slippers', 'slippers', ['grey'], 'wool', allYear, null, { tags: ['gift'] }),
+
+  piece('Leather briefcase', 'briefcase', ['brown'], 'leather', allYear, '260.00', { tags: ['office'] }),
+  piece('Canvas backpack', 'backpack', ['olive', 'tan'], 'canvas', allYear, '90.00', { tags: ['weekend'] }),
+
+  piece('Dotted silk tie', 'tie', ['navy', 'white'], 'silk', allYear, '55.00', { pattern: 'dot' }),
+  piece('Brown belt', 'belt', ['brown'], 'leather', allYear, '48.00', { tags: ['basics'] }),
+  piece('Tartan scarf', 'scarf', ['green', 'navy'], 'wool', coldDays, '50.00', { pattern: 'check' }),
+  piece('Mustard beanie', 'beanie', ['yellow'], 'wool', coldDays, '28.00', { tags: ['weekend'], tone: '#D29D35' }),
+  piece('Black sunglasses', 'sunglasses', ['black'], 'synthetic', warmDays, '85.00', { tags: ['holiday'] }),
+  piece('Field watch', 'watch', ['brown', 'silver'], 'leather', allYear, null, { tags: ['gift'] }),
+];
