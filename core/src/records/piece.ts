@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits.ts';
 import { categories, colorNames, laundryStates, materials, occasions, patterns, seasons } from '../vocabulary/terms.ts';
-import { amount, currency, day, mediaUrl, setOf, synced, tags, text } from './fields.ts';
+import { amount, currency, day, mediaUrl, setOf, stamp, synced, tags, text } from './fields.ts';
 
 const level = z.int().min(1).max(5);
 
@@ -42,7 +42,13 @@ export const pieceFields = z.object({
 });
 export type PieceFields = z.infer<typeof pieceFields>;
 
-export const pieceSchema = pieceFields.extend({ ...synced, wearCount: z.int(), lastWornOn: day.nullable() });
+export const pieceSchema = pieceFields.extend({
+  ...synced,
+  wearCount: z.int(),
+  lastWornOn: day.nullable(),
+  /** The member's own last laundry setting. `laundry` follows from it and from the wears marked since. */
+  laundrySet: z.object({ value: z.enum(laundryStates), at: stamp }).nullish(),
+});
 export type Piece = z.infer<typeof pieceSchema>;
 
 /** A new piece's currency is its owner's, so it has no default here. */

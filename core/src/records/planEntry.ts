@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits.ts';
 import { occasions } from '../vocabulary/terms.ts';
-import { day, id, synced } from './fields.ts';
+import { day, id, stamp, synced } from './fields.ts';
 
 export const planStatuses = ['planned', 'worn', 'changed', 'skipped'] as const;
 export type PlanStatus = (typeof planStatuses)[number];
@@ -24,7 +24,11 @@ export const planEntryFields = z.object({
 });
 export type PlanEntryFields = z.infer<typeof planEntryFields>;
 
-export const planEntrySchema = planEntryFields.extend(synced);
+export const planEntrySchema = planEntryFields.extend({
+  ...synced,
+  /** When the entry was marked worn or changed, which is the moment that its pieces became dirty. */
+  markedAt: stamp.nullish(),
+});
 export type PlanEntry = z.infer<typeof planEntrySchema>;
 
 export const planEntryDefaults: Omit<PlanEntryFields, 'date' | 'occasion' | 'status'> = {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { isTimeZone } from '../dates.ts';
 import { limits } from '../limits.ts';
 import { colorNames, fits, styleTags, wearPreferences } from '../vocabulary/terms.ts';
-import { currency, mediaUrl, setOf, stamp, synced, text } from './fields.ts';
+import { currency, mediaUrl, sentStamp, setOf, synced, text } from './fields.ts';
 
 export const onboardingSteps = ['pieces', 'profile', 'outfit', 'plan', 'chat'] as const;
 export type OnboardingStep = (typeof onboardingSteps)[number];
@@ -29,7 +29,7 @@ export const profileFields = z.object({
   lon: z.number().min(-180).max(180).nullable(),
   tryOnPhotoUrl: mediaUrl.nullable(),
   /** The stylist learns only from saves, wears and skips after this moment. */
-  learnSince: stamp.nullable(),
+  learnSince: sentStamp.nullable(),
 });
 export type ProfileFields = z.infer<typeof profileFields>;
 
