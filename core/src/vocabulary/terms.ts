@@ -126,3 +126,7 @@ export type WearPreference = (typeof wearPreferences)[number];
 
 export const laundryStates = ['clean', 'dirty', 'in_wash'] as const;
 export type Laundry = (typeof laundryStates)[number];
+
+/** Weather as a member states it when there is no forecast. */
+export const conditions = ['hot', 'mild', 'cold', 'rain'] as const;
+export type Conditions = (typeof conditions)[number];
