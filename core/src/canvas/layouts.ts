@@ -1,0 +1,78 @@
+import { partition, sortBy } from 'es-toolkit';
+import type { OutfitItem } from '../records/outfit.ts';
+import type { Category } from '../vocabulary/terms.ts';
+import { boardRatio, unitSide } from './board.ts';
+
+export const layouts = ['flatLay', 'column', 'grid'] as const;
+export type Layout = (typeof layouts)[number];
+
+type Placeable = { id: string; category: Category };
+type Spot = { piece: Placeable; x: number; y: number; side: number };
+
+const headToToe: Category[] = ['outerwear', 'top', 'dress', 'bottom', 'accessory', 'bag', 'shoes'];
+
+/** Each category's natural size, as a fraction of the board's width. */
+const naturalSide: Record<Category, number> = {
+  outerwear: 0.56,
+  top: 0.54,
+  dress: 0.92,
+  bottom: 0.66,
+  accessory: 0.22,
+  bag: 0.3,
+  shoes: 0.34,
+};
+
+const margin = 0.05;
+const boardHeight = 1 / boardRatio;
+
+/** One piece under another, centred on `x`, shrunk together until they fit the board's height. */
+const stack = (pieces: Placeable[], x: number, widest: number): Spot[] => {
+  const sideOf = (piece: Placeable): number => Math.min(naturalSide[piece.category], widest);
+  const total = pieces.reduce((sum, piece) => sum + sideOf(piece), 0);
+  const shrink = Math.min(1, (boardHeight - 2 * margin) / total);
+  let bottom = (boardHeight - total * shrink) / 2;
+  return pieces.map((piece) => {
+    const side = sideOf(piece) * shrink;
+    bottom += side;
+    return { piece, x, y: (bottom - side / 2) / boardHeight, side: side * 0.97 };
+  });
+};
+
+const grid = (pieces: Placeable[]): Spot[] => {
+  const columns = Math.max(1, Math.round(Math.sqrt(pieces.length * boardRatio)));
+  const rows = Math.ceil(pieces.length / columns);
+  const cell = Math.min((1 - 2 * margin) / columns, (boardHeight - 2 * margin) / rows);
+  return pieces.map((piece, index) => {
+    const row = Math.floor(index / columns);
+    const inRow = Math.min(columns, pieces.length - row * columns);
+    return {
+      piece,
+      x: 0.5 + ((index % columns) - (inRow - 1) / 2) * cell,
+      y: 0.5 + ((row - (rows - 1) / 2) * cell) / boardHeight,
+      side: cell * 0.92,
+    };
+  });
+};
+
+/** Past this many, a stack's pieces are too small to make out. */
+const mostStacked = 9;
+
+const column = (pieces: Placeable[]): Spot[] => (pieces.length > mostStacked ? grid(pieces) : stack(pieces, 0.5, 0.9));
+
+/** The clothes as they are worn, with coat, extras and shoes beside them. */
+const flatLay = (pieces: Placeable[]): Spot[] => {
+  const [body, beside] = partition(pieces, ({ category }) => ['top', 'dress', 'bottom'].includes(category));
+  if (body.length === 0 || beside.length === 0 || pieces.length > mostStacked) return column(pieces);
+  const hasCoat = beside.some(({ category }) => category === 'outerwear');
+  return hasCoat
+    ? [...stack(body, 0.3, body.length === 1 ? 0.6 : 0.54), ...stack(beside, 0.76, 0.44)]
+    : [...stack(body, 0.36, 0.72), ...stack(beside, 0.79, 0.32)];
+};
+
+/** Places pieces on the board. Looks that nobody arranged by hand get the flat lay. */
+export const arrange = (pieces: readonly Placeable[], layout: Layout = 'flatLay'): OutfitItem[] => {
+  const ordered = sortBy(pieces, [({ category }) => headToToe.indexOf(category)]);
+  return { flatLay, column, grid }
+    [layout](ordered)
+    .map(({ piece, x, y, side }, z) => ({ pieceId: piece.id, x, y, scale: side / unitSide, rotation: 0, z }));
+};
