@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gutter, space } from '../../styles/metrics.ts';
+
+type Props = { children: ReactNode };
+
+/** Holds a screen's main button over the end of its content, and rides up with the keyboard. */
+const FloatingBar = ({ children }: Props): ReactElement => (
+  <KeyboardStickyView offset={{ opened: useSafeAreaInsets().bottom }} style={styles.bar}>
+    {children}
+  </KeyboardStickyView>
+);
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', left: gutter, right: gutter, bottom: gutter, gap: space.sm },
+});
+
+export default FloatingBar;

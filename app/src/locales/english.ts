@@ -1,0 +1,31 @@
+import ai from './en/ai.json';
+import auth from './en/auth.json';
+import calendar from './en/calendar.json';
+import canvas from './en/canvas.json';
+import chat from './en/chat.json';
+import closet from './en/closet.json';
+import common from './en/common.json';
+import home from './en/home.json';
+import lens from './en/lens.json';
+import outfits from './en/outfits.json';
+import profile from './en/profile.json';
+import stylist from './en/stylist.json';
+import sync from './en/sync.json';
+import terms from './en/terms.json';
+
+export const english = {
+  ai,
+  auth,
+  calendar,
+  canvas,
+  chat,
+  closet,
+  common,
+  home,
+  lens,
+  outfits,
+  profile,
+  stylist,
+  sync,
+  terms,
+};

@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { calendarRoutes } from './routes/calendar.ts';
+import { canvasRoutes } from './routes/canvas.ts';
+import { chatRoutes } from './routes/chat.ts';
+import { closetRoutes } from './routes/closet.ts';
+import { homeRoutes } from './routes/home.ts';
+import { lensRoutes } from './routes/lens.ts';
+import { outfitsRoutes } from './routes/outfits.ts';
+import { profileRoutes } from './routes/profile.ts';
+import { stylistRoutes } from './routes/stylist.ts';
+import { syncRoutes } from './routes/sync.ts';
+import { Tabs } from './Tabs.tsx';
+
+export const RootStack = createNativeStackNavigator({
+  initialRouteName: 'Tabs',
+  screenOptions: { headerShown: false },
+  screens: {
+    Tabs: { screen: Tabs },
+    ...homeRoutes,
+    ...closetRoutes,
+    ...lensRoutes,
+    ...outfitsRoutes,
+    ...canvasRoutes,
+    ...calendarRoutes,
+    ...stylistRoutes,
+    ...chatRoutes,
+    ...profileRoutes,
+    ...syncRoutes,
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merging is how the library learns our routes
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,3 @@
+export const calendarTab = {};
+
+export const calendarRoutes = {};

@@ -1,0 +1,3 @@
+export const closetTab = {};
+
+export const closetRoutes = {};

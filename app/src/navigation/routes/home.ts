@@ -1,0 +1,3 @@
+export const homeTab = {};
+
+export const homeRoutes = {};

@@ -1,0 +1,3 @@
+export const outfitsTab = {};
+
+export const outfitsRoutes = {};

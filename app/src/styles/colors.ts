@@ -1,0 +1,20 @@
+export const colors = {
+  page: '#FCFAF7',
+  tile: '#F2F0E8',
+  chip: '#F5F5F5',
+  ink: '#1E1E1E',
+  secondary: '#625845',
+  muted: '#6D6D6D',
+  /** For fills only: it is too pale for text or outlines. */
+  accent: '#F4C753',
+  accentSoft: '#FFE9B1',
+  accentText: '#8C6709',
+  accentOutline: '#B1830B',
+  selected: '#2C2C2C',
+  danger: '#D81B00',
+  border: '#919191',
+  divider: '#DDDDDD',
+  scrim: 'rgba(0, 0, 0, 0.25)',
+  scrimDeep: 'rgba(0, 0, 0, 0.5)',
+  clear: 'transparent',
+} as const;
