@@ -1,0 +1,41 @@
+import type { FastifyRequest } from 'fastify';
+import type { Role } from '@pleat/core/api/auth';
+import { sessionFinder } from '../auth/sessions.ts';
+import type { Context } from '../context.ts';
+import type { App } from '../http/app.ts';
+import { ApiError, forbidden } from '../http/errors.ts';
+
+export type Member = { id: string; role: Role; suspended: boolean; sessionId: string };
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Who is calling. Public routes have none. */
+    member: Member;
+  }
+  interface FastifyContextConfig {
+    /** Unset, a route is for signed-in members who are not suspended. */
+    access?: 'public' | 'evenSuspended' | 'moderator';
+  }
+}
+
+export const suspended = (): ApiError => new ApiError(403, 'suspended', 'This account is suspended.');
+
+const bearerToken = (request: FastifyRequest): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+/** Denies by default, and before any body is read. */
+export const requireMembers = (app: App, { db }: Context): void => {
+  const findMember = sessionFinder(db);
+  app.decorateRequest('member');
+  app.addHook('onRequest', async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public' || request.is404) return;
+
+    const token = bearerToken(request);
+    const member = token && (await findMember(token));
+    if (!member) throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
+    if (member.suspended && access !== 'evenSuspended') throw suspended();
+    if (access === 'moderator' && member.role !== 'moderator') throw forbidden('Only moderators can do that.');
+    request.member = member;
+  });
+};

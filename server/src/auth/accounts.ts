@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, sql } from 'drizzle-orm';
+import type { ProfileHints, SignedIn, User } from '@pleat/core/api/auth';
+import { suspended } from '../access/member.ts';
+import type { Db, Queries, Tx } from '../db/database.ts';
+import { notFound } from '../http/errors.ts';
+import { openSession } from './sessions.ts';
+import { identities, users } from './tables.ts';
+
+export type Identity = { provider: string; subject: string };
+
+export const readUser = async (db: Queries, id: string): Promise<User> => {
+  const [user] = await db
+    .select({ role: users.role, createdAt: users.createdAt, email: identities.subject })
+    .from(users)
+    .leftJoin(identities, and(eq(identities.userId, users.id), eq(identities.provider, 'email')))
+    .where(eq(users.id, id));
+  if (!user) throw notFound();
+  return { ...user, id, displayName: 'Member', createdAt: user.createdAt.toISOString() };
+};
+
+const createAccount = async (tx: Tx, identity: Identity, hints: ProfileHints): Promise<string> => {
+  const id = randomUUID();
+  await tx.insert(users).values({ id, ...hints });
+  await tx.insert(identities).values({ ...identity, userId: id });
+  return id;
+};
+
+/** Opens a session for an identity that has been proven, and an account if it has none. */
+export const signInAs = (db: Db, identity: Identity, hints: ProfileHints = {}): Promise<SignedIn> =>
+  db.transaction(async (tx) => {
+    // Two first sign-ins at once must not make two accounts.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${identity.provider}), hashtext(${identity.subject}))`);
+    const [known] = await tx
+      .select({ id: users.id, suspended: users.suspended })
+      .from(identities)
+      .innerJoin(users, eq(users.id, identities.userId))
+      .where(and(eq(identities.provider, identity.provider), eq(identities.subject, identity.subject)));
+    if (known?.suspended) throw suspended();
+
+    const id = known?.id ?? (await createAccount(tx, identity, hints));
+    return { token: await openSession(tx, id), user: await readUser(tx, id) };
+  });

@@ -1,0 +1,45 @@
+import { randomBytes } from 'node:crypto';
+import dayjs from 'dayjs';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Member } from '../access/member.ts';
+import type { Db, Queries } from '../db/database.ts';
+import { hashSecret } from './secrets.ts';
+import { sessions, users } from './tables.ts';
+
+/** A session ends after this long without use. */
+const idleDays = 90;
+
+const freshExpiry = (): Date => dayjs().add(idleDays, 'day').toDate();
+
+export const openSession = async (db: Queries, userId: string): Promise<string> => {
+  const token = randomBytes(32).toString('base64url');
+  await db.insert(sessions).values({ userId, tokenHash: hashSecret(token), expiresAt: freshExpiry() });
+  return token;
+};
+
+export const closeSession = async (db: Queries, sessionId: string): Promise<void> => {
+  await db.delete(sessions).where(eq(sessions.id, sessionId));
+};
+
+/** Every request asks the database, so that sign-out and suspension are immediate. Hence the prepared statement. */
+export const sessionFinder = (db: Db): ((token: string) => Promise<Member | undefined>) => {
+  const query = db
+    .select({
+      member: { id: users.id, role: users.role, suspended: users.suspended, sessionId: sessions.id },
+      expiresAt: sessions.expiresAt,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('find_session');
+
+  return async (token) => {
+    const [found] = await query.execute({ tokenHash: hashSecret(token) });
+    if (!found) return undefined;
+    const expiresAt = freshExpiry();
+    if (dayjs(expiresAt).diff(found.expiresAt, 'day') >= 1) {
+      await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, found.member.sessionId));
+    }
+    return found.member;
+  };
+};

@@ -1,0 +1,45 @@
+import type { IncomingMessage, Server, ServerResponse } from 'node:http';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { limits } from '@pleat/core/limits';
+import { requireMembers } from '../access/member.ts';
+import type { Context } from '../context.ts';
+import { handleError } from './errorHandler.ts';
+import { notFound } from './errors.ts';
+import { describeRoutes } from './openApi.ts';
+
+export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
+
+export const createApp = async (context: Context): Promise<App> => {
+  const loggerInstance: FastifyBaseLogger = context.log;
+  const app = Fastify({
+    loggerInstance,
+    bodyLimit: limits.jsonBytes,
+    // Long enough for the largest photo on a slow connection.
+    requestTimeout: 5 * 60_000,
+    trustProxy: context.settings.TRUST_PROXY ?? false,
+    frameworkErrors: handleError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().reply));
+
+  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // Any origin may call: there are no cookies, so a page can send only a token that it was given.
+  await app.register(cors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: '*',
+    maxAge: 7200,
+  });
+  await describeRoutes(app);
+  requireMembers(app, context);
+
+  for (const { routes } of context.features) {
+    if (routes) await app.register(async (scope: App) => routes(scope, context));
+  }
+  return app;
+};

@@ -1,0 +1,24 @@
+import { sql } from 'drizzle-orm';
+import { type Health, healthSchema } from '@pleat/core/api/health';
+import type { Context } from '../context.ts';
+import type { Feature } from '../feature.ts';
+import { ApiError } from './errors.ts';
+import { forgetLapsedLimits } from './rateLimit.ts';
+
+const checkHealth = async (context: Context): Promise<Health> => {
+  await context.db.execute(sql`select 1`).catch(() => {
+    throw new ApiError(503, 'unavailable', 'The database cannot be reached.');
+  });
+  const reports = await Promise.all(context.features.map(async (feature) => feature.capabilities?.(context)));
+  return { capabilities: Object.fromEntries(reports.flatMap((report) => Object.entries(report ?? {}))) };
+};
+
+export const httpFeature: Feature = {
+  routes: (app, context) => {
+    const config = { access: 'public' } as const;
+    app.get('/health', { config, schema: { response: { 200: healthSchema } } }, () => checkHealth(context));
+    app.get('/openapi.json', { config }, () => app.swagger());
+  },
+  jobs: { forgetLapsedLimits },
+  cron: { forgetLapsedLimits: '10 * * * *' },
+};

@@ -1,0 +1,5 @@
+import type { Settings } from '../settings.ts';
+
+export type LensServices = object;
+
+export const lensServices: (settings: Settings) => LensServices = () => ({});

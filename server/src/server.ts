@@ -1,0 +1,45 @@
+import { setMaxListeners } from 'node:events';
+import { once } from 'es-toolkit';
+import type { Context } from './context.ts';
+import { openDatabase } from './db/database.ts';
+import { listenForEvents } from './db/events.ts';
+import { migrateDatabase } from './db/migrate.ts';
+import { allFeatures } from './features.ts';
+import { type App, createApp } from './http/app.ts';
+import type { Services } from './services.ts';
+
+export type Server = {
+  app: App;
+  context: Context;
+  /** Starts the features, the workers and the listener, and gives the address. */
+  start: () => Promise<string>;
+  /** Lets requests and jobs in flight finish, then lets go of everything. */
+  stop: () => Promise<void>;
+};
+
+export const createServer = async (services: Services, features = allFeatures): Promise<Server> => {
+  const { settings, log } = services;
+  const db = openDatabase(settings.DATABASE_URL, log);
+  await migrateDatabase(db, log);
+
+  const shutdown = new AbortController();
+  setMaxListeners(0, shutdown.signal);
+  const events = await listenForEvents(settings.DATABASE_URL, log);
+  const context: Context = { ...services, db, events, features, stopping: shutdown.signal };
+  const app = await createApp(context);
+
+  return {
+    app,
+    context,
+    start: async () => {
+      for (const feature of features) await feature.start?.(context);
+      return app.listen({ host: settings.HOST, port: settings.PORT });
+    },
+    stop: once(async () => {
+      shutdown.abort();
+      await app.close();
+      for (const feature of features.toReversed()) await feature.stop?.(context);
+      await Promise.all([events.close(), db.$client.end()]);
+    }),
+  };
+};

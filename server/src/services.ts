@@ -1,0 +1,27 @@
+import type { Logger } from 'pino';
+import { type LensServices, lensServices } from './lens/services.ts';
+import { createLog } from './log.ts';
+import { type Mailer, smtpMailer } from './mail/mailer.ts';
+import { folderStore } from './media/folderStore.ts';
+import type { MediaStore } from './media/store.ts';
+import type { Settings } from './settings.ts';
+import { type StylistChatServices, stylistChatServices } from './stylistChat/services.ts';
+
+/** Everything outside the process. The server is a function of these. */
+export type Services = LensServices &
+  StylistChatServices & {
+    settings: Settings;
+    log: Logger;
+    mail: Mailer;
+    mediaStore: MediaStore;
+  };
+
+/** The real services that the settings name. None connects or loads anything before its first use. */
+export const servicesFrom = (settings: Settings): Services => ({
+  settings,
+  log: createLog(settings.LOG_LEVEL),
+  mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+  mediaStore: folderStore(settings.MEDIA_DIR),
+  ...lensServices(settings),
+  ...stylistChatServices(settings),
+});

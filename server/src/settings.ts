@@ -1,0 +1,38 @@
+import { homedir } from 'node:os';
+import { join } from 'node:path';
+import { pickBy } from 'es-toolkit';
+import { z } from 'zod';
+
+const required = z.string({ error: 'is not set' });
+const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
+const portMessage = 'must be a number from 0 to 65535';
+
+const settingsSchema = z.object({
+  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
+  SMTP_URL: required.regex(/^smtps?:\/\/./, 'must be an smtp:// or smtps:// address'),
+  MAIL_FROM: required.includes('@', { error: 'must hold an email address' }),
+  MEDIA_DIR: required,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number(portMessage).int(portMessage).min(0, portMessage).max(65535, portMessage).default(4000),
+  /** Addresses or ranges of the reverse proxies whose X-Forwarded-For is believed. */
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  WEATHER_URL: httpUrl.optional(),
+  MODEL_DIR: z.string().default(() => join(process.env.XDG_CACHE_HOME ?? join(homedir(), '.cache'), 'pleat', 'models')),
+  CHAT_MODEL_URL: httpUrl.optional(),
+  CHAT_MODEL_NAME: z.string().optional(),
+  CHAT_MODEL_KEY: z.string().optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export type Environment = Record<string, string | undefined>;
+
+/** A fault in the set-up, whose message alone tells the operator what to do. */
+export class SetupError extends Error {}
+
+export const readSettings = (environment: Environment): Settings => {
+  const result = settingsSchema.safeParse(pickBy(environment, (value) => Boolean(value?.trim())));
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
+  throw new SetupError(['Check these settings (.env.example describes them):', ...faults].join('\n'));
+};

@@ -1,0 +1,5 @@
+import type { Settings } from '../settings.ts';
+
+export type StylistChatServices = { chatModel?: never };
+
+export const stylistChatServices: (settings: Settings) => StylistChatServices = () => ({});
