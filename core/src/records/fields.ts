@@ -33,7 +33,7 @@ export const synced = {
   createdAt: stamp,
   updatedAt: stamp,
   deletedAt: stamp.nullable(),
-  /** When each field was last edited. One that is not listed dates from `createdAt`. */
+  /** When each field was last edited, as `rankOf` puts it. One that is not listed dates from `createdAt`. */
   editedAt: z.record(z.string(), z.string()).optional(),
 };
 export type Synced = z.infer<z.ZodObject<typeof synced>>;

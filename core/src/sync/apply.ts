@@ -1,5 +1,5 @@
 import { isEqual, union } from 'es-toolkit';
-import { isIncomplete } from '../wear/incomplete.ts';
+import { isIncomplete, settleOutfit } from '../wear/incomplete.ts';
 import { outfitWornId, piecesAt, settleMark, wearsByPiece } from '../wear/marks.ts';
 import { affectsLaundry, withLaundrySetting, withWears } from '../wear/pieceWear.ts';
 import { type Edit, isLive, mergeDeletion, mergeEdit } from './merge.ts';
@@ -40,10 +40,7 @@ const rules: { [T in SyncedType]?: Rules<T> } = {
     },
   },
   outfit: {
-    settle: (records, _before, outfit) => ({
-      ...outfit,
-      incomplete: isIncomplete(outfit, (id) => records.get('piece', id)),
-    }),
+    settle: (records, before, outfit) => settleOutfit(before, outfit, (id) => records.get('piece', id)),
   },
   plan: {
     settle: (records, before, entry, { updatedAt }) => {

@@ -1,5 +1,5 @@
 import { type FieldsOf, type RecordOf, registry, type SyncedType } from './registry.ts';
-import { beats } from './stamps.ts';
+import { rankOf } from './stamps.ts';
 
 export type Edit<T extends SyncedType> = {
   id: string;
@@ -25,11 +25,11 @@ const takeLatest = <T extends SyncedType>(type: T, held: RecordOf<T>, sent: Valu
   for (const field of Object.keys(sent)) {
     const group = groupOf(type, field);
     const [key = field] = group;
-    const compared = group.filter((name) => name in sent);
-    const edit = { at, value: compared.map((name) => sent[name]) };
-    if (beats(edit, { at: held.editedAt?.[key] ?? held.createdAt, value: compared.map((name) => heldValues[name]) })) {
+    const rank = rankOf({ at, value: group.map((name) => sent[name]) });
+    const firstValue = group.map((name) => (name in sent ? heldValues[name] : undefined));
+    if (rank > (held.editedAt?.[key] ?? rankOf({ at: held.createdAt, value: firstValue }))) {
       taken[field] = sent[field];
-      editedAt[key] = at;
+      editedAt[key] = rank;
     }
   }
   return { ...held, ...taken, editedAt, updatedAt: at > held.updatedAt ? at : held.updatedAt };

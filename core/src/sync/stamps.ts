@@ -1,8 +1,12 @@
-export type Stamped = { at: string; value: unknown };
-
-/** The later edit wins. Two from the same millisecond are told apart by value, so arrival order never decides. */
-export const beats = (edit: Stamped, held: Stamped): boolean =>
-  edit.at === held.at ? JSON.stringify(edit.value) > JSON.stringify(held.value) : edit.at > held.at;
+/**
+ * A string by which edits of one field compare: the later wins, and two from the same millisecond are told apart by a
+ * checksum of what they set. So arrival order never decides, and a repeat never beats itself.
+ */
+export const rankOf = ({ at, value }: { at: string; value: unknown }): string => {
+  let checksum = 0;
+  for (const character of JSON.stringify(value)) checksum = (checksum * 31 + (character.codePointAt(0) ?? 0)) >>> 0;
+  return `${at} ${checksum.toString(36)}`;
+};
 
 /** The stamp for an edit made at `now`, moved past every stamp that the edit is known to follow. */
 export const stampAfter = (now: Date, ...earlier: (string | null | undefined)[]): string =>

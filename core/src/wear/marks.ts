@@ -27,26 +27,37 @@ export const piecesAt = (outfit: Pick<Outfit, 'items'>, at: string, pieceById: P
 
 const markOf = (entry: PlanEntry): unknown[] => [entry.status, outfitWornId(entry) ?? entry.pieceIds];
 
+/** An entry plans an outfit or loose pieces, so naming one drops the other. Only a changed day has a second outfit. */
+const withoutLeftovers = (before: PlanEntry | undefined, entry: PlanEntry): PlanEntry => {
+  const hasNewPieces = entry.pieceIds.length > 0 && !isEqual(entry.pieceIds, before?.pieceIds);
+  const outfitId = hasNewPieces && entry.outfitId === before?.outfitId ? null : entry.outfitId;
+  return {
+    ...entry,
+    outfitId,
+    pieceIds: outfitId === null ? entry.pieceIds : [],
+    changedToOutfitId: entry.status === 'changed' ? entry.changedToOutfitId : null,
+  };
+};
+
 /**
  * Fixes what an edited entry counts as worn, and since when. A list sent with the mark stands; without one the pieces
  * come from the outfit worn (`outfitPieceIds`) or the entry's own. Repeating a mark changes nothing.
  */
 export const settleMark = (
   before: PlanEntry | undefined,
-  entry: PlanEntry,
+  merged: PlanEntry,
   at: string,
-  outfitPieceIds: string[] | undefined,
+  outfitPieceIds: string[] = [],
 ): PlanEntry => {
-  const changedToOutfitId = entry.status === 'changed' ? entry.changedToOutfitId : null;
-  if (!countsAsWear(entry.status)) return { ...entry, changedToOutfitId, wornPieceIds: [], markedAt: null };
+  const entry = withoutLeftovers(before, merged);
+  if (!countsAsWear(entry.status)) return { ...entry, wornPieceIds: [], markedAt: null };
 
-  const isNewList = entry.wornPieceIds.length > 0 && !isEqual(entry.wornPieceIds, before?.wornPieceIds);
-  if (isNewList) return { ...entry, changedToOutfitId, markedAt: at };
-  if (before && isEqual(markOf(before), markOf(entry))) {
-    return { ...entry, changedToOutfitId, wornPieceIds: before.wornPieceIds };
-  }
-  const loosePieceIds = entry.status === 'worn' ? entry.pieceIds : entry.wornPieceIds;
-  return { ...entry, changedToOutfitId, wornPieceIds: outfitPieceIds ?? loosePieceIds, markedAt: at };
+  const hasNewList = entry.wornPieceIds.length > 0 && !isEqual(entry.wornPieceIds, before?.wornPieceIds);
+  if (hasNewList) return { ...entry, markedAt: at };
+  if (before && isEqual(markOf(before), markOf(entry))) return { ...entry, wornPieceIds: before.wornPieceIds };
+
+  const loosePieceIds = entry.status === 'worn' ? entry.pieceIds : [];
+  return { ...entry, wornPieceIds: outfitWornId(entry) === null ? loosePieceIds : outfitPieceIds, markedAt: at };
 };
 
 export const wearsOf = ({ deletedAt, markedAt, date, wornPieceIds }: PlanEntry): Wear[] =>

@@ -1,5 +1,5 @@
 import type { Piece } from '../records/piece.ts';
-import { beats } from '../sync/stamps.ts';
+import { rankOf } from '../sync/stamps.ts';
 import type { Category, Laundry } from '../vocabulary/terms.ts';
 import type { Wear } from './marks.ts';
 
@@ -8,7 +8,7 @@ export const isDirtiedByWear = (category: Category): boolean =>
 
 /** Notes the laundry state that a member set, unless they have set one since. */
 export const withLaundrySetting = (piece: Piece, value: Laundry | undefined, at: string): Piece =>
-  value && (!piece.laundrySet || beats({ value, at }, piece.laundrySet))
+  value && (!piece.laundrySet || rankOf({ value, at }) > rankOf(piece.laundrySet))
     ? { ...piece, laundrySet: { value, at } }
     : piece;
 
