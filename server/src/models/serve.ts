@@ -1,0 +1,16 @@
+import type { Answer, Question } from './runner.ts';
+
+export type Handler<Input, Output> = (input: Input) => Output | Promise<Output>;
+
+/** The child's half of `createRunner`. Inputs that arrive while `handler` is still loading wait for it. */
+export const serve = <Input, Output>(handler: Promise<Handler<Input, Output>>): void => {
+  const answer = async ({ id, input }: Question<Input>): Promise<Answer<Output>> => {
+    try {
+      return { id, output: await (await handler)(input) };
+    } catch (error) {
+      return { id, error: error instanceof Error ? error : new Error(String(error)) };
+    }
+  };
+  process.on('message', (question: Question<Input>) => void answer(question).then((reply) => process.send?.(reply)));
+  process.on('disconnect', () => process.exit());
+};
