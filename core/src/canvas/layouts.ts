@@ -54,20 +54,20 @@ const grid = (pieces: Placeable[]): Spot[] => {
   });
 };
 
-/** Past this many, a stack's pieces are too small to make out. */
-const mostStacked = 9;
-
-const column = (pieces: Placeable[]): Spot[] => (pieces.length > mostStacked ? grid(pieces) : stack(pieces, 0.5, 0.9));
+const column = (pieces: Placeable[]): Spot[] => stack(pieces, 0.5, 0.9);
 
 /** The clothes as they are worn, with coat, extras and shoes beside them. */
 const flatLay = (pieces: Placeable[]): Spot[] => {
   const [body, beside] = partition(pieces, ({ category }) => ['top', 'dress', 'bottom'].includes(category));
-  if (body.length === 0 || beside.length === 0 || pieces.length > mostStacked) return column(pieces);
+  if (body.length === 0 || beside.length === 0) return column(pieces);
   const hasCoat = beside.some(({ category }) => category === 'outerwear');
   return hasCoat
     ? [...stack(body, 0.3, body.length === 1 ? 0.6 : 0.54), ...stack(beside, 0.76, 0.44)]
     : [...stack(body, 0.36, 0.72), ...stack(beside, 0.79, 0.32)];
 };
+
+/** A layout that would draw any piece smaller than this gives way to the grid. */
+const smallestSide = 0.09;
 
 /** Places pieces on the board. Looks that nobody arranged by hand get the flat lay. */
 export const arrange = (pieces: readonly Placeable[], layout: Layout = 'flatLay'): OutfitItem[] => {
