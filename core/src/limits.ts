@@ -14,4 +14,8 @@ export const limits = {
   aiDeadlineSeconds: 45,
   lensPhotos: 20,
   lensItems: 10,
+  messageLength: 4000,
+  tripDays: 120,
+  tripEvents: 300,
+  catalogBytes: 500 * 1024 * 1024,
 } as const;
