@@ -54,7 +54,7 @@ export const menswear: SamplePiece[] = [
   piece('Navy puffer', 'puffer coat', ['navy'], 'down', coldDays, '210.00', { tags: ['hiking'] }),
   piece('Teal raincoat', 'raincoat', ['teal'], 'synthetic', notWinter, '120.00', { tone: '#2B6A70' }),
 
-  piece('White sneakers', 'sneakers', ['white', 'green'], 'leather', allYear, '100.00', { tags: ['basics'] }),
+  piece('White sneakers', 'sneakers', ['white', 'tan'], 'leather', allYear, '100.00', { tags: ['basics'] }),
   piece('Running shoes', 'running shoes', ['blue', 'orange'], 'mesh', allYear, '120.00', { tags: ['gym'] }),
   piece('Black oxfords', 'oxfords', ['black'], 'leather', allYear, '210.00', { tags: ['office', 'evening'] }),
   piece('Burgundy loafers', 'loafers', ['burgundy'], 'leather', notWinter, '165.00', { tags: ['office'] }),

@@ -1,13 +1,10 @@
 import { pieceDefaults, type PieceFields } from '@pleat/core/records/piece';
-import { categoryOf, type Subcategory } from '@pleat/core/vocabulary/subcategories';
+import { categoryOf } from '@pleat/core/vocabulary/subcategories';
 import { seasons, type ColorName, type Material, type Season } from '@pleat/core/vocabulary/terms';
+import type { DrawnSubcategory, Garment } from '../garments/drawGarment.ts';
 
 /** Every field of a piece but its picture, which is drawn from the rest. */
-export type SamplePiece = Omit<PieceFields, 'imageUrl' | 'subcategory'> & {
-  subcategory: Subcategory;
-  /** The exact tone to draw, where the main colour's swatch is too broad: a pale blue shirt, say. */
-  tone?: string;
-};
+export type SamplePiece = Omit<PieceFields, 'imageUrl' | 'subcategory'> & Pick<Garment, 'subcategory' | 'tone'>;
 
 export const allYear: Season[] = [...seasons];
 export const warmDays: Season[] = ['spring', 'summer'];
@@ -19,7 +16,7 @@ export const coldDays: Season[] = ['autumn', 'winter'];
 
 export const piece = (
   name: string,
-  subcategory: Subcategory,
+  subcategory: DrawnSubcategory,
   colors: ColorName[],
   material: Material,
   wornIn: Season[],
