@@ -5,6 +5,7 @@ import canvas from './en/canvas.json';
 import chat from './en/chat.json';
 import closet from './en/closet.json';
 import common from './en/common.json';
+import errors from './en/errors.json';
 import home from './en/home.json';
 import lens from './en/lens.json';
 import outfits from './en/outfits.json';
@@ -21,6 +22,7 @@ export const english = {
   chat,
   closet,
   common,
+  errors,
   home,
   lens,
   outfits,
