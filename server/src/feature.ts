@@ -3,6 +3,7 @@ import type { SQL } from 'drizzle-orm';
 import type { Member } from './access/member.ts';
 import type { AiKind } from './ai/kind.ts';
 import type { Context } from './context.ts';
+import type { Tx } from './db/database.ts';
 import type { App } from './http/app.ts';
 
 export type Job = (context: Context, payload: unknown) => Promise<void>;
@@ -20,6 +21,8 @@ export type Feature = {
   mediaInUse?: SQL[];
   /** Whether this feature shows the member an image that someone else owns. */
   grantsMedia?: (context: Context, member: Member, image: { url: string; ownerId: string }) => Promise<boolean>;
+  /** Runs inside the transaction in which an owner deletes an image. */
+  onMediaErased?: (tx: Tx, image: { url: string; ownerId: string }) => Promise<void>;
   /** The server listens only after this returns, so slow work goes on in the background. */
   start?: (context: Context) => void | Promise<void>;
   stop?: (context: Context) => void | Promise<void>;

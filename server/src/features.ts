@@ -1,14 +1,22 @@
+import { aiFeature } from './ai/feature.ts';
 import { authFeature } from './auth/feature.ts';
 import type { Feature } from './feature.ts';
 import { httpFeature } from './http/feature.ts';
 import { lensFeature } from './lens/feature.ts';
+import { mediaFeature } from './media/feature.ts';
+import { placesFeature } from './places/feature.ts';
 import { stylistFeature } from './stylist/feature.ts';
 import { stylistChatFeature } from './stylistChat/feature.ts';
 import { syncFeature } from './sync/feature.ts';
+import { weatherFeature } from './weather/feature.ts';
 
 export const allFeatures: Feature[] = [
   httpFeature,
   authFeature,
+  mediaFeature,
+  aiFeature,
+  weatherFeature,
+  placesFeature,
   syncFeature,
   stylistFeature,
   lensFeature,

@@ -6,6 +6,7 @@ import { listenForEvents } from './db/events.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { allFeatures } from './features.ts';
 import { type App, createApp } from './http/app.ts';
+import { startWorkers, type Workers } from './jobs/workers.ts';
 import type { Services } from './services.ts';
 
 export type Server = {
@@ -27,17 +28,19 @@ export const createServer = async (services: Services, features = allFeatures): 
   const events = await listenForEvents(settings.DATABASE_URL, log);
   const context: Context = { ...services, db, events, features, stopping: shutdown.signal };
   const app = await createApp(context);
+  let workers: Workers | undefined;
 
   return {
     app,
     context,
     start: async () => {
       for (const feature of features) await feature.start?.(context);
+      if (settings.RUN_WORKERS) workers = await startWorkers(context);
       return app.listen({ host: settings.HOST, port: settings.PORT });
     },
     stop: once(async () => {
       shutdown.abort();
-      await app.close();
+      await Promise.all([app.close(), workers?.stop()]);
       for (const feature of features.toReversed()) await feature.stop?.(context);
       await Promise.all([events.close(), db.$client.end()]);
     }),

@@ -6,6 +6,8 @@ import { folderStore } from './media/folderStore.ts';
 import type { MediaStore } from './media/store.ts';
 import type { Settings } from './settings.ts';
 import { type StylistChatServices, stylistChatServices } from './stylistChat/services.ts';
+import { openMeteo } from './weather/openMeteo.ts';
+import type { WeatherSource } from './weather/source.ts';
 
 /** Everything outside the process. The server is a function of these. */
 export type Services = LensServices &
@@ -14,6 +16,7 @@ export type Services = LensServices &
     log: Logger;
     mail: Mailer;
     mediaStore: MediaStore;
+    weather: WeatherSource | undefined;
   };
 
 /** The real services that the settings name. None connects or loads anything before its first use. */
@@ -22,6 +25,7 @@ export const servicesFrom = (settings: Settings): Services => ({
   log: createLog(settings.LOG_LEVEL),
   mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   mediaStore: folderStore(settings.MEDIA_DIR),
+  weather: settings.WEATHER_URL ? openMeteo(settings.WEATHER_URL) : undefined,
   ...lensServices(settings),
   ...stylistChatServices(settings),
 });

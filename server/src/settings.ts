@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
 import { pickBy } from 'es-toolkit';
@@ -16,6 +17,8 @@ const settingsSchema = z.object({
   PORT: z.coerce.number(portMessage).int(portMessage).min(0, portMessage).max(65535, portMessage).default(4000),
   /** Addresses or ranges of the reverse proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: z.string().optional(),
+  /** Off, the process only answers requests and leaves the job queue to others. */
+  RUN_WORKERS: z.stringbool({ error: 'must be true or false' }).default(true),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WEATHER_URL: httpUrl.optional(),
   MODEL_DIR: z.string().default(() => join(process.env.XDG_CACHE_HOME ?? join(homedir(), '.cache'), 'pleat', 'models')),
@@ -35,4 +38,10 @@ export const readSettings = (environment: Environment): Settings => {
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
   throw new SetupError(['Check these settings (.env.example describes them):', ...faults].join('\n'));
+};
+
+/** The process's environment, with `.env` in the current folder filling what it leaves unset. */
+export const loadEnvironment = (): Environment => {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
 };

@@ -5,6 +5,7 @@ import { openDatabase } from '@pleat/server/db/database';
 import { migrateDatabase } from '@pleat/server/db/migrate';
 import { createLog } from '@pleat/server/log';
 import { migrationsFolder } from '@pleat/server/paths';
+import { loadPlaces } from '@pleat/server/places/load';
 import { administer, createDatabase, databaseUrl, hasDatabase } from '../../dev/server/postgres.ts';
 
 export type TestDatabase = { url: string; drop: () => Promise<void> };
@@ -30,6 +31,8 @@ const ensureTemplate = async (admin: pg.Client): Promise<string> => {
   const db = openDatabase(databaseUrl(draft), log);
   try {
     await migrateDatabase(db, log);
+    // With the large cities in place, no test server spends its time loading every town.
+    await loadPlaces(db, { minPopulation: 200_000 });
   } finally {
     await db.$client.end();
   }

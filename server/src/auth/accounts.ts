@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { ProfileHints, SignedIn, User } from '@pleat/core/api/auth';
 import { suspended } from '../access/member.ts';
 import type { Db, Queries, Tx } from '../db/database.ts';
+import { takeTurn } from '../db/locks.ts';
 import { notFound } from '../http/errors.ts';
 import { openSession } from './sessions.ts';
 import { identities, users } from './tables.ts';
@@ -30,7 +31,7 @@ const createAccount = async (tx: Tx, identity: Identity, hints: ProfileHints): P
 export const signInAs = (db: Db, identity: Identity, hints: ProfileHints = {}): Promise<SignedIn> =>
   db.transaction(async (tx) => {
     // Two first sign-ins at once must not make two accounts.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext(${identity.provider}), hashtext(${identity.subject}))`);
+    await takeTurn(tx, identity.provider, identity.subject);
     const [known] = await tx
       .select({ id: users.id, suspended: users.suspended })
       .from(identities)

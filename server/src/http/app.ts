@@ -28,6 +28,12 @@ export const createApp = async (context: Context): Promise<App> => {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().reply));
 
+  // A connection that is kept alive after its last answer would hold up the shutdown.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (context.stopping.aborted) reply.header('connection', 'close');
+    done();
+  });
+
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Any origin may call: there are no cookies, so a page can send only a token that it was given.
   await app.register(cors, {

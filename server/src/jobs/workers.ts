@@ -1,0 +1,56 @@
+import { mapValues } from 'es-toolkit';
+import { type CronItem, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { aiJobName } from '../ai/accept.ts';
+import { runSession } from '../ai/run.ts';
+import type { Context } from '../context.ts';
+import { openPool } from '../db/database.ts';
+import type { Job } from '../feature.ts';
+import { queueLogger } from './queueLogger.ts';
+
+export type Workers = { stop: () => Promise<void> };
+
+const concurrency = { styling: 8, vision: 2, background: 2 };
+
+export const startWorkers = async (context: Context): Promise<Workers> => {
+  const { settings, log, features } = context;
+  const jobs = Object.fromEntries(features.flatMap((feature) => Object.entries(feature.jobs ?? {})));
+  const cron = features
+    .flatMap((feature) => Object.entries(feature.cron ?? {}))
+    .map(([task, match]) => ({ task, match }));
+  const unhandled = cron.find(({ task }) => !(task in jobs));
+  if (unhandled) throw new Error(`The scheduled job ${unhandled.task} has no handler`);
+
+  // The queue logs and stores an error's message, which may quote a member's data.
+  const asTask =
+    (job: Job, name: string): Task =>
+    (payload) =>
+      job(context, payload).catch((err: unknown) => {
+        log.error({ err, job: name }, 'A job failed');
+        throw new Error('The log has the cause');
+      });
+
+  // A pool of its own, so that a burst of requests can't keep the queue from being read.
+  const pgPool = openPool(settings.DATABASE_URL, log, concurrency.styling);
+  const start = (handlers: Record<string, Job>, atOnce: number, schedule: CronItem[] = []): Promise<Runner> =>
+    run({
+      pgPool,
+      logger: queueLogger(log),
+      noHandleSignals: true,
+      concurrency: atOnce,
+      taskList: mapValues(handlers, asTask),
+      parsedCronItems: parseCronItems(schedule),
+    });
+
+  const runners = await Promise.all([
+    start({ [aiJobName('styling')]: runSession }, concurrency.styling),
+    start({ [aiJobName('vision')]: runSession }, concurrency.vision),
+    start(jobs, concurrency.background, cron),
+  ]);
+
+  return {
+    stop: async () => {
+      await Promise.allSettled(runners.map((runner) => runner.stop()));
+      await pgPool.end();
+    },
+  };
+};

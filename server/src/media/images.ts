@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, inArray } from 'drizzle-orm';
+import {
+  mediaIdOf,
+  type MediaPurpose,
+  type MediaSize,
+  mediaSizes,
+  mediaUrlOf,
+  type StoredImage,
+} from '@pleat/core/api/media';
+import type { Context } from '../context.ts';
+import type { Queries, Tx } from '../db/database.ts';
+import { notFound } from '../http/errors.ts';
+import { addJob } from '../jobs/addJob.ts';
+import { encodeImage } from './encode.ts';
+import { media, type MediaRow } from './tables.ts';
+
+const fileKey = (id: string, size: MediaSize): string => `${id}-${size}.webp`;
+
+export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> =>
+  (await db.select().from(media).where(eq(media.id, id)))[0];
+
+/** Keeps an upload, or an image that a feature made. It is readable when this returns. */
+export const storeImage = async (
+  { db, mediaStore }: Context,
+  ownerId: string,
+  file: Buffer,
+  purpose: MediaPurpose = 'general',
+): Promise<StoredImage> => {
+  const { width, height, files } = await encodeImage(file);
+  const id = randomUUID();
+  // The row comes first, so that the sweep finds whatever a failed write leaves behind.
+  await db.insert(media).values({ id, ownerId, purpose, width, height });
+  await Promise.all(mediaSizes.map((size) => mediaStore.put(fileKey(id, size), files[size])));
+  return { id, url: mediaUrlOf(id), width, height };
+};
+
+/** The stored WebP file. The caller has checked who may see it. */
+export const readImageFile = async ({ mediaStore }: Context, id: string, size: MediaSize): Promise<Buffer> => {
+  const file = await mediaStore.get(fileKey(id, size));
+  if (!file) throw notFound();
+  return file;
+};
+
+/** One of the member's own images, for a feature to work on. */
+export const readImage = async (
+  context: Context,
+  ownerId: string,
+  url: string,
+  size: MediaSize = 'full',
+): Promise<Buffer> => {
+  const id = mediaIdOf(url);
+  if (!id || (await findImage(context.db, id))?.ownerId !== ownerId) throw notFound();
+  return readImageFile(context, id, size);
+};
+
+/** The images stop being served when the transaction commits, and a job then removes their files. */
+export const deleteImages = async (tx: Tx, ownerId: string, urls: string[]): Promise<void> => {
+  const wanted = urls.flatMap((url) => mediaIdOf(url) ?? []);
+  const deleted = await tx
+    .delete(media)
+    .where(and(eq(media.ownerId, ownerId), inArray(media.id, wanted)))
+    .returning({ id: media.id });
+  if (deleted.length > 0) await addJob(tx, 'removeImageFiles', { ids: deleted.map(({ id }) => id) });
+};
+
+export const removeImageFiles = async ({ mediaStore }: Context, ids: string[]): Promise<void> => {
+  for (const id of ids) await Promise.all(mediaSizes.map((size) => mediaStore.remove(fileKey(id, size))));
+};
+
+/** Deletes an image at its owner's request, with whatever the features keep of it. */
+export const eraseImage = async (context: Context, { id, ownerId }: MediaRow): Promise<void> => {
+  const url = mediaUrlOf(id);
+  await context.db.transaction(async (tx) => {
+    for (const feature of context.features) await feature.onMediaErased?.(tx, { url, ownerId });
+    await deleteImages(tx, ownerId, [url]);
+  });
+  // Someone who deletes a photo of themselves is told that it is gone only once it is.
+  await removeImageFiles(context, [id]);
+};
