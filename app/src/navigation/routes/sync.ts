@@ -1,1 +1,3 @@
-export const syncRoutes = {};
+import NotSavedScreen from '../../screens/NotSavedScreen.tsx';
+
+export const syncRoutes = { NotSaved: { screen: NotSavedScreen, linking: 'not-saved' } };

@@ -1,0 +1,117 @@
+import { attemptAsync, once } from 'es-toolkit';
+import type { ApiClient } from '../api/client.ts';
+import type { Device } from '../device/Device.ts';
+import { createKeptPhotos, type KeptPhotos } from '../photos/keptPhotos.ts';
+import { mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
+import { sortPhotos } from '../photos/spentPhotos.ts';
+import { createThumbnails } from '../photos/thumbnails.ts';
+import type { LocalStore } from '../storage/LocalStore.ts';
+import type { Edit } from './drafts.ts';
+import { isNetworkFailure, needsSession, withoutContent } from './failures.ts';
+import { createLedger } from './ledger.ts';
+import { pull } from './pull.ts';
+import { push } from './push.ts';
+import type { LiveRecords } from './replica.ts';
+import { createScheduler } from './scheduler.ts';
+import { loadInKnownShape } from './shape.ts';
+import { createSyncStatus, type SyncStatusStore } from './status.ts';
+
+/** One member's data on this phone, and the engine that keeps it equal with the server's. */
+export interface Account {
+  records: LiveRecords;
+  status: SyncStatusStore;
+  photos: KeptPhotos;
+  /** Resolves once the edits are saved on the phone and visible in `records`. Saves all of them or none. */
+  edit: (edits: Edit[]) => Promise<void>;
+  retry: (refusalId: number) => Promise<void>;
+  discard: (refusalId: number) => Promise<void>;
+  startSyncing: () => void;
+  /** Sends the queue and pulls, and tells whether that went through. */
+  syncNow: () => Promise<boolean>;
+  /** Sends what waits, if anything, and tells whether the server now has it all. */
+  flush: () => Promise<boolean>;
+  /** Resolves once nothing more will be written, so that the store can be closed. */
+  stop: () => Promise<void>;
+}
+
+export interface AccountParts {
+  store: LocalStore;
+  api: ApiClient;
+  device: Pick<Device, 'photos' | 'newId' | 'reportError'> & { images: Pick<Device['images'], 'prefetch'> };
+  phoneTime: () => number;
+  isAwake: () => boolean;
+}
+
+export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: AccountParts): Promise<Account> => {
+  const stored = await loadInKnownShape(store);
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+  const report = (error: unknown): void => device.reportError(withoutContent(error), { area: 'sync' });
+
+  const status = createSyncStatus();
+  const ledger = createLedger({ store, stored, status, newId: device.newId, phoneTime });
+  const { spent, needed } = sortPhotos(stored, phoneTime());
+  const photos = createKeptPhotos({ store, stored: needed, files: device.photos, api, signal, phoneTime });
+  const sweep = Promise.all(spent.map((address) => device.photos.remove(address)))
+    .then(() => store.commit({ dropPhotos: spent }))
+    .catch(report);
+
+  const thumbnails = createThumbnails(async (url) => {
+    await device.images.prefetch(api.image(url, 'thumb'));
+    if (!signal.aborted) await photos.markReplaced(url);
+  }, signal);
+  // The system may have emptied the image cache since the last run.
+  const wantEveryThumbnail = once(() => thumbnails.want(ledger.replica.serverRows()));
+
+  const exchange = async (): Promise<void> => {
+    const [failure] = await attemptAsync<unknown, Error>(() => push({ api, ledger, photos, signal, report }));
+    // A write that the server keeps failing on must not hold back what other phones have done.
+    if (!isNetworkFailure(failure) && !needsSession(failure)) await pull({ api, ledger, signal }, thumbnails.want);
+    if (failure) throw failure;
+  };
+
+  const round = async (): Promise<void> => {
+    try {
+      await exchange();
+    } catch (error) {
+      const expected = isNetworkFailure(error) || needsSession(error);
+      // One report for each outage, not for each retry.
+      if (!expected && !status.getState().unreachable) report(error);
+      await ledger.refresh();
+      status.setState({ unreachable: !needsSession(error) });
+      throw error;
+    }
+    status.setState({ unreachable: false });
+    wantEveryThumbnail();
+    void thumbnails.fetchWanted();
+  };
+  const scheduler = createScheduler({ round, isAwake });
+
+  /** A form that was opened before the upload still holds the local address, which is no change of picture. */
+  const withCurrentPhotos = (edit: Edit): Edit => {
+    if (edit.action === 'remove') return edit;
+    const held = mediaUrlsOf(edit.type, ledger.replica.find(edit.type, edit.id) ?? {});
+    const current = (address: string): string | undefined => held.find((url) => photos.localCopy(url) === address);
+    return { ...edit, fields: withMediaUrls(edit.type, edit.fields, current) } as Edit;
+  };
+
+  return {
+    records: ledger.replica,
+    status,
+    photos,
+    edit: (edits) => ledger.edit(edits.map(withCurrentPhotos)).then(scheduler.nudge),
+    retry: async (refusalId) => {
+      await ledger.retry(refusalId);
+      await scheduler.syncNow();
+    },
+    discard: ledger.discard,
+    startSyncing: scheduler.start,
+    syncNow: scheduler.syncNow,
+    flush: async () => status.getState().pending === 0 || scheduler.syncNow(),
+    stop: async () => {
+      // The API client outlives the account, and must not carry this queue under the next member's token.
+      lifetime.abort();
+      await Promise.all([scheduler.stop(), sweep, ledger.refresh()]);
+    },
+  };
+};

@@ -1,0 +1,19 @@
+import { ApiError } from '../api/ApiError.ts';
+
+/** Nothing is wrong with the write: it waits for the member to sign in again, or for a suspension to end. */
+export const needsSession = (error: unknown): boolean =>
+  error instanceof ApiError && (error.status === 401 || error.code === 'suspended');
+
+export const isNetworkFailure = (error: unknown): boolean => error instanceof ApiError && error.kind === 'network';
+
+/** Sending the same thing again would get the same answer. */
+export const isRefusal = (error: unknown): error is ApiError =>
+  error instanceof ApiError && error.kind === 'refused' && !needsSession(error) && ![408, 429].includes(error.status);
+
+/** What may be told to the crash reporter. An error's own message and details can quote what the member typed. */
+export const withoutContent = (error: unknown): Error => {
+  if (error instanceof ApiError) return new Error(`Sync failed: ${error.status} ${error.code}`);
+  const report = new Error(`Sync failed: ${error instanceof Error ? error.name : 'unknown'}`);
+  if (error instanceof Error) report.stack = error.stack?.replace(error.message, '');
+  return report;
+};
