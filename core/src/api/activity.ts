@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, id, stamp } from '../records/fields.ts';
+import { day, id, sentStamp, stamp } from '../records/fields.ts';
 
 export const activityTypes = [
   'piece_added',
@@ -33,3 +33,13 @@ export type ActivityEvent = z.infer<typeof activityEventSchema>;
 
 export const activityPageSchema = z.object({ items: z.array(activityEventSchema), nextCursor: z.string().nullable() });
 export type ActivityPage = z.infer<typeof activityPageSchema>;
+
+export const activityQuery = z.object({
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([sentStamp, id]))
+    .optional(),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+export type ActivityQuery = z.infer<typeof activityQuery>;

@@ -24,9 +24,13 @@ export const writeSchema = <T extends SyncedType>(type: T): z.ZodType<WriteBody<
 
 export const deletionQuery = z.object({ updatedAt: sentStamp.optional(), writeId: id.optional() });
 
+const pageSize = z.coerce.number().int().min(1).max(1000);
+
+export const listQuery = z.object({ cursor: id.optional(), limit: pageSize.default(200) });
+
 export const pullQuery = z.object({
   since: z.coerce.number().int().min(0).default(0),
-  limit: z.coerce.number().int().min(1).max(1000).default(1000),
+  limit: pageSize.default(1000),
 });
 
 export type Pull = {

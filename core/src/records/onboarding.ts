@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { profileDefaults, type ProfileFields } from './profile.ts';
+import type { ProfileFields } from './profile.ts';
 
 export const piecesToStart = 5;
 
@@ -11,11 +11,10 @@ const styleFields = [
   'fitNotes',
   'goals',
   'wearPreference',
+  'homeCity',
   'tryOnPhotoUrl',
 ] as const;
-type Style = Pick<ProfileFields, (typeof styleFields)[number]>;
 
-export const isSameStyle = (a: Style, b: Style): boolean => styleFields.every((field) => isEqual(a[field], b[field]));
-
-/** Settings do not count, nor does a home city that was given for the weather. */
-export const hasStyleProfile = (profile: Style): boolean => !isSameStyle(profile, profileDefaults);
+/** Compares what the style profile asks for, leaving out the member's name and settings. */
+export const isSameStyle = (a: ProfileFields, b: ProfileFields): boolean =>
+  styleFields.every((field) => isEqual(a[field], b[field]));

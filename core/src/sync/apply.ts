@@ -9,7 +9,8 @@ import type { Write } from './write.ts';
 /** One account's records, tombstones included. */
 export type Records = {
   get: <T extends SyncedType>(type: T, id: string) => RecordOf<T> | undefined;
-  all: <T extends SyncedType>(type: T) => Iterable<RecordOf<T>>;
+  /** May leave out the records that refer to none of the ids in `referringTo`. */
+  all: <T extends SyncedType>(type: T, referringTo?: string[]) => Iterable<RecordOf<T>>;
 };
 
 type Rules<T extends SyncedType> = {
@@ -28,13 +29,13 @@ const rules: { [T in SyncedType]?: Rules<T> } = {
         return { ...piece, currency: fields.currency ?? owner?.currency ?? piece.currency };
       }
       if (!affectsLaundry(before, piece)) return piece;
-      return withWears(piece, wearsByPiece(records.all('plan'), [piece.id]).get(piece.id) ?? []);
+      return withWears(piece, wearsByPiece(records.all('plan', [piece.id]), [piece.id]).get(piece.id) ?? []);
     },
     effects: (records, before, piece) => {
       if (!before || isLive(before) === isLive(piece)) return [];
       const pieceById = (id: string): RecordOf<'piece'> | undefined =>
         id === piece.id ? piece : records.get('piece', id);
-      return [...records.all('outfit')]
+      return [...records.all('outfit', [piece.id])]
         .filter((outfit) => outfit.items.some((item) => item.pieceId === piece.id))
         .map((outfit) => ({ type: 'outfit', record: { ...outfit, incomplete: isIncomplete(outfit, pieceById) } }));
     },
@@ -52,7 +53,7 @@ const rules: { [T in SyncedType]?: Rules<T> } = {
     effects: (records, before, entry) => {
       const pieceIds = union(before?.wornPieceIds ?? [], entry.wornPieceIds);
       if (pieceIds.length === 0) return [];
-      const calendar = [...records.all('plan')].filter((other) => other.id !== entry.id).concat(entry);
+      const calendar = [...records.all('plan', pieceIds)].filter((other) => other.id !== entry.id).concat(entry);
       return [...wearsByPiece(calendar, pieceIds)].flatMap(([id, wears]) => {
         const piece = records.get('piece', id);
         return piece ? [{ type: 'piece', record: withWears(piece, wears) }] : [];

@@ -48,6 +48,8 @@ export type Definition<T extends SyncedType> = {
   resetByDeletion?: Partial<FieldsOf<T>>;
   /** The most that an account can hold. */
   limit?: number;
+  /** The record is made with the account, and a member can neither add nor delete one. */
+  comesWithAccount?: boolean;
 };
 
 const named = (type: SyncedType, ids: (string | null | undefined)[]): Reference[] =>
@@ -63,6 +65,7 @@ export const registry: { [T in SyncedType]: Definition<T> } = {
     together: [['homeCity', 'lat', 'lon']],
     mediaFields: ['avatarUrl', 'tryOnPhotoUrl'],
     references: () => [],
+    comesWithAccount: true,
   },
   piece: {
     path: '/pieces',

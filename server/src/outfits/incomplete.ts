@@ -1,0 +1,29 @@
+import { and, eq, exists, inArray, isNotNull } from 'drizzle-orm';
+import type { PieceLookup } from '@pleat/core/wear/incomplete';
+import { pieces } from '../closet/tables.ts';
+import type { Tx } from '../db/database.ts';
+import type { OwnerLock } from '../sync/ownerLock.ts';
+import { outfitItems, outfits } from './tables.ts';
+
+export const lookUpPieces = async (tx: Tx, items: { pieceId: string }[]): Promise<PieceLookup> => {
+  const ids = items.map((item) => item.pieceId);
+  const rows = await tx
+    .select({ id: pieces.id, deletedAt: pieces.deletedAt })
+    .from(pieces)
+    .where(inArray(pieces.id, ids));
+  return (id) => rows.find((row) => row.id === id);
+};
+
+/** `isIncomplete` as one statement, since a favourite pair of shoes can be in thousands of outfits. */
+export const flagOutfitsHolding = async ({ tx, version }: OwnerLock, pieceId: string): Promise<void> => {
+  const holders = tx.select({ id: outfitItems.outfitId }).from(outfitItems).where(eq(outfitItems.pieceId, pieceId));
+  const deletedItems = tx
+    .select({ id: pieces.id })
+    .from(outfitItems)
+    .innerJoin(pieces, eq(pieces.id, outfitItems.pieceId))
+    .where(and(eq(outfitItems.outfitId, outfits.id), isNotNull(pieces.deletedAt)));
+  await tx
+    .update(outfits)
+    .set({ incomplete: exists(deletedItems), version })
+    .where(inArray(outfits.id, holders));
+};

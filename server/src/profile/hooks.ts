@@ -1,0 +1,12 @@
+import { isSameStyle } from '@pleat/core/records/onboarding';
+import { logInOneGo } from '../activity/log.ts';
+import type { Hooks } from '../sync/hooks.ts';
+import { tickStep } from './onboarding.ts';
+
+export const profileHooks: Hooks<'profile'> = {
+  afterSave: async (writing, before, profile) => {
+    if (!before || isSameStyle(before, profile)) return;
+    await tickStep(writing, 'profile');
+    await logInOneGo(writing, { type: 'style_profile_updated', refId: profile.id, at: profile.updatedAt });
+  },
+};

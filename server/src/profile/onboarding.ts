@@ -1,0 +1,17 @@
+import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
+import type { OnboardingStep } from '@pleat/core/records/profile';
+import type { Tx } from '../db/database.ts';
+import { lockOwner, type OwnerLock } from '../sync/ownerLock.ts';
+import { profiles } from './tables.ts';
+
+/** A step stays ticked, even when the records that earned it are deleted. */
+export const tickStep = async ({ tx, ownerId, version }: OwnerLock, step: OnboardingStep): Promise<void> => {
+  await tx
+    .update(profiles)
+    .set({ onboardingSteps: sql`array_append(${profiles.onboardingSteps}, ${step})`, version })
+    .where(and(eq(profiles.id, ownerId), not(arrayContains(profiles.onboardingSteps, [step]))));
+};
+
+/** For a step that no synced record earns. */
+export const completeOnboardingStep = async (tx: Tx, ownerId: string, step: OnboardingStep): Promise<void> =>
+  tickStep(await lockOwner(tx, ownerId), step);

@@ -1,0 +1,18 @@
+import { bigint, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import type { SyncedType } from '@pleat/core/sync/registry';
+import { userId } from '../auth/tables.ts';
+import { createdAt } from '../db/columns.ts';
+
+/** One row a member, which each of their writes locks. */
+export const syncStates = pgTable('sync_states', {
+  ownerId: userId().primaryKey(),
+  version: bigint({ mode: 'number' }).notNull(),
+  /** How many records of each type are not deleted, so that limits need no counting. */
+  counts: jsonb().$type<Partial<Record<SyncedType, number>>>().notNull().default({}),
+});
+
+export const appliedWrites = pgTable(
+  'applied_writes',
+  { ownerId: userId(), writeId: uuid().notNull(), createdAt: createdAt() },
+  (table) => [primaryKey({ columns: [table.ownerId, table.writeId] })],
+);

@@ -1,0 +1,136 @@
+import { eq, lt } from 'drizzle-orm';
+import dayjs from 'dayjs';
+import { isEqual, pickBy } from 'es-toolkit';
+import { type Edit, isLive, mergeDeletion, mergeEdit } from '@pleat/core/sync/merge';
+import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
+import { clampStamp, stampAfter } from '@pleat/core/sync/stamps';
+import { pieceHooks } from '../closet/hooks.ts';
+import type { Context } from '../context.ts';
+import { ApiError, forbidden } from '../http/errors.ts';
+import { outfitHooks } from '../outfits/hooks.ts';
+import { planHooks } from '../plan/hooks.ts';
+import { profileHooks } from '../profile/hooks.ts';
+import { assertNewMediaOwned, assertNewReferencesOwned } from './checks.ts';
+import type { Hooks, Writing } from './hooks.ts';
+import { lockOwner } from './ownerLock.ts';
+import { storage } from './storage.ts';
+import { appliedWrites, syncStates } from './tables.ts';
+
+const hooks: { [T in SyncedType]?: Hooks<T> } = {
+  profile: profileHooks,
+  piece: pieceHooks,
+  outfit: outfitHooks,
+  plan: planHooks,
+};
+
+/** Whatever `work` saves commits as one, and reaches phones in one pull. */
+export const writeAs = <Result>(
+  context: Context,
+  ownerId: string,
+  work: (writing: Writing) => Promise<Result>,
+): Promise<Result> => context.db.transaction(async (tx) => work({ ...(await lockOwner(tx, ownerId)), context }));
+
+const heldRecord = async <T extends SyncedType>(
+  { tx, ownerId }: Writing,
+  type: T,
+  id: string,
+): Promise<RecordOf<T> | undefined> => {
+  const { table, record } = storage[type];
+  const [row] = await tx
+    .select({ ...record, owner: table.ownerId })
+    .from(table)
+    .where(eq(table.id, id));
+  if (!row) return undefined;
+  const { owner, ...held } = row;
+  if (owner !== ownerId) throw forbidden();
+  return held as RecordOf<T>;
+};
+
+const isRepeat = async ({ tx, ownerId }: Writing, writeId: string | undefined): Promise<boolean> => {
+  if (!writeId) return false;
+  const { rowCount } = await tx.insert(appliedWrites).values({ ownerId, writeId }).onConflictDoNothing();
+  return rowCount === 0;
+};
+
+/** A repeat that comes later than this still loses on its stamp, unless that had to be clamped. */
+export const forgetOldWrites = async ({ db }: Context): Promise<void> => {
+  await db.delete(appliedWrites).where(lt(appliedWrites.createdAt, dayjs().subtract(30, 'day').toDate()));
+};
+
+const changeCount = async ({ tx, ownerId, counts }: Writing, type: SyncedType, by: number): Promise<void> => {
+  const { limit = Infinity } = registry[type];
+  const count = (counts[type] ?? 0) + by;
+  if (by > 0 && count > limit) {
+    throw new ApiError(422, 'limit_reached', `An account can hold ${limit.toLocaleString('en')} ${type}s.`, { limit });
+  }
+  counts[type] = count;
+  await tx.update(syncStates).set({ counts }).where(eq(syncStates.ownerId, ownerId));
+};
+
+const save = async <T extends SyncedType>(
+  writing: Writing,
+  type: T,
+  before: RecordOf<T> | undefined,
+  after: RecordOf<T>,
+): Promise<void> => {
+  const { tx, ownerId, version } = writing;
+  const { table } = storage[type];
+  if (isLive(before) !== isLive(after)) await changeCount(writing, type, isLive(after) ? 1 : -1);
+
+  if (before) {
+    const held: Record<string, unknown> = before;
+    const changed = pickBy<typeof held>(after, (value, field) => !isEqual(value, held[field]));
+    await tx
+      .update(table)
+      .set({ ...changed, version })
+      .where(eq(table.id, after.id));
+  } else {
+    const { rowCount } = await tx
+      .insert(table)
+      .values({ ...after, ownerId, version })
+      .onConflictDoNothing();
+    // Another member took this id a moment ago.
+    if (rowCount === 0) throw forbidden();
+  }
+  await hooks[type]?.afterSave?.(writing, before, after);
+};
+
+/** Gives the winning record, which is a tombstone when the edit is older than the record's deletion. */
+export const saveEdit = async <T extends SyncedType>(
+  writing: Writing,
+  type: T,
+  sent: Edit<T> & { writeId?: string },
+): Promise<RecordOf<T>> => {
+  const before = await heldRecord(writing, type, sent.id);
+  if (!before && registry[type].comesWithAccount) throw forbidden();
+  if ((await isRepeat(writing, sent.writeId)) && before) return before;
+
+  const now = new Date();
+  const edit = { ...sent, updatedAt: clampStamp(sent.updatedAt, now, before?.updatedAt) };
+  const merged = mergeEdit(type, before, edit);
+  if (isEqual(before, merged)) return merged;
+
+  await assertNewMediaOwned(writing, type, before, merged);
+  await assertNewReferencesOwned(writing, type, before, merged);
+  const after = (await hooks[type]?.settle?.(writing, before, merged, edit)) ?? merged;
+  const problem = registry[type].problem?.(after, now);
+  if (problem) throw new ApiError(422, problem.code, problem.message, { field: problem.field });
+
+  await save(writing, type, before, after);
+  return after;
+};
+
+/** Without a stamp, the deletion happens now. */
+export const saveDeletion = async (
+  writing: Writing,
+  type: SyncedType,
+  { id, updatedAt, writeId }: { id: string; updatedAt?: string; writeId?: string },
+): Promise<void> => {
+  const before = await heldRecord(writing, type, id);
+  if (!before || (await isRepeat(writing, writeId))) return;
+
+  const now = new Date();
+  const at = updatedAt ? clampStamp(updatedAt, now, before.updatedAt) : stampAfter(now, before.updatedAt);
+  const after = mergeDeletion(type, before, at);
+  if (!isEqual(before, after)) await save(writing, type, before, after);
+};
