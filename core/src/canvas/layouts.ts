@@ -72,7 +72,13 @@ const smallestSide = 0.09;
 /** Places pieces on the board. Looks that nobody arranged by hand get the flat lay. */
 export const arrange = (pieces: readonly Placeable[], layout: Layout = 'flatLay'): OutfitItem[] => {
   const ordered = sortBy(pieces, [({ category }) => headToToe.indexOf(category)]);
-  return { flatLay, column, grid }
-    [layout](ordered)
-    .map(({ piece, x, y, side }, z) => ({ pieceId: piece.id, x, y, scale: side / unitSide, rotation: 0, z }));
+  const spots = { flatLay, column, grid }[layout](ordered);
+  return (spots.some(({ side }) => side < smallestSide) ? grid(ordered) : spots).map(({ piece, x, y, side }, z) => ({
+    pieceId: piece.id,
+    x,
+    y,
+    scale: side / unitSide,
+    rotation: 0,
+    z,
+  }));
 };
