@@ -1,0 +1,48 @@
+import { pictureOf, type Piece } from '@pleat/core/records/piece';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEdits } from '../../hooks/useEdits.ts';
+import { useUpload } from '../../hooks/useUpload.ts';
+import IconButton from '../common/IconButton.tsx';
+import Notice from '../common/Notice.tsx';
+import PhotoSourceSheet from '../common/PhotoSourceSheet.tsx';
+import ProgressCard from '../common/ProgressCard.tsx';
+import PieceHero from './PieceHero.tsx';
+
+type Props = { piece: Piece };
+
+const PiecePhoto = ({ piece }: Props): ReactElement => {
+  const { t } = useTranslation(['closet', 'common']);
+  const edits = useEdits();
+  const upload = useUpload(piece.imageUrl);
+  const [changing, setChanging] = useState(false);
+
+  const replace = async (uri: string): Promise<void> =>
+    edits.update('piece', piece.id, { imageUrl: await edits.keepPhoto(uri), cutoutUrl: null, fromPerson: false });
+
+  return (
+    <>
+      <PieceHero url={pictureOf(piece)} label={piece.name}>
+        <IconButton
+          icon="camera-retake-outline"
+          fill="page"
+          label={t('photo.change')}
+          onPress={() => setChanging(true)}
+        />
+      </PieceHero>
+      {upload.state === 'uploading' && <ProgressCard title={t('upload.sending')} progress={upload.progress} />}
+      {upload.state === 'waiting' && <Notice inline icon="cloud-upload-outline" message={t('upload.waitingNote')} />}
+      {upload.state === 'failed' && (
+        <Notice
+          inline
+          icon="cloud-alert-outline"
+          message={t('upload.failedNote')}
+          action={{ label: t('common:retry'), onPress: upload.retry }}
+        />
+      )}
+      {changing && <PhotoSourceSheet title={t('photo.change')} onPhoto={replace} onClose={() => setChanging(false)} />}
+    </>
+  );
+};
+
+export default PiecePhoto;

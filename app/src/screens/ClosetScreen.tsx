@@ -1,0 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import BulkActions from '../components/closet/BulkActions.tsx';
+import ClosetBrowser from '../components/closet/ClosetBrowser.tsx';
+import ClosetFilters from '../components/closet/ClosetFilters.tsx';
+import AddMenu from '../components/common/AddMenu.tsx';
+import CameraNotice from '../components/common/CameraNotice.tsx';
+import EmptyState from '../components/common/EmptyState.tsx';
+import IconButton from '../components/common/IconButton.tsx';
+import Loading from '../components/common/Loading.tsx';
+import Screen from '../components/common/Screen.tsx';
+import SearchField from '../components/common/SearchField.tsx';
+import SelectionHeader from '../components/common/SelectionHeader.tsx';
+import TitleHeader from '../components/common/TitleHeader.tsx';
+import SyncNotice from '../components/sync/SyncNotice.tsx';
+import { useAddPhotos } from '../hooks/useAddPhotos.ts';
+import { useClosetView } from '../hooks/useClosetView.ts';
+import { useSelection } from '../hooks/useSelection.ts';
+import { useFirstPullDone } from '../hooks/useSyncStatus.ts';
+
+const ClosetScreen = (): ReactElement => {
+  const { t } = useTranslation('closet');
+  const navigation = useNavigation();
+  const view = useClosetView();
+  const selection = useSelection(view.shown);
+  const addActions = useAddPhotos();
+  const loaded = useFirstPullDone();
+  const [searching, setSearching] = useState(false);
+
+  const toggleSearch = (): void => {
+    setSearching(!searching);
+    view.change({ search: '' });
+  };
+
+  return (
+    <Screen>
+      {selection.active ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <TitleHeader title={t(view.settings.archived ? 'archiveTitle' : 'title')}>
+          <IconButton
+            icon={searching ? 'magnify-close' : 'magnify'}
+            label={t(searching ? 'closeSearch' : 'search')}
+            onPress={toggleSearch}
+          />
+          <IconButton
+            icon="washing-machine"
+            label={t('laundry.title')}
+            onPress={() => navigation.navigate('Laundry')}
+          />
+          <ClosetFilters view={view} />
+        </TitleHeader>
+      )}
+      <SyncNotice />
+      <CameraNotice />
+      {searching && (
+        <SearchField
+          autoFocus
+          label={t('search')}
+          value={view.settings.search}
+          onChange={(search) => view.change({ search })}
+        />
+      )}
+      <ClosetBrowser
+        view={view}
+        behaviorOf={({ id }) => ({
+          checked: selection.checked(id),
+          onPress: () => (selection.active ? selection.toggle(id) : navigation.navigate('Piece', { id })),
+          onLongPress: () => selection.toggle(id),
+        })}
+        empty={
+          loaded ? (
+            <EmptyState
+              icon="hanger"
+              title={t('empty.title')}
+              message={t('empty.message')}
+              action={{ label: t('empty.action'), onPress: () => navigation.navigate('AddPiece') }}
+            />
+          ) : (
+            <Loading />
+          )
+        }
+      />
+      {selection.active ? (
+        <BulkActions selection={selection} />
+      ) : (
+        <AddMenu label={t('add.title')} actions={addActions} />
+      )}
+    </Screen>
+  );
+};
+
+export default ClosetScreen;
