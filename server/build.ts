@@ -14,7 +14,7 @@ const packagesStayOutside: Plugin = {
 await rm(join(import.meta.dirname, 'dist'), { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['./src/main.ts', './src/**/*.child.ts'],
+  entryPoints: ['./src/main.ts', './src/**/*.child.ts', './src/**/*.command.ts'],
   outbase: 'src',
   outdir: 'dist',
   bundle: true,

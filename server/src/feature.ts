@@ -17,6 +17,8 @@ export type Feature = {
   /** A job's name, and its crontab pattern in UTC. */
   cron?: Record<string, string>;
   capabilities?: (context: Context) => Capabilities | Promise<Capabilities>;
+  /** How far each capability that is loading has come, from 0 to 1. */
+  progress?: (context: Context) => Record<string, number>;
   /** Queries that each select one column of media URLs. Images that none selects are swept. */
   mediaInUse?: SQL[];
   /** Whether this feature shows the member an image that someone else owns. */

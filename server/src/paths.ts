@@ -9,6 +9,3 @@ export const migrationsFolder = beside('../migrations');
 
 /** The file to fork for a child process: `media/heic` is src/media/heic.child.ts, which the build makes an entry. */
 export const childEntry = (name: string): string => beside(`${name}.child${extension}`);
-
-/** What Node needs to run that file. */
-export const childExecArgv = extension === '.ts' ? ['--import', 'tsx'] : [];

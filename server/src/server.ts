@@ -8,6 +8,7 @@ import { allFeatures } from './features.ts';
 import { type App, createApp } from './http/app.ts';
 import { startWorkers, type Workers } from './jobs/workers.ts';
 import type { Services } from './services.ts';
+import { SetupError } from './settings.ts';
 
 export type Server = {
   app: App;
@@ -36,7 +37,11 @@ export const createServer = async (services: Services, features = allFeatures): 
     start: async () => {
       for (const feature of features) await feature.start?.(context);
       if (settings.RUN_WORKERS) workers = await startWorkers(context);
-      return app.listen({ host: settings.HOST, port: settings.PORT });
+      return app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: unknown) => {
+        throw new SetupError(
+          `The server cannot listen (${(error as Error).message}): free the port, or change HOST or PORT.`,
+        );
+      });
     },
     stop: once(async () => {
       shutdown.abort();

@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
-import { homedir } from 'node:os';
-import { join } from 'node:path';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
+import { modelSettingsSchema } from './models/settings.ts';
 
 const required = z.string({ error: 'is not set' });
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
@@ -21,7 +20,7 @@ const settingsSchema = z.object({
   RUN_WORKERS: z.stringbool({ error: 'must be true or false' }).default(true),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WEATHER_URL: httpUrl.optional(),
-  MODEL_DIR: z.string().default(() => join(process.env.XDG_CACHE_HOME ?? join(homedir(), '.cache'), 'pleat', 'models')),
+  ...modelSettingsSchema.shape,
   CHAT_MODEL_URL: httpUrl.optional(),
   CHAT_MODEL_NAME: z.string().optional(),
   CHAT_MODEL_KEY: z.string().optional(),

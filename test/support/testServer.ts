@@ -2,26 +2,31 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { eq } from 'drizzle-orm';
-import type { ProfileHints, Role, SignedIn } from '@pleat/core/api/auth';
-import { signInAs } from '@pleat/server/auth/accounts';
-import { users } from '@pleat/server/auth/tables';
+import type { SignedIn } from '@pleat/core/api/auth';
 import type { Feature } from '@pleat/server/feature';
 import { createServer } from '@pleat/server/server';
 import { type Services, servicesFrom } from '@pleat/server/services';
 import { type Environment, readSettings } from '@pleat/server/settings';
 import { startMailbox } from '../../dev/server/mailbox.ts';
+import { startSampleWeather } from '../../dev/server/sampleWeather.ts';
+import { signInWithoutCode, type TestLogin } from '../../dev/server/testLogin.ts';
 import { type ApiClient, apiClient } from './apiClient.ts';
 import { createTestDatabase } from './testDatabase.ts';
 
 export type TestMember = ApiClient & SignedIn;
-export type TestServerOptions = { services?: Partial<Services>; env?: Environment; features?: Feature[] };
-type SignInOptions = ProfileHints & { email?: string; role?: Role };
+export type TestServerOptions = {
+  services?: Partial<Services>;
+  env?: Environment;
+  features?: Feature[];
+  /** Without it there is no weather server, so a test's looks don't change with the date. */
+  sampleWeather?: boolean;
+};
 
 /** The real server and its workers, on a free port and a throwaway database. */
-export const startTestServer = async ({ services, env, features }: TestServerOptions = {}) => {
+export const startTestServer = async ({ services, env, features, sampleWeather }: TestServerOptions = {}) => {
   const database = await createTestDatabase();
   const mailbox = await startMailbox();
+  const weather = sampleWeather ? await startSampleWeather() : undefined;
   const folder = await mkdtemp(join(tmpdir(), 'pleat-test-'));
   const environment = {
     DATABASE_URL: database.url,
@@ -34,7 +39,14 @@ export const startTestServer = async ({ services, env, features }: TestServerOpt
   };
 
   const build = (PORT: string) =>
-    createServer({ ...servicesFrom(readSettings({ ...environment, PORT })), ...services }, features);
+    createServer(
+      {
+        ...servicesFrom(readSettings({ ...environment, PORT })),
+        ...(weather && { weather: weather.source }),
+        ...services,
+      },
+      features,
+    );
   let server = await build(environment.PORT);
   const url = await server.start();
 
@@ -53,16 +65,12 @@ export const startTestServer = async ({ services, env, features }: TestServerOpt
       return server.context.db;
     },
     nobody: apiClient(url),
-    /** A session without the round trip by mail, for a new member unless the address is known. */
     signIn: async ({
       email = `${randomUUID()}@pleat.test`,
-      role,
-      ...hints
-    }: SignInOptions = {}): Promise<TestMember> => {
-      const { db } = server.context;
-      const { token, user } = await signInAs(db, { provider: 'email', subject: email }, hints);
-      if (role) await db.update(users).set({ role }).where(eq(users.id, user.id));
-      return { ...apiClient(url, token), token, user: { ...user, role: role ?? user.role } };
+      ...login
+    }: Partial<TestLogin> = {}): Promise<TestMember> => {
+      const signedIn = await signInWithoutCode(server.context.db, { email, ...login });
+      return { ...apiClient(url, signedIn.token), ...signedIn };
     },
     restart: async () => {
       await server.stop();
@@ -71,7 +79,7 @@ export const startTestServer = async ({ services, env, features }: TestServerOpt
     },
     stop: async () => {
       await server.stop();
-      await Promise.all([database.drop(), mailbox.stop(), rm(folder, { recursive: true })]);
+      await Promise.all([database.drop(), mailbox.stop(), weather?.stop(), rm(folder, { recursive: true })]);
     },
   };
 };

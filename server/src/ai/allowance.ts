@@ -2,12 +2,13 @@ import { and, eq, gt, max, sql } from 'drizzle-orm';
 import type { AiUsage } from '@pleat/core/api/ai';
 import { limits } from '@pleat/core/limits';
 import type { Queries } from '../db/database.ts';
+import { profiles } from '../profile/tables.ts';
 import { nextMidnight } from './midnight.ts';
 import { aiSessions } from './tables.ts';
 
 const endOfMembersDay = async (db: Queries, ownerId: string): Promise<Date> => {
-  await db.execute(sql`select ${ownerId}::text`);
-  return nextMidnight(new Date(), 'UTC');
+  const [profile] = await db.select({ timeZone: profiles.timeZone }).from(profiles).where(eq(profiles.id, ownerId));
+  return nextMidnight(new Date(), profile?.timeZone ?? 'UTC');
 };
 
 /** The day's first request fixes when the day ends, so a change of time zone doesn't move it. */

@@ -1,10 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { ProfileHints, SignedIn, User } from '@pleat/core/api/auth';
 import { suspended } from '../access/member.ts';
 import type { Db, Queries, Tx } from '../db/database.ts';
 import { takeTurn } from '../db/locks.ts';
 import { notFound } from '../http/errors.ts';
+import { createProfile } from '../profile/createProfile.ts';
+import { profiles } from '../profile/tables.ts';
 import { openSession } from './sessions.ts';
 import { identities, users } from './tables.ts';
 
@@ -12,18 +14,26 @@ export type Identity = { provider: string; subject: string };
 
 export const readUser = async (db: Queries, id: string): Promise<User> => {
   const [user] = await db
-    .select({ role: users.role, createdAt: users.createdAt, email: identities.subject })
+    .select({
+      role: users.role,
+      createdAt: users.createdAt,
+      email: identities.subject,
+      displayName: profiles.displayName,
+    })
     .from(users)
+    .innerJoin(profiles, eq(profiles.id, users.id))
     .leftJoin(identities, and(eq(identities.userId, users.id), eq(identities.provider, 'email')))
     .where(eq(users.id, id));
   if (!user) throw notFound();
-  return { ...user, id, displayName: 'Member', createdAt: user.createdAt.toISOString() };
+  return { ...user, id, createdAt: user.createdAt.toISOString() };
 };
 
 const createAccount = async (tx: Tx, identity: Identity, hints: ProfileHints): Promise<string> => {
   const id = randomUUID();
-  await tx.insert(users).values({ id, ...hints });
+  await tx.insert(users).values({ id });
   await tx.insert(identities).values({ ...identity, userId: id });
+  // Others see this name, so it is never made from the address.
+  await createProfile(tx, id, { ...hints, displayName: hints.displayName ?? `Member ${randomInt(1000, 10_000)}` });
   return id;
 };
 

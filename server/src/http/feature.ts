@@ -5,12 +5,18 @@ import type { Feature } from '../feature.ts';
 import { ApiError } from './errors.ts';
 import { forgetLapsedLimits } from './rateLimit.ts';
 
+const merged = <Value>(parts: (Record<string, Value> | undefined)[]): Record<string, Value> =>
+  Object.fromEntries(parts.flatMap((part) => Object.entries(part ?? {})));
+
 const checkHealth = async (context: Context): Promise<Health> => {
   await context.db.execute(sql`select 1`).catch(() => {
     throw new ApiError(503, 'unavailable', 'The database cannot be reached.');
   });
   const reports = await Promise.all(context.features.map(async (feature) => feature.capabilities?.(context)));
-  return { capabilities: Object.fromEntries(reports.flatMap((report) => Object.entries(report ?? {}))) };
+  return {
+    capabilities: merged(reports),
+    progress: merged(context.features.map((feature) => feature.progress?.(context))),
+  };
 };
 
 export const httpFeature: Feature = {

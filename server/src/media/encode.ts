@@ -62,6 +62,6 @@ export const encodeImage = async (file: Buffer): Promise<EncodedImage> => {
     throw new ApiError(413, 'too_large', `A photo can be ${limits.photoPixels / 1e6} megapixels at most.`);
   }
 
-  const decodable = compression === 'hevc' ? await heicToPng(file).catch(refuseAsDamaged) : file;
+  const decodable = compression === 'hevc' ? ((await heicToPng(file)) ?? refuseAsDamaged()) : file;
   return twoAtATime(toWebp, decodable).catch(refuseAsDamaged);
 };

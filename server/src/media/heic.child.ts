@@ -1,10 +1,8 @@
-import { buffer } from 'node:stream/consumers';
 import { crc32, deflateSync } from 'node:zlib';
 import decode from 'heic-decode';
 import sharp from 'sharp';
 import { mediaPixels } from '@pleat/core/api/media';
-
-// Reads a HEIC file from standard input and writes it, at the size that we keep, as a PNG to standard output.
+import { serve } from '../models/serve.ts';
 
 const pngHeaderBytes = 33;
 
@@ -21,11 +19,14 @@ const declareProfile = (png: Buffer, icc: Buffer): Buffer => {
   return Buffer.concat([header, uint32(chunk.length - 4), chunk, uint32(crc32(chunk)), rest]);
 };
 
-const file = await buffer(process.stdin);
-const { icc } = await sharp(file).metadata();
-const { data, width, height } = await decode({ buffer: file });
-const png = await sharp(data, { raw: { width, height, channels: 4 } })
-  .resize(mediaPixels.full, mediaPixels.full, { fit: 'inside', withoutEnlargement: true })
-  .png({ compressionLevel: 0 })
-  .toBuffer();
-process.stdout.write(icc ? declareProfile(png, icc) : png);
+const toPng = async (file: Buffer): Promise<Buffer> => {
+  const { icc } = await sharp(file).metadata();
+  const { data, width, height } = await decode({ buffer: file });
+  const png = await sharp(data, { raw: { width, height, channels: 4 } })
+    .resize(mediaPixels.full, mediaPixels.full, { fit: 'inside', withoutEnlargement: true })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return icc ? declareProfile(png, icc) : png;
+};
+
+serve(Promise.resolve((file: Buffer) => toPng(file).catch(() => null)));
