@@ -68,7 +68,7 @@ export const weekInputSchema = z.object({
     .refine(withinOneWeek, 'Must be different days within one week'),
   style,
   excludedIds,
-  /** Planned entries on these days that will not be replaced. Worn and trip entries always stay. */
+  /** Planned entries on these days that will not be replaced. Marked entries always stay. */
   keptEntryIds: z.array(id).max(100).optional(),
 });
 export type WeekInput = z.infer<typeof weekInputSchema>;

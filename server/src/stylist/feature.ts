@@ -1,3 +1,6 @@
 import type { Feature } from '../feature.ts';
+import { checkKind } from './check.ts';
+import { outfitKind } from './outfit.ts';
+import { weekKind } from './week.ts';
 
-export const stylistFeature: Feature = {};
+export const stylistFeature: Feature = { aiKinds: [outfitKind, weekKind, checkKind] };

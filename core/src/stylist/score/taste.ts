@@ -1,0 +1,70 @@
+import { narrowerKinds } from '../../vocabulary/synonyms.ts';
+import type { Garment } from '../garment.ts';
+import trained from './tasteWeights.json' with { type: 'json' };
+
+export type TasteWeights = {
+  tokens: string[];
+  /** The lower triangle of a symmetric matrix over the tokens, row by row, in thousandths. */
+  pairs: number[];
+  /** One weight for each measure of `likeness`. */
+  likeness: number[];
+};
+
+export type PairScore = (a: Garment, b: Garment) => number;
+
+const families = Object.entries(narrowerKinds);
+
+/** What the learned taste knows about a piece. */
+export const tasteTokens = ({ category, kind, marks, colors, formality, warmth }: Garment): string[] => [
+  ...new Set([
+    `any ${category}`,
+    ...marks,
+    ...colors,
+    ...families.filter(([, kinds]) => kind && kinds.includes(kind)).map(([family]) => family),
+    `formality ${Math.round(formality)}`,
+    `warmth ${warmth}`,
+  ]),
+];
+
+const shared = <T>(a: T[], b: T[]): number => {
+  let count = 0;
+  for (const item of a) if (b.includes(item)) count++;
+  return count;
+};
+
+/** Measures of what two pieces have in common, and of how far apart they are. */
+export const likeness: PairScore[] = [
+  (a, b) => Math.min(1, shared(a.colors, b.colors)),
+  (a, b) => (a.pattern && a.pattern === b.pattern ? 1 : 0),
+  (a, b) => Math.min(1, shared(a.materials, b.materials)),
+  (a, b) => Math.min(2, shared(a.ownWords, b.ownWords)),
+  (a, b) => Math.abs(a.formality - b.formality),
+];
+
+export const pairIndex = (i: number, j: number): number =>
+  i > j ? ((i * (i + 1)) >> 1) + j : ((j * (j + 1)) >> 1) + i;
+
+/** How much more often people put two such pieces together than chance would, in log odds. */
+export const createTaste = (weights: TasteWeights): PairScore => {
+  const positions = new Map(weights.tokens.map((token, position) => [token, position]));
+  const encoded = new WeakMap<Garment, number[]>();
+  const encode = (garment: Garment): number[] => {
+    let tokens = encoded.get(garment);
+    if (!tokens) {
+      tokens = tasteTokens(garment).flatMap((token) => positions.get(token) ?? []);
+      encoded.set(garment, tokens);
+    }
+    return tokens;
+  };
+
+  return (a, b) => {
+    const others = encode(b);
+    let thousandths = 0;
+    for (const i of encode(a)) {
+      for (const j of others) thousandths += weights.pairs[pairIndex(i, j)] ?? 0;
+    }
+    return likeness.reduce((sum, measure, k) => sum + measure(a, b) * (weights.likeness[k] ?? 0), thousandths / 1000);
+  };
+};
+
+export const learnedTaste = createTaste(trained);

@@ -1,0 +1,101 @@
+import { difference, orderBy, sumBy } from 'es-toolkit';
+import type { Garment } from './garment.ts';
+import { pairsOf } from './pairMap.ts';
+import { bestLook, type Search } from './search.ts';
+import { supplyOfClothes } from './supply.ts';
+import { awayFrom, otherThan, strainAllowance } from './variety.ts';
+import { daysLeft, isWithinCap, ledgerOf, repeatCost, totalRepeatCost, type Wearing } from './weekLedger.ts';
+
+export type OpenDay = { date: string; search: Search; shown: Garment[][] };
+type Choice = Wearing & { day: OpenDay };
+
+const width = 24;
+const mostTrades = 8;
+
+/** The day's best look, given what the other days wear. */
+const choose = (day: OpenDay, others: Wearing[], clothes?: Garment[]): Choice | null => {
+  const { date, search, shown } = day;
+  const ledger = ledgerOf(others);
+  // With the clothes decided for it, a day may not take a second top that another day needs.
+  const pool = search.pool.filter(
+    (garment) => isWithinCap(ledger, garment, date) && !(clothes && garment.category === 'top'),
+  );
+  const open = awayFrom(
+    { ...search, pool, width, from: clothes, bias: (garment) => -repeatCost(ledger, garment, date) },
+    shown,
+    0.6,
+  );
+  const best = bestLook(open);
+  if (!best) return null;
+
+  const unseen = otherThan(open, [...shown, ...others.map(({ look }) => look)]);
+  const other = !clothes && pairsOf(best).some(([a, b]) => unseen.forbids?.(a, b)) ? bestLook(unseen) : null;
+  const isAsGood = other && search.scorer.strain(other) <= search.scorer.strain(best) + strainAllowance;
+  return { day, date, look: isAsGood ? other : best };
+};
+
+/** Each day in turn takes its best look, unless that would leave a later day with none. */
+const fill = (days: OpenDay[], fixed: Wearing[]): Choice[] => {
+  const choices: Choice[] = [];
+  for (const [index, day] of days.entries()) {
+    const supplyAfter = (wearings: Wearing[], wanted: number): Garment[][] => {
+      const ledger = ledgerOf(wearings);
+      return supplyOfClothes(
+        day.search.scorer.stylist,
+        day.search.pool,
+        (garment) => daysLeft(ledger, garment),
+        wanted,
+      );
+    };
+    const others = [...fixed, ...choices];
+    const [safe, ...later] = supplyAfter(others, days.length - index);
+    const best = choose(day, others);
+    const leavesEnough = best && supplyAfter([...others, best], later.length).length === later.length;
+    const choice = leavesEnough ? best : safe && choose(day, others, safe);
+    if (choice) choices.push(choice);
+  }
+  return choices;
+};
+
+/** The pairs of days in which the first would gain by having a piece of the second's, the greatest gain first. */
+const rivalries = (choices: Choice[], fixed: Wearing[]): [OpenDay, OpenDay][] => {
+  const claims = choices.flatMap(({ day, look }) => {
+    const ideal = choose(day, fixed)?.look ?? look;
+    const regret = day.search.scorer.score(ideal) - day.search.scorer.score(look);
+    const wanted = difference(ideal, look);
+    const holders = choices.filter(
+      (other) => other.day !== day && other.look.some((garment) => wanted.includes(garment)),
+    );
+    // What the holder would lose by taking this day's look in exchange.
+    return holders.map(({ day: holder, look: held }) => ({
+      day,
+      holder,
+      gain: regret - Math.min(regret, holder.search.scorer.score(held) - holder.search.scorer.score(look)) * 0.8,
+    }));
+  });
+  return orderBy(
+    claims.filter(({ gain }) => gain > 0.05),
+    ['gain'],
+    ['desc'],
+  )
+    .slice(0, mostTrades)
+    .map(({ day, holder }) => [day, holder]);
+};
+
+/**
+ * Looks for the open days, solved together: as many days as the rules allow are filled, and then days trade pieces
+ * while that raises the week's total, so that the only coat goes to the coldest days and not to the first.
+ */
+export const solveWeek = (days: OpenDay[], fixed: Wearing[]): Wearing[] => {
+  const total = (week: Choice[]): number =>
+    sumBy(week, ({ day, look }) => day.search.scorer.score(look)) - totalRepeatCost(fixed, week);
+
+  let choices = fill(days, fixed);
+  for (const [day, holder] of rivalries(choices, fixed)) {
+    const rest = choices.filter((choice) => choice.day !== day && choice.day !== holder);
+    const first = choose(day, [...fixed, ...rest]);
+    const second = first && choose(holder, [...fixed, ...rest, first]);
+    if (second && total([...rest, first, second]) > total(choices)) choices = [...rest, first, second];
+  }
+  return choices;
+};
