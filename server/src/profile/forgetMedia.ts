@@ -4,7 +4,7 @@ import { lockOwner } from '../sync/ownerLock.ts';
 import { profiles } from './tables.ts';
 
 /** Takes an image that is being deleted off the member's profile, on every phone. */
-export const forgetProfileMedia = async (tx: Tx, ownerId: string, url: string): Promise<void> => {
+export const forgetProfileMedia = async (tx: Tx, { ownerId, url }: { ownerId: string; url: string }): Promise<void> => {
   const { version } = await lockOwner(tx, ownerId);
   const { avatarUrl, tryOnPhotoUrl } = profiles;
   await tx

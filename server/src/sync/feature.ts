@@ -2,6 +2,7 @@ import { getTableColumns, sql } from 'drizzle-orm';
 import { registry, syncedTypes } from '@pleat/core/sync/registry';
 import { activityRoutes } from '../activity/routes.ts';
 import type { Feature } from '../feature.ts';
+import { forgetProfileMedia } from '../profile/forgetMedia.ts';
 import { syncRoutes } from './routes.ts';
 import { storage } from './storage.ts';
 import { forgetOldWrites } from './write.ts';
@@ -13,6 +14,7 @@ export const syncFeature: Feature = {
   },
   jobs: { forgetOldWrites },
   cron: { forgetOldWrites: '40 3 * * *' },
+  onMediaErased: forgetProfileMedia,
   // A deleted record lets go of its photos. The sweep's grace period is the time that it has to come back with them.
   mediaInUse: syncedTypes.flatMap((type) => {
     const { table } = storage[type];

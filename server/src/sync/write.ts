@@ -1,9 +1,10 @@
-import { eq, lt } from 'drizzle-orm';
 import dayjs from 'dayjs';
+import { eq, lt } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
 import { type Edit, isLive, mergeDeletion, mergeEdit } from '@pleat/core/sync/merge';
 import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
 import { clampStamp, stampAfter } from '@pleat/core/sync/stamps';
+import { assertMayChange } from '../access/gate.ts';
 import { pieceHooks } from '../closet/hooks.ts';
 import type { Context } from '../context.ts';
 import { ApiError, forbidden } from '../http/errors.ts';
@@ -42,7 +43,7 @@ const heldRecord = async <T extends SyncedType>(
     .where(eq(table.id, id));
   if (!row) return undefined;
   const { owner, ...held } = row;
-  if (owner !== ownerId) throw forbidden();
+  assertMayChange(ownerId, { ownerId: owner });
   return held as RecordOf<T>;
 };
 
