@@ -10,7 +10,7 @@ const envelope = z.object({
     .array(z.string().max(40))
     .max(20)
     .optional()
-    .describe('Required fields that this edit did not change. An existing record keeps its own values for them.'),
+    .describe('Required fields that this edit did not change. With it, an older write keeps what no later one set.'),
 });
 export type WriteBody<T extends SyncedType> = Partial<FieldsOf<T>> & z.infer<typeof envelope>;
 

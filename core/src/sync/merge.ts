@@ -5,7 +5,10 @@ export type Edit<T extends SyncedType> = {
   id: string;
   updatedAt: string;
   fields: Partial<FieldsOf<T>>;
-  /** Fields that are here only because every write must carry them. An existing record keeps its own. */
+  /**
+   * Fields that are here only because every write must carry them. An existing record keeps its own. An edit without
+   * this list does not say what it changed, so it stands for the whole record.
+   */
   untouched?: string[];
 };
 
@@ -37,13 +40,15 @@ const takeLatest = <T extends SyncedType>(type: T, held: RecordOf<T>, sent: Valu
 
 /** The record after an edit. An edit later than the record's deletion brings it back. */
 export const mergeEdit = <T extends SyncedType>(type: T, held: RecordOf<T> | undefined, edit: Edit<T>): RecordOf<T> => {
-  const { id, updatedAt, untouched = [] } = edit;
+  const { id, updatedAt, untouched } = edit;
   const { defaults, resetByDeletion } = registry[type];
   if (!held) {
     const created = { id, createdAt: updatedAt, updatedAt, deletedAt: null, editedAt: {} };
     return { ...defaults, ...edit.fields, ...created } as RecordOf<T>;
   }
-  const touched = Object.fromEntries(Object.entries(edit.fields).filter(([field]) => !untouched.includes(field)));
+  if (!untouched && updatedAt < held.updatedAt) return held;
+
+  const touched = Object.fromEntries(Object.entries(edit.fields).filter(([field]) => !untouched?.includes(field)));
   const merged = takeLatest(type, held, touched, updatedAt);
   const revived = held.deletedAt !== null && updatedAt > held.deletedAt;
   return held.deletedAt === null

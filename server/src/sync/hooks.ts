@@ -13,7 +13,7 @@ export type Hooks<T extends SyncedType> = {
     before: RecordOf<T> | undefined,
     merged: RecordOf<T>,
     edit: Edit<T>,
-  ) => Promise<RecordOf<T>>;
+  ) => RecordOf<T> | Promise<RecordOf<T>>;
   /** Follows every write that changed the record, deletions included. */
   afterSave?: (writing: Writing, before: RecordOf<T> | undefined, after: RecordOf<T>) => Promise<void>;
 };

@@ -51,9 +51,12 @@ test.each([
   expect((await ana.read('/pieces')).items).toEqual([]);
 });
 
-test('an older write loses, whatever its UTC offset, and gets the winner back', async () => {
-  const piece = await ana.savePiece({ name: 'Later', updatedAt: '2026-05-01T12:00:00Z' });
-  expect(await ana.savePiece({ id: piece.id, name: 'Earlier', updatedAt: '2026-05-01T13:00:00+02:00' })).toEqual(piece);
+test('an older plain write loses whole, whatever its UTC offset, and gets the winner back', async () => {
+  const { id } = await ana.savePiece();
+  const piece = await ana.savePiece({ id, name: 'Later', updatedAt: '2026-05-01T12:00:00Z' });
+  expect(await ana.savePiece({ id, name: 'Earlier', favorite: true, updatedAt: '2026-05-01T13:00:00+02:00' })).toEqual(
+    piece,
+  );
 });
 
 test('a rename from a stale phone leaves a look private', async () => {
