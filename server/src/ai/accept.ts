@@ -40,7 +40,12 @@ const claimPlace = async (tx: Tx, ownerId: string, queue: AiQueue): Promise<Date
 const enqueue = async (tx: Tx, session: AiSessionRow | undefined): Promise<AiSession> => {
   if (!session) throw notFound();
   // The queue tries again only when the database itself failed: a kind's own failure ends the session.
-  await addJob(tx, aiJobName(session.queue), { id: session.id, attempt: session.attempt }, { maxAttempts: 3 });
+  await addJob(
+    tx,
+    aiJobName(session.queue),
+    { id: session.id, attempt: session.attempt },
+    { maxAttempts: 3, key: session.id },
+  );
   return showSession(session);
 };
 

@@ -26,18 +26,27 @@ const refused = (code: string, message: string): ApiError => new ApiError(422, c
 const expired = (): ApiError =>
   refused('expired_code', 'That code has expired or was already used. Ask for a new one.');
 
-/** A new code for the address, in place of any earlier one. */
-export const issueCode = async (context: Context, address: string, clientAddress: string): Promise<string> => {
+/** Delivers a new code in place of any earlier one. A failed delivery costs the address nothing. */
+export const issueCode = async (
+  context: Context,
+  address: string,
+  clientAddress: string,
+  deliver: (code: string) => Promise<void>,
+): Promise<void> => {
   await spend(context, perClient, clientAddress);
-  await spend(context, perAddress, hashSecret(address));
+  const refund = await spend(context, perAddress, hashSecret(address));
 
   const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
+  await deliver(code).catch(async (error: unknown) => {
+    await refund();
+    throw error;
+  });
+
   const fresh = { codeHash: hashCode(address, code), tries: 0, expiresAt: dayjs().add(codeMinutes, 'minute').toDate() };
   await context.db
     .insert(loginCodes)
     .values({ address, ...fresh })
     .onConflictDoUpdate({ target: loginCodes.address, set: fresh });
-  return code;
 };
 
 export const redeemCode = async (db: Db, address: string, code: string): Promise<void> => {

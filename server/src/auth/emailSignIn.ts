@@ -4,8 +4,7 @@ import { ApiError } from '../http/errors.ts';
 import { signInAs } from './accounts.ts';
 import { issueCode, redeemCode } from './codes.ts';
 
-export const mailCode = async (context: Context, email: string, clientAddress: string): Promise<void> => {
-  const code = await issueCode(context, email, clientAddress);
+const send = async (context: Context, email: string, code: string): Promise<void> => {
   const text = [
     `Your code for signing in to Pleat is ${code}.`,
     `It works once, for ${codeMinutes} minutes. If you didn't ask for it, you can ignore this message.`,
@@ -15,6 +14,9 @@ export const mailCode = async (context: Context, email: string, clientAddress: s
     throw new ApiError(503, 'mail_failed', 'We could not send the code. Check the address and try again.');
   });
 };
+
+export const mailCode = (context: Context, email: string, clientAddress: string): Promise<void> =>
+  issueCode(context, email, clientAddress, (code) => send(context, email, code));
 
 export const verifyMailedCode = async (
   { db }: Context,

@@ -6,8 +6,8 @@ import { rateLimits } from './tables.ts';
 
 export type RateLimit = { name: string; points: number; seconds: number; message: string };
 
-/** Counts one use by `key`, across all processes, and refuses with 429 past the limit. */
-export const spend = async ({ db }: Context, limit: RateLimit, key: string): Promise<void> => {
+/** Counts one use by `key`, across all processes, and refuses with 429 past the limit. Gives a way to undo it. */
+export const spend = async ({ db }: Context, limit: RateLimit, key: string): Promise<() => Promise<unknown>> => {
   const limiter = new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
@@ -23,6 +23,7 @@ export const spend = async ({ db }: Context, limit: RateLimit, key: string): Pro
     const resetAt = new Date(Date.now() + refusal.msBeforeNext).toISOString();
     throw new ApiError(429, 'rate_limited', limit.message, { resetAt });
   });
+  return () => limiter.reward(key);
 };
 
 export const forgetLapsedLimits = async ({ db }: Context): Promise<void> => {

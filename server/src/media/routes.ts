@@ -20,13 +20,10 @@ const uploads: RateLimit = {
 };
 
 const receiveFile = async (request: FastifyRequest): Promise<Buffer> => {
-  const file = await request
-    .file()
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      if (!(error instanceof request.server.multipartErrors.RequestFileTooLargeError)) return undefined;
-      throw new ApiError(413, 'too_large', `A photo can be ${limits.photoBytes / 2 ** 20} MB at most.`);
-    });
+  const part = await request.file().catch(() => undefined);
+  const file = await part?.toBuffer().catch(() => undefined);
+  if (part?.file.truncated)
+    throw new ApiError(413, 'too_large', `A photo can be ${limits.photoBytes / 2 ** 20} MB at most.`);
   if (!file) throw invalid('file', 'Send one photo as the part "file" of a multipart form.');
   return file;
 };
