@@ -1,5 +1,7 @@
 import { networkInterfaces } from 'node:os';
 import { runUntilStopped } from '@pleat/server/lifecycle';
+import { testLogins } from './seed/logins.ts';
+import { seed } from './seed/seed.ts';
 import { startBrowserApp } from './server/browserApp.ts';
 import { type DevServer, startDevServer } from './server/devServer.ts';
 
@@ -15,7 +17,9 @@ Pleat is running.
   API       ${server.url} (database ${server.database})
   Mailbox   ${server.mailPageUrl}
 
-Sign in with any address. Its code is printed here and shown in the mailbox.
+Sign in with any address, or with a test login. The code is printed here and shown in the mailbox.
+
+${testLogins.map(({ email, displayName }) => `  ${email.padEnd(24)}${displayName}`).join('\n')}
 
 On a phone in the same network: restart with HOST=0.0.0.0, and in a second terminal run
 
@@ -24,7 +28,7 @@ On a phone in the same network: restart with HOST=0.0.0.0, and in a second termi
 
 await runUntilStopped(async () => {
   const server = await startDevServer();
-  const appUrl = await startBrowserApp(Number(process.env.APP_PORT || 8081));
+  const [appUrl] = await Promise.all([startBrowserApp(Number(process.env.APP_PORT || 8081)), seed(server.context)]);
   console.log(directions(server, appUrl));
   return server.stop;
 });

@@ -7,6 +7,7 @@ import type { Feature } from '@pleat/server/feature';
 import { createServer } from '@pleat/server/server';
 import { type Services, servicesFrom } from '@pleat/server/services';
 import { type Environment, readSettings } from '@pleat/server/settings';
+import { serveOnLoopback } from '../../dev/server/loopback.ts';
 import { startMailbox } from '../../dev/server/mailbox.ts';
 import { startSampleWeather } from '../../dev/server/sampleWeather.ts';
 import { signInWithoutCode, type TestLogin } from '../../dev/server/testLogin.ts';
@@ -27,12 +28,15 @@ export const startTestServer = async ({ services, env, features, sampleWeather }
   const database = await createTestDatabase();
   const mailbox = await startMailbox();
   const weather = sampleWeather ? await startSampleWeather() : undefined;
+  // Tests use the weights that are on the machine, and download none.
+  const emptyHub = await serveOnLoopback((_request, response) => response.writeHead(404).end());
   const folder = await mkdtemp(join(tmpdir(), 'pleat-test-'));
   const environment = {
     DATABASE_URL: database.url,
     SMTP_URL: mailbox.smtpUrl,
     MAIL_FROM: 'Pleat <hello@pleat.test>',
     MEDIA_DIR: join(folder, 'media'),
+    MODEL_HUB_URL: emptyHub.url,
     PORT: '0',
     LOG_LEVEL: 'error',
     ...env,
@@ -79,7 +83,13 @@ export const startTestServer = async ({ services, env, features, sampleWeather }
     },
     stop: async () => {
       await server.stop();
-      await Promise.all([database.drop(), mailbox.stop(), weather?.stop(), rm(folder, { recursive: true })]);
+      await Promise.all([
+        database.drop(),
+        mailbox.stop(),
+        emptyHub.stop(),
+        weather?.stop(),
+        rm(folder, { recursive: true }),
+      ]);
     },
   };
 };

@@ -35,19 +35,17 @@ const furnish = async (member: TestMember, words: string) => {
   };
   for (const [kind, body] of Object.entries(bodies))
     expect((await member.put(`/${kind}/${ids[kind]}`, body)).status).toBe(200);
-  await server.db
-    .insert(aiSessions)
-    .values({
-      id: ids.ai,
-      ownerId: member.user.id,
-      kind: 'chat',
-      queue: 'styling',
-      status: 'failed',
-      input: { text: words },
-      output: { text: words },
-      deadline: new Date(),
-      countsUntil: new Date(),
-    });
+  await server.db.insert(aiSessions).values({
+    id: ids.ai,
+    ownerId: member.user.id,
+    kind: 'chat',
+    queue: 'styling',
+    status: 'failed',
+    input: { text: words },
+    output: { text: words },
+    deadline: new Date(),
+    countsUntil: new Date(),
+  });
   return { ids: { ...ids, media: imageUrl.split('/').at(-1), member: member.user.id }, bodies, imageUrl };
 };
 
@@ -58,7 +56,7 @@ const pathTo = (url: string, id: string) => url.replaceAll(/:\w+/g, id);
 
 const ownersRows = async () => {
   const tables = await server.db.execute<{ tablename: string }>(
-    sql`select tablename from pg_tables where schemaname = 'public'`,
+    sql`select tablename from pg_tables where schemaname = 'public' and tablename not in ('places', 'place_names')`,
   );
   const selects = tables.rows.map(
     ({ tablename }) => sql`select to_jsonb(t) as row from ${sql.identifier(tablename)} t`,
