@@ -1,22 +1,22 @@
+import type { MediaSize } from '@pleat/core/api/media';
 import { useEffect, useMemo, useState } from 'react';
-import type { ImageSize } from '../services/api/client.ts';
 import type { ImageSource } from '../services/device/Device.ts';
 import { isLocalPhoto } from '../services/device/localPhoto.ts';
 import type { Services } from '../services/services.ts';
 import { useOnline } from './useOnline.ts';
 import { useServices } from './useServices.ts';
 
-const peek = ({ api, device }: Services, url: string, size: ImageSize): ImageSource | undefined => {
+const peek = ({ api, device }: Services, url: string, size: MediaSize): ImageSource | undefined => {
   if (isLocalPhoto(url)) return undefined;
   const image = api.image(url, size);
   return image.headers ? device.images.peek(image) : image;
 };
 
-const load = async ({ api, device }: Services, url: string, size: ImageSize): Promise<ImageSource> =>
+const load = async ({ api, device }: Services, url: string, size: MediaSize): Promise<ImageSource> =>
   isLocalPhoto(url) ? { uri: await device.photos.read(url) } : device.images.load(api.image(url, size));
 
 /** An expo-image source for server media, a photo kept on the phone or a plain URI. */
-export const useImageSource = (url: string | null | undefined, wanted: ImageSize): ImageSource | undefined => {
+export const useImageSource = (url: string | null | undefined, wanted: MediaSize): ImageSource | undefined => {
   const services = useServices();
   const online = useOnline();
   // Only thumbnails are sure to be on the phone.

@@ -1,20 +1,13 @@
+import { userSchema, type User } from '@pleat/core/api/auth';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiError } from '../services/api/ApiError.ts';
 import type { Device } from '../services/device/Device.ts';
 
-const memberSchema = z.object({
-  id: z.string(),
-  displayName: z.string(),
-  email: z.string().nullish(),
-  role: z.string().default('member'),
-});
-export type Member = z.infer<typeof memberSchema>;
-
 const savedSchema = z.object({
   /** An expired session keeps its member, whose database and queue wait on the phone for the next sign-in. */
   status: z.enum(['signedOut', 'signedIn', 'expired', 'suspended']),
-  user: memberSchema.optional(),
+  user: userSchema.optional(),
   token: z.string().optional(),
   /** Tokens that were signed out of and that the server has yet to revoke. */
   unrevoked: z.array(z.string()).default([]),
@@ -24,7 +17,7 @@ type Saved = z.infer<typeof savedSchema>;
 export interface SessionState extends Saved {
   restored: boolean;
   restore: () => Promise<void>;
-  signIn: (token: string, user: Member) => Promise<void>;
+  signIn: (token: string, user: User) => Promise<void>;
   signOut: () => Promise<void>;
   markRevoked: (token: string) => Promise<void>;
   noteRefusal: (error: ApiError, token: string | undefined) => void;
@@ -44,8 +37,14 @@ export const createSessionStore = ({ vault, reportError }: Pick<Device, 'vault' 
       unrevoked: [],
       restored: false,
       restore: async () => {
-        const secret = await vault.read();
-        set({ ...savedSchema.safeParse(JSON.parse(secret ?? '{}')).data, restored: true });
+        try {
+          const secret = await vault.read();
+          if (secret !== null) set(savedSchema.parse(JSON.parse(secret)));
+        } catch (error) {
+          // Signing in again opens the same database, so an unreadable vault loses nothing.
+          reportError(error);
+        }
+        set({ restored: true });
       },
       signIn: (token, user) => save({ status: 'signedIn', token, user }),
       signOut: () => {

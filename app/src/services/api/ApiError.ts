@@ -19,3 +19,9 @@ export class ApiError extends Error {
     return this.status < 500 ? 'refused' : 'server';
   }
 }
+
+/** The server understood and said no, so asking again in the same way will not help. */
+export const isRefusal = (error: unknown): error is ApiError & { kind: 'refused' } =>
+  error instanceof ApiError && error.kind === 'refused';
+
+export const unreachable = (): ApiError => new ApiError(0, 'unreachable', 'The server could not be reached.');

@@ -1,7 +1,9 @@
+import { errorSchema } from '@pleat/core/api/errors';
+import { storedImageSchema, type MediaSize, type StoredImage } from '@pleat/core/api/media';
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { ImageSource } from '../device/Device.ts';
-import { ApiError } from './ApiError.ts';
+import { ApiError, unreachable } from './ApiError.ts';
 import { sendForm, type Transport } from './sendForm.ts';
 
 export interface CallOptions {
@@ -15,11 +17,6 @@ export interface UploadOptions extends CallOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export type ImageSize = 'thumb' | 'full';
-
-const uploadedSchema = z.object({ id: z.string(), url: z.string() });
-const errorSchema = z.looseObject({ code: z.string(), message: z.string() });
-
 /** The schema of a reply whose body does not matter. */
 export const noReply = z.unknown().transform((): void => undefined);
 
@@ -30,9 +27,9 @@ export interface ApiClient {
   post: CallWithBody;
   put: CallWithBody;
   delete: (path: string, options?: CallOptions) => Promise<void>;
-  upload: (file: Blob, options?: UploadOptions) => Promise<z.infer<typeof uploadedSchema>>;
+  upload: (file: Blob, options?: UploadOptions) => Promise<StoredImage>;
   /** Where an image is and how to ask for it. Only Pleat's own server is sent the token. */
-  image: (url: string, size: ImageSize) => ImageSource;
+  image: (url: string, size: MediaSize) => ImageSource;
 }
 
 export interface ApiSettings {
@@ -68,7 +65,7 @@ const readReply = <T>(status: number, text: string, schema: z.ZodType<T>): T | A
   if (!refusal.success) {
     // A proxy's own size limit refuses the same request every time.
     if (status === 413) return new ApiError(status, 'too_large', 'This is too large for the server.');
-    return new ApiError(0, 'unreachable', 'The server could not be reached.');
+    return unreachable();
   }
   const { code, message, ...details } = refusal.data;
   return new ApiError(status, code, message, details);
@@ -112,7 +109,7 @@ export const createApiClient = ({ baseUrl, token, onRefusal, transport }: ApiSet
       if (signal?.aborted) throw cancelled();
       throw controller.signal.aborted
         ? new ApiError(0, 'timeout', 'The server took too long to answer.')
-        : new ApiError(0, 'unreachable', 'The server could not be reached.');
+        : unreachable();
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);
@@ -131,7 +128,7 @@ export const createApiClient = ({ baseUrl, token, onRefusal, transport }: ApiSet
     upload: (file, options) => {
       const form = new FormData();
       form.append('file', file);
-      return call('POST', '/media', form, uploadedSchema, { timeoutMs: 60_000, ...options });
+      return call('POST', '/media', form, storedImageSchema, { timeoutMs: 60_000, ...options });
     },
     image: (url, size) => {
       const uri = url.startsWith('/') ? baseUrl + url : url;

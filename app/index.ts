@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './App.tsx';
+import { createPhoneDevice } from './src/services/device/phoneDevice.ts';
+
+const device = createPhoneDevice({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL,
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+});
+
+registerRootComponent(createApp(device));

@@ -1,0 +1,44 @@
+export interface BlobStore {
+  put: (key: string, blob: Blob) => Promise<void>;
+  has: (key: string) => Promise<boolean>;
+  get: (key: string) => Promise<Blob>;
+  /** An object URL, made once per key. */
+  uriOf: (key: string) => Promise<string>;
+  knownUriOf: (key: string) => string | undefined;
+  remove: (key: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+/** Stands in for a folder of files, in the browser's cache storage, which survives reloads. */
+export const createBlobStore = (name: string): BlobStore => {
+  const uris = new Map<string, string>();
+  const pathOf = (key: string): string => `/${encodeURIComponent(key)}`;
+  const find = (key: string): Promise<Response | undefined> => caches.match(pathOf(key), { cacheName: name });
+
+  const get = async (key: string): Promise<Blob> => {
+    const stored = await find(key);
+    if (!stored) throw new Error(`${key} is not stored in this browser`);
+    return stored.blob();
+  };
+
+  return {
+    get,
+    put: async (key, blob) => (await caches.open(name)).put(pathOf(key), new Response(blob)),
+    has: async (key) => (await find(key)) !== undefined,
+    uriOf: async (key) => {
+      const uri = uris.get(key) ?? URL.createObjectURL(await get(key));
+      uris.set(key, uri);
+      return uri;
+    },
+    knownUriOf: (key) => uris.get(key),
+    remove: async (key) => {
+      uris.delete(key);
+      await (await caches.open(name)).delete(pathOf(key));
+    },
+    clear: async () => {
+      uris.forEach((uri) => URL.revokeObjectURL(uri));
+      uris.clear();
+      await caches.delete(name);
+    },
+  };
+};

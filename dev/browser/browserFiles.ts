@@ -1,0 +1,49 @@
+import type { ImageCache, ImageSource, PhotoFiles } from '@pleat/app/src/services/device/Device.ts';
+import { localPhotoAddress, localPhotoName } from '@pleat/app/src/services/device/localPhoto.ts';
+import { createBlobStore } from './blobStore.ts';
+
+const photos = createBlobStore('photos');
+const images = createBlobStore('images');
+
+const download = async ({ uri, headers }: ImageSource): Promise<Blob> => {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) throw new Error(`${uri} answered ${response.status}`);
+  return response.blob();
+};
+
+export const browserPhotos: PhotoFiles = {
+  keep: async (uri) => {
+    const address = localPhotoAddress(crypto.randomUUID());
+    await photos.put(address, await download({ uri }));
+    return address;
+  },
+  read: photos.uriOf,
+  formPart: async (address) => {
+    const blob = await photos.get(address);
+    return new File([blob], localPhotoName(address), { type: blob.type });
+  },
+  remove: photos.remove,
+};
+
+const prefetch = async (image: ImageSource): Promise<void> => {
+  if (!(await images.has(image.uri))) await images.put(image.uri, await download(image));
+};
+
+export const browserImages: ImageCache = {
+  peek: (image) => {
+    const uri = images.knownUriOf(image.uri);
+    return uri === undefined ? undefined : { uri };
+  },
+  load: async (image) => {
+    await prefetch(image);
+    return { uri: await images.uriOf(image.uri) };
+  },
+  prefetch,
+  clear: images.clear,
+};
+
+/** A browser has no share sheet, so the image is downloaded. */
+export const saveImage = (uri: string): Promise<void> => {
+  Object.assign(document.createElement('a'), { href: uri, download: 'pleat' }).click();
+  return Promise.resolve();
+};

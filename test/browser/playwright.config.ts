@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, phoneScreen } from './harness/chromium.ts';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: '../../test-results',
+  globalSetup: './harness/globalSetup.ts',
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    ...phoneScreen,
+    launchOptions,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
