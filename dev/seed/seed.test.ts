@@ -1,15 +1,26 @@
 import { addDays, localDay } from '@pleat/core/dates';
+import { users } from '@pleat/server/auth/tables';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTestServer, type TestServer } from '../../test/support/testServer.ts';
 import { sampleAccounts } from './sampleAccounts.ts';
+import { sampleCalendar } from './sampleCalendar.ts';
 import { seed } from './seed.ts';
+
+vi.mock('./sampleCalendar.ts', { spy: true });
+// Full-size pictures would take most of this file's time.
+vi.mock(import('../garments/drawGarment.ts'), async (original) => {
+  const { drawGarment } = await original();
+  return { drawGarment: (garment) => drawGarment(garment, 32) };
+});
 
 let server: TestServer;
 
 beforeAll(async () => {
   server = await startTestServer();
-  const failingStore = { ...server.context.mediaStore, put: vi.fn().mockRejectedValue(new Error('Disk full')) };
-  await expect(seed({ ...server.context, mediaStore: failingStore })).rejects.toThrow('Disk full');
+  vi.mocked(sampleCalendar).mockImplementationOnce(() => {
+    throw new Error('Interrupted after the pieces and outfits');
+  });
+  await expect(seed(server.context)).rejects.toThrow('Interrupted');
   await seed(server.context);
 });
 afterAll(() => server.stop());
@@ -47,4 +58,9 @@ test('seeding again changes nothing, and a deleted piece stays deleted', async (
   await seed(server.context);
 
   expect((await member.get(`/sync?since=${version}`)).body.items).toEqual([]);
+});
+
+test('suspended logins do not stop the server from starting', async () => {
+  await server.db.update(users).set({ suspended: true });
+  await expect(seed(server.context)).resolves.toBeUndefined();
 });
