@@ -55,7 +55,7 @@ const climateFrom = (source: Climate['source'], weather: Weather): Climate => {
   };
 };
 
-export const climateOf = ({ weather, conditions, date, lat }: Setting, homeLat: number | null): Climate | null => {
+const expectedClimate = ({ weather, conditions, date, lat }: Setting, homeLat: number | null): Climate | null => {
   if (weather) return climateFrom('forecast', weather);
   if (conditions) return climateFrom('stated', typicalWeather[conditions]);
   if (!date) return null;
@@ -64,4 +64,9 @@ export const climateOf = ({ weather, conditions, date, lat }: Setting, homeLat: 
   const usual = climateFrom('season', usualWeather(season, place));
   // A guess disables nothing. In the tropics the calendar's season is not the one to dress for.
   return { ...usual, allowsOuterwear: true, seasons: usual.seasons.includes(season) ? [season] : usual.seasons };
+};
+
+export const climateOf = (setting: Setting, homeLat: number | null): Climate | null => {
+  const climate = expectedClimate(setting, homeLat);
+  return climate && setting.rain ? { ...climate, isWet: true } : climate;
 };

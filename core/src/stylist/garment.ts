@@ -101,7 +101,7 @@ export const garmentOf = (piece: StylePiece): Garment => {
   const colors = piece.colors?.length ? piece.colors : uniq(said.flatMap((part) => part.color ?? []));
   const stated = piece.pattern ?? said.find((part) => part.pattern)?.pattern ?? 'solid';
   const pattern = stated === 'solid' ? null : stated;
-  const materials = piece.material ? [piece.material] : uniq(said.flatMap((part) => part.material ?? []));
+  const materials = uniq([piece, ...said].flatMap((part) => part.material ?? []));
   const implied = kind ? impliedMarks[kind] : undefined;
   const details = uniq<Mark>([...materials, ...(pattern ? [pattern] : []), ...read(cuePhrases)]).filter(
     (mark) => mark !== implied,

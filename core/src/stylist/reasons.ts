@@ -4,6 +4,7 @@ import type { ColorName } from '../vocabulary/terms.ts';
 import { coldBelow, hotFrom } from './climate.ts';
 import { isFinishing, type Garment } from './garment.ts';
 import { pairsOf } from './pairMap.ts';
+import { prefersClosedShoes } from './rules.ts';
 import { degrees, listOf, mention, say } from './say.ts';
 import { editorsEye, harmony } from './score/harmony.ts';
 import { occasionFit } from './score/occasion.ts';
@@ -36,7 +37,7 @@ const suitsOccasion: Reason = ({ setting: { occasion } }, look) => {
 const suitsRain: Reason = ({ climate }, look) => {
   if (!climate?.isWet || look.some(({ openToe }) => openToe)) return undefined;
   const rain =
-    climate.source === 'forecast'
+    climate.source === 'forecast' && prefersClosedShoes(climate.weather)
       ? say('weather.chance', { percent: Math.round(climate.weather.rainChance) })
       : say('weather.rain');
   const pieces = leading(look, rainFit);

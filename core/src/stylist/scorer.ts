@@ -1,4 +1,4 @@
-import { memoize, sumBy } from 'es-toolkit';
+import { memoize, sum, sumBy } from 'es-toolkit';
 import type { Category } from '../vocabulary/terms.ts';
 import { climateOf, type Climate } from './climate.ts';
 import type { Garment } from './garment.ts';
@@ -76,17 +76,18 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
   const outside = climateOf(setting, profile.lat);
   const climate = outside && occasion === 'home' ? indoors(outside) : outside;
   const preferences = preferencesOf(profile, style ?? '');
-  const rotation = date ? rotationOn(stylist, date) : null;
-  const rotationWeight = preferences.aims.includes('variety') ? 1.8 : 1;
-
-  const fits = (garment: Garment): number[] => [
+  const fits = memoize((garment: Garment) => [
     occasionFit(garment, occasion),
     climate ? weatherFit(garment, climate) : 0,
     profileFit(garment, preferences),
-  ];
+  ]);
+  const fit = (garment: Garment): number => sum(fits(garment));
+  const rotation = date ? rotationOn(stylist, date, fit) : null;
+  const rotationWeight = preferences.aims.includes('variety') ? 1.8 : 1;
+
   const piece = memoize((garment: Garment) => {
     const personal = pieceHabit(habits, garment) + rotationWeight * (rotation?.piece(garment) ?? 0);
-    return welcome[garment.category] + shareOfLook[garment.category] * fits(garment).reduce((a, b) => a + b, personal);
+    return welcome[garment.category] + shareOfLook[garment.category] * (fit(garment) + personal);
   });
   const pairsWith = memoize((a: Garment) =>
     memoize((b: Garment) => harmony(a, b) + pairHabit(habits, a, b) + (rotation?.pair(a, b) ?? 0)),

@@ -26,6 +26,8 @@ export type Setting = {
   date?: string;
   weather?: Weather | null;
   conditions?: Conditions | null;
+  /** The member says that it rains, whatever gives the temperature. */
+  rain?: boolean;
   /** Decides the season when the weather is unknown. The home city's by default. */
   lat?: number | null;
   style?: string | null;

@@ -30,13 +30,29 @@ export const wordsOf = (text: string): string[] =>
     .replace(/['’]/g, '')
     .match(/[\p{L}\p{N}]+/gu) ?? [];
 
-const longestPhrase = 5;
+const knownOpeners = new WeakMap<object, Map<string, number>>();
+
+/** For each word that opens a phrase, the length of the longest such phrase. Most words open none. */
+const openersOf = (phrases: ReadonlyMap<string, unknown>): Map<string, number> => {
+  let openers = knownOpeners.get(phrases);
+  if (!openers) {
+    openers = new Map();
+    for (const phrase of phrases.keys()) {
+      const [first = '', ...rest] = phrase.split(' ');
+      openers.set(first, Math.max(openers.get(first) ?? 0, rest.length + 1));
+    }
+    knownOpeners.set(phrases, openers);
+  }
+  return openers;
+};
 
 /** The phrases among `words`, left to right; the longest wins where several start together. */
 export const findPhrases = <T>(words: string[], phrases: ReadonlyMap<string, T>): Found<T>[] => {
   const found: Found<T>[] = [];
+  const openers = openersOf(phrases);
   for (let start = 0; start < words.length; start++) {
-    for (let end = Math.min(words.length, start + longestPhrase); end > start; end--) {
+    const longest = openers.get(words[start] ?? '') ?? 0;
+    for (let end = Math.min(words.length, start + longest); end > start; end--) {
       const value = phrases.get(words.slice(start, end).join(' '));
       if (value === undefined) continue;
       found.push({ start, end, value });

@@ -1,11 +1,12 @@
-import { groupBy, mapValues, meanBy } from 'es-toolkit';
+import { clamp, groupBy, memoize, sumBy } from 'es-toolkit';
+import { isDirtiedByWear } from '../../wear/pieceWear.ts';
 import type { Garment } from '../garment.ts';
 import { PairMap } from '../pairMap.ts';
 import { signaturePairs } from '../rules.ts';
 import type { Stylist } from '../stylist.ts';
 
 export type Rotation = {
-  /** Positive for a piece that has rested longer than others of its category. */
+  /** Positive for a piece that has rested longer than its rivals. */
   piece: (garment: Garment) => number;
   /** Negative for two pieces that would repeat a look worn or planned near the date. */
   pair: (a: Garment, b: Garment) => number;
@@ -23,7 +24,14 @@ const luck = (id: string, day: number): number => {
   return (0.1 * hash) / 2 ** 31;
 };
 
-export const rotationOn = (stylist: Stylist, date: string): Rotation => {
+/** Pieces take turns with those that could do their job. The only scarf has no rival, so it is never rested. */
+const rivalry = ({ category, spot, warmth, kind }: Garment): string => {
+  if (isDirtiedByWear(category)) return 'clothes';
+  return category === 'accessory' && (warmth >= 4 || kind === 'tie') ? spot : category;
+};
+
+/** `fit` is how well a piece suits the day. One that does not suit it gains nothing by having rested. */
+export const rotationOn = (stylist: Stylist, date: string, fit: (garment: Garment) => number): Rotation => {
   const today = dayNumber(date);
   const nearness = (day: string): number => Math.max(0, 1 - Math.abs(today - dayNumber(day)) / memoryDays);
 
@@ -37,17 +45,26 @@ export const rotationOn = (stylist: Stylist, date: string): Rotation => {
     for (const [a, b] of signaturePairs(stylist.garments(usedIds))) recentLooks.add(a.id, b.id);
   }
 
-  const fatigue = ({ id, piece }: Garment): number =>
-    1.3 * Math.tanh(0.7 * (exposure.get(id) ?? (piece.lastWornOn ? nearness(piece.lastWornOn) : 0))) +
-    0.2 * Math.tanh((piece.wearCount ?? 0) / 10);
-  // Measured against the category, or else a member who wears a bag daily would stop being offered one.
-  const usual: Partial<Record<string, number>> = mapValues(
-    groupBy(stylist.wearable, ({ category }) => category),
-    (garments) => meanBy(garments, fatigue),
-  );
+  const fatigue = ({ id, piece }: Garment): number => {
+    const seen = exposure.get(id) ?? (piece.lastWornOn ? nearness(piece.lastWornOn) : 0);
+    return Math.min(0.9, 3 * seen) + Math.min(2, 0.5 * seen) + Math.min(0.2, (piece.wearCount ?? 0) / 50);
+  };
+  const eligibility = (garment: Garment): number => clamp(2 + 2 * fit(garment), 0.01, 1);
+  const rivals = groupBy(stylist.wearable, rivalry);
+  const fatigueAmong = memoize((group: string) => {
+    const garments = rivals[group] ?? [];
+    return {
+      usual:
+        sumBy(garments, (garment) => eligibility(garment) * fatigue(garment)) / (sumBy(garments, eligibility) || 1),
+      most: garments.reduce((most, garment) => Math.max(most, fatigue(garment)), 0),
+    };
+  });
 
   return {
-    piece: (garment) => (usual[garment.category] ?? 0) - fatigue(garment) + luck(garment.id, today),
+    piece: (garment) => {
+      const { usual, most } = fatigueAmong(rivalry(garment));
+      return usual - most + eligibility(garment) * (most - fatigue(garment)) + luck(garment.id, today);
+    },
     pair: (a, b) => (recentLooks.has(a.id, b.id) ? -2 : 0),
   };
 };

@@ -1,6 +1,6 @@
 import { narrowerKinds } from '../../vocabulary/synonyms.ts';
 import type { Garment } from '../garment.ts';
-import trained from './tasteWeights.json' with { type: 'json' };
+import trained from './taste.weights.json' with { type: 'json' };
 
 export type TasteWeights = {
   tokens: string[];
@@ -15,11 +15,22 @@ export type PairScore = (a: Garment, b: Garment) => number;
 const families = Object.entries(narrowerKinds);
 
 /** What the learned taste knows about a piece. */
-export const tasteTokens = ({ category, kind, marks, colors, formality, warmth }: Garment): string[] => [
+export const tasteTokens = ({
+  category,
+  kind,
+  marks,
+  colors,
+  accent,
+  pattern,
+  formality,
+  warmth,
+}: Garment): string[] => [
   ...new Set([
     `any ${category}`,
     ...marks,
     ...colors,
+    ...(colors.length > 0 ? [accent ? 'any accent' : 'any neutral'] : []),
+    ...(pattern ? ['any pattern'] : []),
     ...families.filter(([, kinds]) => kind && kinds.includes(kind)).map(([family]) => family),
     `formality ${Math.round(formality)}`,
     `warmth ${warmth}`,
@@ -33,13 +44,17 @@ const shared = <T>(a: T[], b: T[]): number => {
 };
 
 /** Measures of what two pieces have in common, and of how far apart they are. */
-export const likeness: PairScore[] = [
-  (a, b) => Math.min(1, shared(a.colors, b.colors)),
-  (a, b) => (a.pattern && a.pattern === b.pattern ? 1 : 0),
-  (a, b) => Math.min(1, shared(a.materials, b.materials)),
-  (a, b) => Math.min(2, shared(a.ownWords, b.ownWords)),
-  (a, b) => Math.abs(a.formality - b.formality),
-];
+const measures = {
+  color: (a, b) => Math.min(1, shared(a.colors, b.colors)),
+  pattern: (a, b) => (a.pattern && a.pattern === b.pattern ? 1 : 0),
+  material: (a, b) => Math.min(1, shared(a.materials, b.materials)),
+  words: (a, b) => Math.min(2, shared(a.ownWords, b.ownWords)),
+  formalityGap: (a, b) => Math.abs(a.formality - b.formality),
+  sameAccent: (a, b) => (a.accent && a.accent === b.accent ? 1 : 0),
+  rivalAccents: (a, b) => (a.accent && b.accent && a.accent !== b.accent ? 1 : 0),
+  marks: (a, b) => shared(a.marks, b.marks),
+} satisfies Record<string, PairScore>;
+export const likeness: PairScore[] = Object.values(measures);
 
 export const pairIndex = (i: number, j: number): number =>
   i > j ? ((i * (i + 1)) >> 1) + j : ((j * (j + 1)) >> 1) + i;
