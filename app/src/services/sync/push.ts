@@ -1,6 +1,7 @@
 import { requestFor, type Write } from '@pleat/core/sync/write';
 import { noop, pick } from 'es-toolkit';
-import { type ApiClient, noReply } from '../api/client.ts';
+import { z } from 'zod';
+import type { ApiClient } from '../api/client.ts';
 import type { KeptPhotos } from '../photos/keptPhotos.ts';
 import { localPhotosOf, withMediaUrls } from '../photos/mediaFields.ts';
 import type { QueueEntry } from '../storage/LocalStore.ts';
@@ -20,6 +21,9 @@ export interface PushParts {
 /** Writes go one at a time, and the photos of this many later ones travel meanwhile. */
 const uploadsAhead = 2;
 
+/** The next pull brings the result. This only tells the server's answer from a proxy's. */
+const receipt = z.object({ id: z.string() });
+
 /** A field that rides along untouched takes the server's value, so one refused value does not sink later edits. */
 const withServerValues = ({ replica }: Ledger, write: Write): Write => {
   const row: Record<string, unknown> | undefined = replica.onServer(write.type, write.id);
@@ -31,7 +35,7 @@ const send = async ({ api, photos, signal }: PushParts, write: Write): Promise<v
   await Promise.all(localPhotosOf(write).map(photos.upload));
   const fields = write.fields && withMediaUrls(write.type, write.fields, photos.uploadedUrl);
   const { method, url, body } = requestFor({ ...write, fields } as Write);
-  await (method === 'PUT' ? api.put(url, body, noReply, { signal }) : api.delete(url, { signal }));
+  await (method === 'PUT' ? api.put(url, body, receipt, { signal }) : api.delete(url, { signal }));
 };
 
 /** The entry as the server's answer leaves it. Throws if it is to be sent again later. */

@@ -1,0 +1,32 @@
+import type { Change } from '@pleat/core/sync/registry';
+import type { Checkpoint, KeptPhoto, LocalStore, QueueEntry } from '../../app/src/services/storage/LocalStore.ts';
+
+const asStored = <T>(value: T): T => JSON.parse(JSON.stringify(value));
+
+/** A phone's storage in memory. It outlives `close`, as a file does. */
+export const memoryStore = (): LocalStore => {
+  const rows = new Map<string, Change>();
+  const queue = new Map<number, QueueEntry>();
+  const photos = new Map<string, KeptPhoto>();
+  let checkpoint: Checkpoint | undefined;
+
+  return {
+    load: async () =>
+      asStored({
+        rows: [...rows.values()],
+        queue: [...queue.values()].sort((a, b) => a.position - b.position),
+        photos: [...photos.values()],
+        checkpoint,
+      }),
+    commit: async (given) => {
+      const commit = asStored(given);
+      commit.rows?.forEach((row) => rows.set(`${row.type}/${row.record.id}`, row));
+      commit.queue?.forEach((entry) => queue.set(entry.position, entry));
+      commit.photos?.forEach((photo) => photos.set(photo.address, photo));
+      commit.dropPositions?.forEach((position) => queue.delete(position));
+      commit.dropPhotos?.forEach((address) => photos.delete(address));
+      checkpoint = commit.checkpoint ?? checkpoint;
+    },
+    close: async () => undefined,
+  };
+};
