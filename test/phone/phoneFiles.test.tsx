@@ -1,0 +1,38 @@
+import { File, Paths } from 'expo-file-system';
+import NativeFormData from 'react-native/Libraries/Network/FormData';
+import { phonePhotos } from '@pleat/app/src/services/device/phoneFiles.ts';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+const keepPicked = async () => {
+  const picked = new File(Paths.cache, 'picked.jpg');
+  picked.write('pixels');
+  const address = await phonePhotos.keep(picked.uri);
+  picked.delete();
+  return address;
+};
+
+test('a kept photo outlives the temporary file, under an address that holds no path', async () => {
+  const address = await keepPicked();
+  expect(address).toMatch(/^local:[\w-]+\.jpg$/);
+  expect(await new File(await phonePhotos.read(address)).text()).toBe('pixels');
+});
+
+test("React Native's FormData finds the file and its name in a form part", async () => {
+  const address = await keepPicked();
+  const form = new NativeFormData();
+  form.append('file', await phonePhotos.formPart(address));
+  expect(form.getParts()).toMatchObject([
+    {
+      uri: await phonePhotos.read(address),
+      headers: { 'content-disposition': expect.stringContaining('filename='), 'content-type': 'image/jpeg' },
+    },
+  ]);
+});
+
+test('a removed photo cannot be uploaded, and can be removed again', async () => {
+  const address = await keepPicked();
+  await phonePhotos.remove(address);
+  await phonePhotos.remove(address);
+  await expect(phonePhotos.formPart(address)).rejects.toThrow('no longer on this phone');
+});
