@@ -1,4 +1,5 @@
 import { lensFiles } from '../lens/networks/files.ts';
+import { meaningFiles } from '../stylistChat/meaning/files.ts';
 import { downloadModelFiles } from './modelSet.ts';
 import { readModelSettings } from './settings.ts';
 
@@ -6,7 +7,7 @@ const settings = readModelSettings();
 let shownTenths = -1;
 
 try {
-  await downloadModelFiles(settings, lensFiles, (fraction) => {
+  await downloadModelFiles(settings, [...meaningFiles, ...lensFiles], (fraction) => {
     const tenths = Math.floor(fraction * 10);
     if (tenths > shownTenths) console.log(`Downloading models: ${tenths * 10}%`);
     shownTenths = tenths;
