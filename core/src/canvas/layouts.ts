@@ -1,33 +1,50 @@
 import { partition, sortBy } from 'es-toolkit';
 import type { OutfitItem } from '../records/outfit.ts';
+import { knownSubcategory, type Subcategory } from '../vocabulary/subcategories.ts';
 import type { Category } from '../vocabulary/terms.ts';
 import { boardRatio, unitSide } from './board.ts';
 
 export const layouts = ['flatLay', 'column', 'grid'] as const;
 export type Layout = (typeof layouts)[number];
 
-type Placeable = { id: string; category: Category };
+type Placeable = { id: string; category: Category; subcategory?: string | null };
 type Spot = { piece: Placeable; x: number; y: number; side: number };
 
 const headToToe: Category[] = ['outerwear', 'top', 'dress', 'bottom', 'accessory', 'bag', 'shoes'];
 
-/** Each category's natural size, as a fraction of the board's width. */
-const naturalSide: Record<Category, number> = {
-  outerwear: 0.56,
-  top: 0.54,
-  dress: 0.92,
+/** Natural sizes, as fractions of the board's width. Those over a half are of things taller than they are wide. */
+const categorySides: Record<Category, number> = {
+  outerwear: 0.44,
+  top: 0.46,
+  dress: 0.82,
   bottom: 0.66,
   accessory: 0.22,
   bag: 0.3,
-  shoes: 0.34,
+  shoes: 0.32,
+};
+
+const subcategorySides: Partial<Record<Subcategory, number>> = {
+  shorts: 0.34,
+  'sports shorts': 0.34,
+  'swim shorts': 0.34,
+  'mini skirt': 0.36,
+  skirt: 0.5,
+  'pencil skirt': 0.5,
+  coat: 0.6,
+  'trench coat': 0.6,
+  parka: 0.5,
+};
+
+const sideOf = ({ category, subcategory = null }: Placeable): number => {
+  const known = knownSubcategory(subcategory);
+  return (known && subcategorySides[known]) ?? categorySides[category];
 };
 
 const margin = 0.05;
 const boardHeight = 1 / boardRatio;
 
 /** One piece under another, centred on `x`, shrunk together until they fit the board's height. */
-const stack = (pieces: Placeable[], x: number, widest: number): Spot[] => {
-  const sideOf = (piece: Placeable): number => Math.min(naturalSide[piece.category], widest);
+const stack = (pieces: Placeable[], x: number): Spot[] => {
   const total = pieces.reduce((sum, piece) => sum + sideOf(piece), 0);
   const shrink = Math.min(1, (boardHeight - 2 * margin) / total);
   let bottom = (boardHeight - total * shrink) / 2;
@@ -54,16 +71,14 @@ const grid = (pieces: Placeable[]): Spot[] => {
   });
 };
 
-const column = (pieces: Placeable[]): Spot[] => stack(pieces, 0.5, 0.9);
+const column = (pieces: Placeable[]): Spot[] => stack(pieces, 0.5);
 
 /** The clothes as they are worn, with coat, extras and shoes beside them. */
 const flatLay = (pieces: Placeable[]): Spot[] => {
   const [body, beside] = partition(pieces, ({ category }) => ['top', 'dress', 'bottom'].includes(category));
   if (body.length === 0 || beside.length === 0) return column(pieces);
   const hasCoat = beside.some(({ category }) => category === 'outerwear');
-  return hasCoat
-    ? [...stack(body, 0.3, body.length === 1 ? 0.6 : 0.54), ...stack(beside, 0.76, 0.44)]
-    : [...stack(body, 0.36, 0.72), ...stack(beside, 0.79, 0.32)];
+  return [...stack(body, hasCoat ? 0.3 : 0.35), ...stack(beside, 0.76)];
 };
 
 /** A layout that would draw any piece smaller than this gives way to the grid. */
