@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../../styles/colors.ts';
 import { gutter, space } from '../../styles/metrics.ts';
 
 type Props = { children: ReactNode };
@@ -14,7 +15,16 @@ const FloatingBar = ({ children }: Props): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', left: gutter, right: gutter, bottom: gutter, gap: space.sm },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    padding: gutter,
+    paddingTop: space.sm,
+    gap: space.sm,
+    backgroundColor: colors.page,
+  },
 });
 
 export default FloatingBar;

@@ -1,1 +1,3 @@
-export const stylistRoutes = {};
+import AiOutfitScreen from '../../screens/AiOutfitScreen.tsx';
+
+export const stylistRoutes = { AiOutfit: { screen: AiOutfitScreen, linking: 'ai-outfit' } };
