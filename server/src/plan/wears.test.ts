@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
+import { range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addDays, latestDayOnEarth } from '@pleat/core/dates';
@@ -58,6 +58,14 @@ test('a wash wins over an earlier mark that arrives after it', async () => {
   await ana.savePiece({ id: top.id, laundry: 'clean', updatedAt: minute(60) });
   await ana.savePlan({ outfitId: outfit.id, status: 'worn', updatedAt: minute(50) });
   expect(await reread(top)).toMatchObject({ wearCount: 1, laundry: 'clean' });
+});
+
+test('archiving a dress worn 12 times keeps its history', async () => {
+  const { id, category } = await ana.savePiece({ category: 'dress' });
+  const days = range(12).map((count) => addDays('2025-12-01', count));
+  await Promise.all(days.map((date) => ana.savePlan({ date, pieceIds: [id], status: 'worn' })));
+  const dress = await ana.savePiece({ id, category, archived: true });
+  expect(dress).toMatchObject({ archived: true, wearCount: 12, lastWornOn: '2025-12-12' });
 });
 
 test('a day that has begun nowhere can be planned but not marked', async () => {

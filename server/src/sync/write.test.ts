@@ -174,3 +174,12 @@ test('an outfit keeps its cover through a rename, and loses it when its pieces c
   expect((await ana.saveOutfit(pieces, { id, name: 'Friday' })).coverUrl).toBe(coverUrl);
   expect((await ana.saveOutfit([pieces[0]], { id })).coverUrl).toBeNull();
 });
+
+test('a copy of a public outfit with other shoes is private, and leaves the original alone', async () => {
+  const [top, boots, sandals] = await Promise.all(
+    ['top', 'shoes', 'shoes'].map((category) => ana.savePiece({ category })),
+  );
+  const original = await ana.saveOutfit([top, boots], { visibility: 'public' });
+  expect((await ana.saveOutfit([top, sandals])).visibility).toBe('private');
+  expect(await ana.read(`/outfits/${original.id}`)).toEqual(original);
+});
