@@ -3,7 +3,7 @@ import { limits } from '../limits.ts';
 import { id, stamp, text } from '../records/fields.ts';
 import { subcategories } from '../vocabulary/subcategories.ts';
 import { categories, colorNames, conditions, materials, occasions, patterns } from '../vocabulary/terms.ts';
-import { lookSchema } from './stylist.ts';
+import { lookSchema, missingCategoriesSchema } from './stylist.ts';
 import { forecastSchema } from './weather.ts';
 
 /** A button on an outfit card. Without a `turnId` it applies to the thread's latest look. */
@@ -55,8 +55,8 @@ const replySchema = z.object({
   understood: understoodSchema.optional(),
   /** The pieces that an answer about the closet lists. */
   pieceIds: z.array(z.uuid()).optional(),
-  /** The categories that keep the closet from making a look. */
-  missing: z.array(z.enum(categories)).optional(),
+  /** What keeps the closet from making a look. */
+  lack: missingCategoriesSchema.optional(),
   /** Messages that the member might send next. */
   suggestions: z.array(z.string()).optional(),
 });

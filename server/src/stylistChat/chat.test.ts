@@ -105,7 +105,7 @@ describe('looks', () => {
     expect(await ana.say('Swap a piece')).toMatchObject({ text: 'Which piece should I swap?', names: undefined });
     expect((await ana.say('a wedding on 3/4')).text).toContain('Which month');
     const ben = await chatMember(server, { pieces: [{ name: 'Shirt', category: 'top' }] });
-    expect((await ben.say('dress me for work')).missing).toEqual(['bottom', 'dress', 'shoes']);
+    expect((await ben.say('dress me for work')).lack.missing).toEqual(['bottom', 'dress', 'shoes']);
   });
 
   test.each([

@@ -68,7 +68,7 @@ export const converse = async (context: Context, run: ChatRun): Promise<ChatRepl
   if (intentOf(goal) === 'other') return smallTalk(conversation, goal);
 
   const lack = missingCategories(conversation.stylist.closet.map(({ piece }) => piece));
-  if (lack) return { text: lack.message, missing: lack.missing };
+  if (lack) return { text: lack.message, lack };
 
   const request = await understand(context, conversation, reading);
   const proposal =

@@ -30,6 +30,7 @@ export const connectChatModel = ({ url, name, key }: { url: string; name?: strin
           {
             model: name ?? '',
             temperature: 0.2,
+            // eslint-disable-next-line @typescript-eslint/no-deprecated -- the name that self-hosted servers know
             max_tokens: 400,
             messages: [
               { role: 'system', content: question.instructions },

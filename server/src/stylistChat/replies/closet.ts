@@ -1,6 +1,7 @@
 import { compact, countBy, orderBy, uniq, upperFirst } from 'es-toolkit';
 import type { ChatReply, Wish } from '@pleat/core/api/stylistChat';
 import { idsOf, type Garment } from '@pleat/core/stylist/garment';
+import { missingCategories } from '@pleat/core/stylist/missing';
 import { isWearable } from '@pleat/core/stylist/rules';
 import { listOf, mention } from '@pleat/core/stylist/say';
 import { countsAsWear } from '@pleat/core/wear/marks';
@@ -103,8 +104,7 @@ const answers: Record<ClosetTopic, (question: Question) => ChatReply> = {
 
 export const answerCloset = (conversation: Conversation, topic: ClosetTopic, subjects: Wish[]): ChatReply => {
   const { closet } = conversation.stylist;
-  if (closet.length === 0)
-    return { text: 'Your closet is empty so far.', missing: ['top', 'bottom', 'dress', 'shoes'] };
+  if (closet.length === 0) return { text: 'Your closet is empty so far.', lack: missingCategories([]) ?? undefined };
   if (subjects.length === 0) return answers[topic]({ among: closet, scope: '', conversation });
   const among = uniq(subjects.flatMap((subject) => meantBy(closet, subject)));
   const named = plain(listOf(subjects.map(({ words }) => `“${words}”`)));

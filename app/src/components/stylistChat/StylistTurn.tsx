@@ -1,0 +1,59 @@
+import type { ChatAction, ChatTurn } from '@pleat/core/api/stylistChat';
+import { compact, noop } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProfile, useRecordMap } from '../../hooks/useRecords.ts';
+import { useToday } from '../../hooks/useToday.ts';
+import { space } from '../../styles/metrics.ts';
+import Bubble from '../chat/Bubble.tsx';
+import PieceStrip from '../closet/PieceStrip.tsx';
+import MissingPieces from '../stylist/MissingPieces.tsx';
+import WeatherLine from '../weather/WeatherLine.tsx';
+import LookCard from './LookCard.tsx';
+import ReplyText from './ReplyText.tsx';
+import UnderstoodChips from './UnderstoodChips.tsx';
+
+type Props = { turn: ChatTurn; held: boolean; onAsk: (text: string, action: ChatAction) => void };
+
+const StylistTurn = ({
+  turn: { id, text, understood, look, pieceIds = [], lack },
+  held,
+  onAsk,
+}: Props): ReactElement => {
+  const closet = useRecordMap('piece');
+  const profile = useProfile();
+  const today = useToday();
+  const { lat, lon } = understood?.place ?? profile;
+  const listed = compact(pieceIds.map((pieceId) => closet.get(pieceId)));
+  if (lack) return <MissingPieces missing={lack} onLeave={noop} />;
+  return (
+    <View style={styles.turn}>
+      {understood && <UnderstoodChips understood={understood} />}
+      <Bubble>
+        <ReplyText markdown={text} />
+      </Bubble>
+      {understood?.forecast && understood.date >= today && lat !== null && lon !== null && (
+        <WeatherLine
+          place={{ lat, lon }}
+          name={understood.place?.name ?? profile.homeCity ?? ''}
+          date={understood.date}
+        />
+      )}
+      {look && (
+        <LookCard
+          turnId={id}
+          pieceIds={look.pieceIds}
+          occasion={understood?.occasion ?? 'casual'}
+          date={understood?.date}
+          held={held}
+          onAsk={onAsk}
+        />
+      )}
+      {listed.length > 0 && <PieceStrip pieces={listed} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ turn: { gap: space.sm } });
+
+export default StylistTurn;
