@@ -1,6 +1,7 @@
 export interface BlobStore {
   put: (key: string, blob: Blob) => Promise<void>;
   has: (key: string) => Promise<boolean>;
+  keys: () => Promise<string[]>;
   get: (key: string) => Promise<Blob>;
   /** An object URL, made once per key. */
   uriOf: (key: string) => Promise<string>;
@@ -25,6 +26,10 @@ export const createBlobStore = (name: string): BlobStore => {
     get,
     put: async (key, blob) => (await caches.open(name)).put(pathOf(key), new Response(blob)),
     has: async (key) => (await find(key)) !== undefined,
+    keys: async () => {
+      const requests = await (await caches.open(name)).keys();
+      return requests.map(({ url }) => decodeURIComponent(new URL(url).pathname.slice(1)));
+    },
     uriOf: async (key) => {
       const uri = uris.get(key) ?? URL.createObjectURL(await get(key));
       uris.set(key, uri);

@@ -1,5 +1,6 @@
 import type { ImageCache, ImageSource, PhotoFiles } from '@pleat/app/src/services/device/Device.ts';
 import { localPhotoAddress, localPhotoName } from '@pleat/app/src/services/device/localPhoto.ts';
+import { difference } from 'es-toolkit';
 import { createBlobStore } from './blobStore.ts';
 
 const photos = createBlobStore('photos');
@@ -29,16 +30,24 @@ const prefetch = async (image: ImageSource): Promise<void> => {
   if (!(await images.has(image.uri))) await images.put(image.uri, await download(image));
 };
 
+/** Images on screen are drawn from the store too, so they stay in it until the next visit. */
+const shown = new Set<string>();
+
 export const browserImages: ImageCache = {
   peek: (image) => {
     const uri = images.knownUriOf(image.uri);
     return uri === undefined ? undefined : { uri };
   },
   load: async (image) => {
+    shown.add(image.uri);
     await prefetch(image);
     return { uri: await images.uriOf(image.uri) };
   },
   prefetch,
+  keepOnly: async (wanted) => {
+    const unwanted = difference(await images.keys(), [...shown, ...wanted.map(({ uri }) => uri)]);
+    await Promise.all(unwanted.map(images.remove));
+  },
   clear: images.clear,
 };
 

@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { phonePhotos } from '@pleat/app/src/services/device/phoneFiles.ts';
+import { phoneImages } from '@pleat/app/src/services/device/phoneImages.ts';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
@@ -35,4 +36,15 @@ test('a removed photo cannot be uploaded, and can be removed again', async () =>
   await phonePhotos.remove(address);
   await phonePhotos.remove(address);
   await expect(phonePhotos.formPart(address)).rejects.toThrow('no longer on this phone');
+});
+
+test('a stored thumbnail is drawn from its file, until its record is gone', async () => {
+  const [kept, deleted] = ['1', '2'].map((id) => ({ uri: `https://pleat.test/media/${id}?size=thumb`, headers: {} }));
+  await Promise.all([kept, deleted].map(phoneImages.prefetch));
+  const [keptFile, deletedFile] = [kept, deleted].map((image) => new File(phoneImages.peek(image).uri));
+  expect(deletedFile.exists).toBe(true);
+
+  await phoneImages.keepOnly([kept]);
+  expect([keptFile.exists, deletedFile.exists]).toEqual([true, false]);
+  expect(phoneImages.peek(deleted)).toBe(deleted);
 });

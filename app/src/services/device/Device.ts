@@ -57,6 +57,8 @@ export interface ImageCache {
   load: (image: ImageSource) => Promise<ImageSource>;
   /** Stores the image for offline use, unless it is stored already. */
   prefetch: (image: ImageSource) => Promise<void>;
+  /** Removes every other stored image, so that a deleted photo leaves the phone too. */
+  keepOnly: (images: ImageSource[]) => Promise<void>;
   clear: () => Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { difference, once } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
@@ -36,6 +36,13 @@ export const phoneImages: ImageCache = {
     const stored = new File(folder(), name);
     await download.move(stored, { overwrite: true });
     storedUris().set(name, stored.uri);
+  },
+  keepOnly: (images) => {
+    for (const name of difference([...storedUris().keys()], images.map(nameOf))) {
+      storedUris().delete(name);
+      new File(folder(), name).delete();
+    }
+    return Promise.resolve();
   },
   clear: async () => {
     storedUris().clear();
