@@ -21,8 +21,8 @@ export const startBrowserApp = async (port: number): Promise<string> => {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
   const expo = spawn(process.execPath, [cli, 'start', '--web', '--port', String(port)], {
     cwd: join(import.meta.dirname, '..'),
-    // A browser build needs no Expo account, and the address to open is the one that we print.
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none' },
+    // A browser build needs no Expo account or generated tsconfig, and the address to open is the one that we print.
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', BROWSER: 'none' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   process.once('exit', () => expo.kill());

@@ -1,8 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import type { ProfileHints, SignedIn, User } from '@pleat/core/api/auth';
 import { suspended } from '../access/member.ts';
-import type { Db, Queries, Tx } from '../db/database.ts';
+import type { Db, Tx } from '../db/database.ts';
 import { takeTurn } from '../db/locks.ts';
 import { notFound } from '../http/errors.ts';
 import { createProfile } from '../profile/createProfile.ts';
@@ -12,8 +13,8 @@ import { identities, users } from './tables.ts';
 
 export type Identity = { provider: string; subject: string };
 
-export const readUser = async (db: Queries, id: string): Promise<User> => {
-  const [user] = await db
+const userById = memoize((db: Db) =>
+  db
     .select({
       role: users.role,
       createdAt: users.createdAt,
@@ -23,7 +24,12 @@ export const readUser = async (db: Queries, id: string): Promise<User> => {
     .from(users)
     .innerJoin(profiles, eq(profiles.id, users.id))
     .leftJoin(identities, and(eq(identities.userId, users.id), eq(identities.provider, 'email')))
-    .where(eq(users.id, id));
+    .where(eq(users.id, sql.placeholder('id')))
+    .prepare('user_by_id'),
+);
+
+export const readUser = async (db: Db, id: string): Promise<User> => {
+  const [user] = await userById(db).execute({ id });
   if (!user) throw notFound();
   return { ...user, id, createdAt: user.createdAt.toISOString() };
 };
@@ -37,8 +43,7 @@ const createAccount = async (tx: Tx, identity: Identity, hints: ProfileHints): P
   return id;
 };
 
-/** Opens a session for an identity that has been proven, and an account if it has none. */
-export const signInAs = (db: Db, identity: Identity, hints: ProfileHints = {}): Promise<SignedIn> =>
+const findOrCreateAccount = (db: Db, identity: Identity, hints: ProfileHints): Promise<string> =>
   db.transaction(async (tx) => {
     // Two first sign-ins at once must not make two accounts.
     await takeTurn(tx, identity.provider, identity.subject);
@@ -49,6 +54,11 @@ export const signInAs = (db: Db, identity: Identity, hints: ProfileHints = {}): 
       .where(and(eq(identities.provider, identity.provider), eq(identities.subject, identity.subject)));
     if (known?.suspended) throw suspended();
 
-    const id = known?.id ?? (await createAccount(tx, identity, hints));
-    return { token: await openSession(tx, id), user: await readUser(tx, id) };
+    return known?.id ?? createAccount(tx, identity, hints);
   });
+
+/** Opens a session for an identity that has been proven, and an account if it has none. */
+export const signInAs = async (db: Db, identity: Identity, hints: ProfileHints = {}): Promise<SignedIn> => {
+  const id = await findOrCreateAccount(db, identity, hints);
+  return { token: await openSession(db, id), user: await readUser(db, id) };
+};

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import dayjs from 'dayjs';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Member } from '../access/member.ts';
+import { batched } from '../db/batched.ts';
 import type { Db, Queries } from '../db/database.ts';
 import { hashSecret } from './secrets.ts';
 import { sessions, users } from './tables.ts';
@@ -21,20 +22,22 @@ export const closeSession = async (db: Queries, sessionId: string): Promise<void
   await db.delete(sessions).where(eq(sessions.id, sessionId));
 };
 
-/** Every request asks the database, so that sign-out and suspension are immediate. Hence the prepared statement. */
+/** Every request asks the database and none a cache, so that sign-out and suspension are immediate. */
 export const sessionFinder = (db: Db): ((token: string) => Promise<Member | undefined>) => {
   const query = db
     .select({
       member: { id: users.id, role: users.role, suspended: users.suspended, sessionId: sessions.id },
       expiresAt: sessions.expiresAt,
+      tokenHash: sessions.tokenHash,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
-    .prepare('find_session');
+    .where(and(eq(sessions.tokenHash, sql`any(${sql.placeholder('hashes')})`), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('find_sessions');
+  const find = batched(async (hashes) => new Map((await query.execute({ hashes })).map((row) => [row.tokenHash, row])));
 
   return async (token) => {
-    const [found] = await query.execute({ tokenHash: hashSecret(token) });
+    const found = await find(hashSecret(token));
     if (!found) return undefined;
     const expiresAt = freshExpiry();
     if (dayjs(expiresAt).diff(found.expiresAt, 'day') >= 1) {

@@ -152,6 +152,16 @@ describe('a session', () => {
     }
   });
 
+  test('answers as its own member among many parallel requests', async () => {
+    const members = await Promise.all(range(10).map(() => server.signIn()));
+    const replies = await Promise.all(
+      ['made-up', ...members.map(({ token }) => token)].map((token) =>
+        server.app.inject({ url: '/me', headers: { authorization: `Bearer ${token}` } }),
+      ),
+    );
+    expect(replies.map((reply) => reply.json().id)).toEqual([undefined, ...members.map(({ user }) => user.id)]);
+  });
+
   test('is stored without its token', async () => {
     const { token } = await server.signIn();
     expect(JSON.stringify(await server.db.select().from(sessions))).not.toContain(token);

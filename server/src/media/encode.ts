@@ -17,6 +17,9 @@ const signatures = {
   tiff: /^(49492a00|4d4d002a)/,
 };
 
+// No image is decoded twice, so a cache would only hold memory.
+sharp.cache(false);
+
 // Each image holds one of Node's four I/O threads, and reading stored files needs the others.
 const twoAtATime = pLimit(2);
 

@@ -18,6 +18,7 @@ test.each([
   ['lon', 'London', 'United Kingdom'],
   ['London, Canada', 'London', 'Canada'],
   ['Birmingham, AL', 'Birmingham', 'United States'],
+  ['birmingham alabama', 'Birmingham', 'United States'],
   ['valencia spain', 'Valencia', 'Spain'],
   ['bali', 'Bali', 'Indonesia'],
   ['Maui', 'Maui', 'United States'],

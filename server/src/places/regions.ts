@@ -15,6 +15,7 @@ export const regionNamesByTown = new Map<number, [string, ...string[]]>([
   [2202064, ['Fiji']],
   [2990440, ['French Riviera', "Côte d'Azur"]],
   [2512186, ['Fuerteventura']],
+  [1260607, ['Goa']],
   [2515270, ['Gran Canaria', 'Canary Islands']],
   [3413829, ['Iceland']],
   [5850248, ['Kauai']],

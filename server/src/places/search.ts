@@ -6,6 +6,7 @@ import { ApiError } from '../http/errors.ts';
 import { foldName } from './fold.ts';
 import { hasPlaces } from './load.ts';
 import { placeNames, places } from './tables.ts';
+import { usStates } from './usStates.ts';
 
 const shown = 10;
 /** Enough to hold every town of one name, for a country to choose among. */
@@ -39,8 +40,8 @@ const startingWith = async (db: Db, name: string): Promise<Place[]> => {
 };
 
 const liesIn = ({ region, country, countryCode }: Place, area: string): boolean =>
-  [region ?? '', country, countryCode, ...(everydayCountryNames[countryCode] ?? [])].some((name) =>
-    foldName(name).startsWith(area),
+  [region ?? '', usStates[region ?? ''] ?? '', country, countryCode, ...(everydayCountryNames[countryCode] ?? [])].some(
+    (name) => foldName(name).startsWith(area),
   );
 
 const findNamed = async (db: Db, name: string, area: string): Promise<Place[]> => {
