@@ -31,7 +31,9 @@ export const createBlobStore = (name: string): BlobStore => {
       return requests.map(({ url }) => decodeURIComponent(new URL(url).pathname.slice(1)));
     },
     uriOf: async (key) => {
-      const uri = uris.get(key) ?? URL.createObjectURL(await get(key));
+      const blob = await get(key);
+      // Looked up after the wait, so that two calls at once agree.
+      const uri = uris.get(key) ?? URL.createObjectURL(blob);
       uris.set(key, uri);
       return uri;
     },
