@@ -90,6 +90,14 @@ const PiecePage = ({ piece }: Props): ReactElement => {
           value={piece.laundry}
           onChange={(laundry) => void update({ laundry })}
         />
+        {piece.laundry === 'clean' && !piece.archived && (
+          <Button
+            kind="secondary"
+            icon="creation"
+            label={t('styleIt')}
+            onPress={() => navigation.navigate('AiOutfit', { pieceId: piece.id })}
+          />
+        )}
         <Section title={t('section.details')}>
           <PieceBasics form={form} />
         </Section>
