@@ -1,4 +1,5 @@
 import type { BrowserContext, FileChooser, Locator, Page } from '@playwright/test';
+import { once } from 'es-toolkit';
 import type { SignedIn } from '@pleat/core/api/auth';
 import { apiUrlKey, cameraDeniedKey, sessionKey } from '../../../dev/browser/storageKeys.ts';
 
@@ -15,7 +16,6 @@ const preset = (context: BrowserContext, key: string, value: string) =>
 /** Treats a page, alone in its browser context, as one phone. */
 export const asPhone = async (page: Page, apiUrl: string) => {
   const context = page.context();
-  const apiRequests = `${apiUrl}/**`;
   await preset(context, apiUrlKey, apiUrl);
 
   const errors: string[] = [];
@@ -26,6 +26,11 @@ export const asPhone = async (page: Page, apiUrl: string) => {
   });
 
   // Only the server is cut off. The page stays reachable, as an installed app needs no network to start.
+  // The route is never removed, since a request caught in it at that moment could be left hanging.
+  let offline = false;
+  const intercept = once(() =>
+    context.route(`${apiUrl}/**`, (route) => (offline ? route.abort('internetdisconnected') : route.fallback())),
+  );
   const announceNetworkChange = () => page.evaluate(`navigator.connection.dispatchEvent(new Event('change'))`);
 
   return {
@@ -35,11 +40,12 @@ export const asPhone = async (page: Page, apiUrl: string) => {
     signInAs: ({ token, user }: SignedIn) =>
       preset(context, sessionKey(apiUrl), JSON.stringify({ status: 'signedIn', token, user })),
     goOffline: async () => {
-      await context.route(apiRequests, (route) => route.abort('internetdisconnected'));
+      offline = true;
+      await intercept();
       await announceNetworkChange();
     },
     goOnline: async () => {
-      await context.unroute(apiRequests);
+      offline = false;
       await announceNetworkChange();
     },
     /** Quits the app and opens it again, at the same screen unless a path is given. Offline stays offline. */

@@ -42,7 +42,7 @@ const failureOf = ({ error }: AiSession): ApiError => {
 
 /** Asks the AI and waits for its answer. A refusal, a lost connection and a failed session all throw an ApiError. */
 export const askAi = async <Output>(api: ApiClient, question: AiQuestion<Output>): Promise<Output> => {
-  const { kind, output, signal, onUpdate } = question;
+  const { output, signal, onUpdate } = question;
   const sessionId = await begin(api, question);
   await onUpdate?.({ sessionId });
 
