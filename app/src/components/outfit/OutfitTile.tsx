@@ -1,0 +1,36 @@
+import type { Outfit } from '@pleat/core/records/outfit';
+import { compact } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/metrics.ts';
+import AppText from '../common/AppText.tsx';
+import Badge from '../common/Badge.tsx';
+import SelectableTile, { type TileBehavior } from '../common/SelectableTile.tsx';
+import OutfitCover from './OutfitCover.tsx';
+
+type Props = TileBehavior & { outfit: Outfit };
+
+const OutfitTile = ({ outfit, style, ...behavior }: Props): ReactElement => {
+  const { t } = useTranslation('outfits');
+  const flag = outfit.incomplete && t('incomplete.badge');
+  return (
+    <View style={[styles.tile, style]}>
+      <SelectableTile label={compact([outfit.name, flag]).join(', ')} {...behavior}>
+        <OutfitCover look={outfit}>
+          {!!flag && <Badge icon="alert-circle-outline" label={flag} style={styles.badge} />}
+        </OutfitCover>
+      </SelectableTile>
+      <AppText variant="chip" numberOfLines={1} aria-hidden>
+        {outfit.name}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { gap: space.xs },
+  badge: { position: 'absolute', left: space.sm, bottom: space.sm },
+});
+
+export default OutfitTile;
