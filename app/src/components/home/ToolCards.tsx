@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import OptionCard from '../common/OptionCard.tsx';
+import Section from '../common/Section.tsx';
+
+const ToolCards = (): ReactElement => {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  return (
+    <Section title={t('tools.title')}>
+      <OptionCard
+        leading="creation"
+        title={t('tools.aiOutfit')}
+        description={t('tools.aiOutfitHint')}
+        onPress={() => navigation.navigate('AiOutfit')}
+      />
+    </Section>
+  );
+};
+
+export default ToolCards;

@@ -1,0 +1,66 @@
+import type { Outfit } from '@pleat/core/records/outfit';
+import type { PlanEntry, PlanEntryFields } from '@pleat/core/records/planEntry';
+import { pick } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { toast } from '../stores/overlays.ts';
+import { useDayLabel } from './useDayLabel.ts';
+import { useEdits } from './useEdits.ts';
+
+/** A saved outfit, or loose pieces. */
+export type ChosenLook = Outfit | { pieceIds: string[] };
+
+type PlanActions = {
+  add: (date: string, look: ChosenLook, status: 'planned' | 'worn') => Promise<void>;
+  /** Going back to `planned` is the undo. */
+  mark: (entry: PlanEntry, status: 'planned' | 'worn' | 'skipped') => Promise<void>;
+  markChanged: (entry: PlanEntry, worn: ChosenLook) => Promise<void>;
+  /** Changes this entry alone, never the saved outfit that other days may share. */
+  replan: (entry: PlanEntry, look: ChosenLook) => Promise<void>;
+  move: (entry: PlanEntry, date: string) => Promise<void>;
+  remove: (entry: PlanEntry) => Promise<void>;
+};
+
+const planning = (look: ChosenLook): Pick<PlanEntryFields, 'outfitId' | 'pieceIds'> =>
+  'id' in look ? { outfitId: look.id, pieceIds: [] } : { outfitId: null, pieceIds: look.pieceIds };
+
+export const usePlanActions = (): PlanActions => {
+  const { t } = useTranslation(['calendar', 'common']);
+  const edits = useEdits();
+  const dayLabel = useDayLabel();
+
+  const offerUndo = (message: string, entry: PlanEntry, fields: (keyof PlanEntryFields)[]): void =>
+    toast(message, { label: t('common:undo'), onPress: () => edits.update('plan', entry.id, pick(entry, fields)) });
+
+  return {
+    add: async (date, look, status) => {
+      const occasion = ('id' in look ? look.occasion : null) ?? 'casual';
+      await edits.create('plan', { date, occasion, status, ...planning(look) });
+    },
+    mark: ({ id }, status) => edits.update('plan', id, { status }),
+    markChanged: ({ id }, worn) => {
+      const { outfitId, pieceIds } = planning(worn);
+      // Unmarking first makes the new list count even where it equals the one that it replaces.
+      return edits.batch([
+        { action: 'update', type: 'plan', id, fields: { status: 'planned' } },
+        {
+          action: 'update',
+          type: 'plan',
+          id,
+          fields: { status: 'changed', changedToOutfitId: outfitId, wornPieceIds: pieceIds },
+        },
+      ]);
+    },
+    replan: async (entry, look) => {
+      await edits.update('plan', entry.id, planning(look));
+      offerUndo(t('done.replanned'), entry, ['outfitId', 'pieceIds']);
+    },
+    move: async (entry, date) => {
+      await edits.update('plan', entry.id, { date });
+      offerUndo(t('done.moved', { day: dayLabel(date) }), entry, ['date']);
+    },
+    remove: async (entry) => {
+      await edits.remove('plan', entry.id);
+      offerUndo(t('done.removed'), entry, []);
+    },
+  };
+};
