@@ -6,7 +6,8 @@ import { listenForEvents } from './db/events.ts';
 import { migrateDatabase } from './db/migrate.ts';
 import { allFeatures } from './features.ts';
 import { type App, createApp } from './http/app.ts';
-import { startWorkers, type Workers } from './jobs/workers.ts';
+import type { Workers } from './jobs/supervise.ts';
+import { startWorkers } from './jobs/workers.ts';
 import type { Services } from './services.ts';
 import { SetupError } from './settings.ts';
 

@@ -1,13 +1,12 @@
 import { mapValues } from 'es-toolkit';
-import { type CronItem, parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+import { type CronItem, parseCronItems, type Task } from 'graphile-worker';
 import { aiJobName } from '../ai/accept.ts';
 import { runSession } from '../ai/run.ts';
 import type { Context } from '../context.ts';
 import { openPool } from '../db/database.ts';
 import type { Job } from '../feature.ts';
 import { queueLogger } from './queueLogger.ts';
-
-export type Workers = { stop: () => Promise<void> };
+import { supervise, type Workers } from './supervise.ts';
 
 const concurrency = { styling: 8, vision: 2, background: 2 };
 
@@ -31,8 +30,8 @@ export const startWorkers = async (context: Context): Promise<Workers> => {
 
   // A pool of its own, so that a burst of requests can't keep the queue from being read.
   const pgPool = openPool(settings.DATABASE_URL, log, concurrency.styling);
-  const start = (handlers: Record<string, Job>, atOnce: number, schedule: CronItem[] = []): Promise<Runner> =>
-    run({
+  const start = (handlers: Record<string, Job>, atOnce: number, schedule: CronItem[] = []): Promise<Workers> =>
+    supervise({
       pgPool,
       logger: queueLogger(log),
       noHandleSignals: true,
@@ -44,12 +43,12 @@ export const startWorkers = async (context: Context): Promise<Workers> => {
   const runners = await Promise.all([
     start({ [aiJobName('styling')]: runSession }, concurrency.styling),
     start({ [aiJobName('vision')]: runSession }, concurrency.vision),
-    start(jobs, concurrency.background, cron),
+    ...(Object.keys(jobs).length > 0 ? [start(jobs, concurrency.background, cron)] : []),
   ]);
 
   return {
     stop: async () => {
-      await Promise.allSettled(runners.map((runner) => runner.stop()));
+      await Promise.all(runners.map((runner) => runner.stop()));
       await pgPool.end();
     },
   };
