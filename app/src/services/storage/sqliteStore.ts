@@ -29,7 +29,8 @@ const inTransaction = async (database: SqlDatabase, work: () => Promise<void>): 
 };
 
 const migrate = async (database: SqlDatabase): Promise<void> => {
-  await database.execAsync('PRAGMA journal_mode = WAL');
+  // Start-up reads the whole file, a page at a time. The page size must be set before the log is turned on.
+  await database.execAsync('PRAGMA page_size = 32768; PRAGMA journal_mode = WAL');
   const [row] = await database.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > migrations.length) throw new Error('This database was written by a newer version of Pleat');
