@@ -57,6 +57,9 @@ export const testPhone = async ({ url: baseUrl, token, store = memoryStore(), sk
         remove: async (address) => void world.files.delete(address),
       },
       images: {
+        keepOnly: async (images) => {
+          world.cachedImages = new Set(images.map(({ uri }) => uri).filter((uri) => world.cachedImages.has(uri)));
+        },
         prefetch: async ({ uri, headers = {} }) => {
           if (world.cachedImages.has(uri)) return;
           const reply = await transport(uri, { method: 'GET', headers, signal: new AbortController().signal });

@@ -96,13 +96,18 @@ it('lists a piece whose photo is no image, or is gone, as not saved, and sends t
   expect(phone.list('piece')).toMatchObject([{ id }]);
 });
 
-it("caches the thumbnails of another phone's pieces", async () => {
+it("caches the thumbnails of another phone's pieces, until they are deleted", async () => {
   const { server, phone, newPhone, shirt } = await newMember();
-  await phone.create('piece', shirt);
+  const id = await phone.create('piece', shirt);
   await phone.sync();
   const other = await newPhone();
   await vi.waitFor(
     () => expect([...other.cachedImages]).toEqual([`${server.url}${shirt.imageUrl}?size=thumb`]),
     10_000,
   );
+
+  await other.remove('piece', id);
+  await other.restart();
+  await other.sync();
+  expect(other.cachedImages.size).toBe(0);
 });

@@ -1,4 +1,5 @@
-import { registry, type SyncedType } from '@pleat/core/sync/registry';
+import { isLive } from '@pleat/core/sync/merge';
+import { type Change, registry, type SyncedType } from '@pleat/core/sync/registry';
 import type { Write } from '@pleat/core/sync/write';
 import { isLocalPhoto } from '../device/localPhoto.ts';
 
@@ -12,6 +13,9 @@ const mediaEntries = (type: SyncedType, values: Values): [field: string, url: st
 
 export const mediaUrlsOf = (type: SyncedType, values: Values): string[] =>
   mediaEntries(type, values).map(([, url]) => url);
+
+export const liveMediaUrls = (rows: Change[]): string[] =>
+  rows.flatMap(({ type, record }) => (isLive(record) ? mediaUrlsOf(type, record) : []));
 
 export const localPhotosOf = ({ type, fields }: Write): string[] =>
   mediaUrlsOf(type, fields ?? {}).filter(isLocalPhoto);

@@ -1,10 +1,6 @@
-import { isLive } from '@pleat/core/sync/merge';
-import type { Change } from '@pleat/core/sync/registry';
-import { mediaUrlsOf } from './mediaFields.ts';
-
 /** Downloads the thumbnails of records in the background, so that they show offline. */
 export interface Thumbnails {
-  want: (rows: Change[]) => void;
+  want: (urls: string[]) => void;
   /** Resolves when there are none left, or the connection has failed. Those left are tried at the next call. */
   fetchWanted: () => Promise<void>;
 }
@@ -37,11 +33,7 @@ export const createThumbnails = (prefetch: (url: string) => Promise<void>, signa
   };
 
   return {
-    want: (rows) => {
-      for (const { type, record } of rows) {
-        if (isLive(record)) for (const url of mediaUrlsOf(type, record)) wanted.add(url);
-      }
-    },
+    want: (urls) => urls.forEach((url) => wanted.add(url)),
     fetchWanted: async () => {
       await (running ??= fetchAll().finally(() => (running = undefined)));
     },

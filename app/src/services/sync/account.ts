@@ -1,8 +1,9 @@
+import type { Change } from '@pleat/core/sync/registry';
 import { attemptAsync, once } from 'es-toolkit';
 import type { ApiClient } from '../api/client.ts';
 import type { Device } from '../device/Device.ts';
 import { createKeptPhotos, type KeptPhotos } from '../photos/keptPhotos.ts';
-import { mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
+import { liveMediaUrls, mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
 import { sortPhotos } from '../photos/spentPhotos.ts';
 import { createThumbnails } from '../photos/thumbnails.ts';
 import type { LocalStore } from '../storage/LocalStore.ts';
@@ -37,7 +38,9 @@ export interface Account {
 export interface AccountParts {
   store: LocalStore;
   api: ApiClient;
-  device: Pick<Device, 'photos' | 'newId' | 'reportError'> & { images: Pick<Device['images'], 'prefetch'> };
+  device: Pick<Device, 'photos' | 'newId' | 'reportError'> & {
+    images: Pick<Device['images'], 'prefetch' | 'keepOnly'>;
+  };
   phoneTime: () => number;
   isAwake: () => boolean;
 }
@@ -60,13 +63,19 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     await device.images.prefetch(api.image(url, 'thumb'));
     if (!signal.aborted) await photos.markReplaced(url);
   }, signal);
-  // The system may have emptied the image cache since the last run.
-  const wantEveryThumbnail = once(() => thumbnails.want(ledger.replica.serverRows()));
+  const wantThumbnails = (rows: Change[]): void => thumbnails.want(liveMediaUrls(rows));
+  /** Fetches what an earlier run did not get to, and lets go of the pictures of deleted records. */
+  const reviewThumbnails = once(() => {
+    const onServer = liveMediaUrls(ledger.replica.serverRows());
+    const queued = ledger.entries().flatMap(({ write }) => mediaUrlsOf(write.type, write.fields ?? {}));
+    thumbnails.want(onServer);
+    device.images.keepOnly([...onServer, ...queued].map((url) => api.image(url, 'thumb'))).catch(report);
+  });
 
   const exchange = async (): Promise<void> => {
     const [failure] = await attemptAsync<unknown, Error>(() => push({ api, ledger, photos, signal, report }));
     // A write that the server keeps failing on must not hold back what other phones have done.
-    if (!isNetworkFailure(failure) && !needsSession(failure)) await pull({ api, ledger, signal }, thumbnails.want);
+    if (!isNetworkFailure(failure) && !needsSession(failure)) await pull({ api, ledger, signal }, wantThumbnails);
     if (failure) throw failure;
   };
 
@@ -82,7 +91,7 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
       throw error;
     }
     status.setState({ unreachable: false });
-    wantEveryThumbnail();
+    reviewThumbnails();
     void thumbnails.fetchWanted();
   };
   const scheduler = createScheduler({ round, isAwake });
