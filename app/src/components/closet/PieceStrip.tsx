@@ -1,11 +1,10 @@
 import type { Piece } from '@pleat/core/records/piece';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../styles/metrics.ts';
-import AppText from '../common/AppText.tsx';
 import Strip from '../common/Strip.tsx';
-import PieceTile from './PieceTile.tsx';
+import NamedPiece from './NamedPiece.tsx';
 
 type Props = {
   pieces: readonly Piece[];
@@ -21,22 +20,12 @@ const PieceStrip = ({ pieces, caption, onPress }: Props): ReactElement => {
   return (
     <Strip bleed gap={space.md}>
       {pieces.map((piece) => (
-        <View key={piece.id} style={styles.item}>
-          <PieceTile piece={piece} onPress={() => press(piece)} />
-          <AppText variant="caption" numberOfLines={caption ? 1 : 2} aria-hidden>
-            {piece.name}
-          </AppText>
-          {caption && (
-            <AppText variant="caption" tone="secondary">
-              {caption(piece)}
-            </AppText>
-          )}
-        </View>
+        <NamedPiece key={piece.id} piece={piece} caption={caption?.(piece)} onPress={() => press(piece)} style={styles.item} />
       ))}
     </Strip>
   );
 };
 
-const styles = StyleSheet.create({ item: { width: 100, gap: space.xs } });
+const styles = StyleSheet.create({ item: { width: 100 } });
 
 export default PieceStrip;

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useEdits } from '../../hooks/useEdits.ts';
+import { useProfile } from '../../hooks/useRecords.ts';
+import { confirm } from '../../stores/overlays.ts';
+import { space } from '../../styles/metrics.ts';
+import AppText from '../common/AppText.tsx';
+import Button from '../common/Button.tsx';
+import Icon from '../common/Icon.tsx';
+import PhotoBox from '../common/PhotoBox.tsx';
+import PhotoSourceSheet from '../common/PhotoSourceSheet.tsx';
+import Picture from '../common/Picture.tsx';
+import Section from '../common/Section.tsx';
+
+/** Acts at once, apart from the form around it: a deletion must not wait for Save. */
+const TryOnPhotoSection = (): ReactElement => {
+  const { t } = useTranslation(['profile', 'common']);
+  const { id, tryOnPhotoUrl } = useProfile();
+  const edits = useEdits();
+  const [choosing, setChoosing] = useState(false);
+
+  const keep = async (uri: string): Promise<void> => edits.update('profile', id, { tryOnPhotoUrl: await edits.keepPhoto(uri, 'tryon') });
+
+  const remove = async (): Promise<void> => {
+    const agreed = await confirm({ title: t('photo.deleteTitle'), message: t('photo.deleteMessage'), confirmLabel: t('common:delete'), danger: true });
+    if (agreed) await edits.update('profile', id, { tryOnPhotoUrl: null });
+  };
+
+  return (
+    <Section title={t('photo.title')}>
+      <View style={styles.row}>
+        <PhotoBox icon="account-outline" label={t(tryOnPhotoUrl ? 'photo.change' : 'photo.add')} onPress={() => setChoosing(true)}>
+          {!!tryOnPhotoUrl && <Picture url={tryOnPhotoUrl} fit="cover" />}
+        </PhotoBox>
+        <View style={styles.note}>
+          <Icon name="lock-outline" />
+          <AppText variant="detail" tone="secondary">{t('photo.privacy')}</AppText>
+          {!!tryOnPhotoUrl && <Button kind="secondary" icon="trash-can-outline" label={t('photo.delete')} onPress={remove} />}
+        </View>
+      </View>
+      {choosing && <PhotoSourceSheet title={t('photo.title')} onPhoto={keep} onClose={() => setChoosing(false)} />}
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  note: { flex: 1, gap: space.sm },
+});
+
+export default TryOnPhotoSection;
