@@ -5,10 +5,24 @@ import { expect, test } from './harness/fixtures.ts';
 
 const storedProfile = async (member) => (await member.get(`/profile/${member.user.id}`)).body;
 
-test('insights give cost per wear in each currency, offline, and never a mixed total', async ({ page, member, phone }) => {
-  const [coat] = await givePieces(member, [{ name: 'Coat', price: '100.00', currency: 'EUR' }, { name: 'Geta', price: '5000', currency: 'JPY' }, { name: 'Gift' }]);
+test('insights give cost per wear in each currency, offline, and never a mixed total', async ({
+  page,
+  member,
+  phone,
+}) => {
+  const [coat] = await givePieces(member, [
+    { name: 'Coat', price: '100.00', currency: 'EUR' },
+    { name: 'Geta', price: '5000', currency: 'JPY' },
+    { name: 'Gift' },
+  ]);
   for (const date of ['2026-01-01', '2026-01-02', '2026-01-03']) {
-    await member.put(`/plan/${randomUUID()}`, { date, occasion: 'work', status: 'worn', pieceIds: [coat.id], updatedAt: new Date().toISOString() });
+    await member.put(`/plan/${randomUUID()}`, {
+      date,
+      occasion: 'work',
+      status: 'worn',
+      pieceIds: [coat.id],
+      updatedAt: new Date().toISOString(),
+    });
   }
   await page.goto('/profile');
   await page.getByRole('tab', { name: 'Activity' }).click();
@@ -16,7 +30,9 @@ test('insights give cost per wear in each currency, offline, and never a mixed t
 
   await phone.goOffline();
   await phone.restart();
-  await expect(page.getByRole('group', { name: 'Cost per wear (EUR)' })).toContainText(/1 priced piece, €100\.00.*Coat€33\.33$/);
+  await expect(page.getByRole('group', { name: 'Cost per wear (EUR)' })).toContainText(
+    /1 priced piece, €100\.00.*Coat€33\.33$/,
+  );
   await expect(page.getByRole('group', { name: 'Cost per wear (JPY)' })).toContainText(/Geta¥5,000$/);
   await expect(page.getByRole('group', { name: 'Never worn' }).getByRole('link')).toHaveCount(2);
 });
@@ -36,14 +52,23 @@ test('the style profile and settings are saved offline and reach the server', as
   await button(page, 'Save').click();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await phone.goOnline();
-  await expect.poll(() => storedProfile(member)).toMatchObject({ displayName: 'Knitwear fan', temperatureUnit: 'F', styleTags: ['minimal'], goals: 'Wear more colour' });
+  await expect
+    .poll(() => storedProfile(member))
+    .toMatchObject({
+      displayName: 'Knitwear fan',
+      temperatureUnit: 'F',
+      styleTags: ['minimal'],
+      goals: 'Wear more colour',
+    });
 });
 
 test('deleting the try-on photo removes it from the server', async ({ page, member, phone }) => {
   await page.goto('/profile/style');
   const buffer = await drawGarment({ subcategory: 'coat', colors: ['tan'] });
   await button(page, 'Add a photo').click();
-  await phone.choosePhotos(page.getByRole('button', { name: 'Choose from gallery' }), [{ name: 'me.png', mimeType: 'image/png', buffer }]);
+  await phone.choosePhotos(page.getByRole('button', { name: 'Choose from gallery' }), [
+    { name: 'me.png', mimeType: 'image/png', buffer },
+  ]);
   await expect.poll(() => storedProfile(member)).toMatchObject({ tryOnPhotoUrl: expect.stringMatching(/^\/media\//) });
   const { tryOnPhotoUrl } = await storedProfile(member);
   await button(page, 'Delete photo').click();

@@ -30,8 +30,19 @@ const ProfileScreen = (): ReactElement => {
       </DetailHeader>
       <SyncNotice />
       <View style={styles.top}>
-        <OptionCard leading={<Avatar member={profile} size={64} />} title={profile.displayName} description={t('style.edit')} trailing={<Icon name="chevron-right" />} onPress={() => navigation.navigate('StyleProfile')} />
-        <PillRow bleed options={pages.map((value) => ({ value, label: t(`pages.${value}`) }))} value={page} onChange={setPage} />
+        <OptionCard
+          leading={<Avatar member={profile} size={64} />}
+          title={profile.displayName}
+          description={t('style.edit')}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate('StyleProfile')}
+        />
+        <PillRow
+          bleed
+          options={pages.map((value) => ({ value, label: t(`pages.${value}`) }))}
+          value={page}
+          onChange={setPage}
+        />
       </View>
       {page === 'insights' && <InsightsPage />}
       {page === 'activity' && <ActivityList />}

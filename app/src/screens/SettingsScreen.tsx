@@ -34,21 +34,44 @@ const SettingsScreen = (): ReactElement => {
       <DetailHeader title={t('settings.title')} />
       <SyncNotice />
       <ScrollPage>
-        <OptionCard leading={<Avatar member={profile} size={64} />} title={t('settings.avatar')} description={t('settings.avatarHint')} onPress={() => setChoosingAvatar(true)} />
+        <OptionCard
+          leading={<Avatar member={profile} size={64} />}
+          title={t('settings.avatar')}
+          description={t('settings.avatarHint')}
+          onPress={() => setChoosingAvatar(true)}
+        />
         <View>
-          {!!profile.avatarUrl && <DetailRow label={t('settings.removeAvatar')} onPress={() => update({ avatarUrl: null })} />}
+          {!!profile.avatarUrl && (
+            <DetailRow label={t('settings.removeAvatar')} onPress={() => update({ avatarUrl: null })} />
+          )}
           <NameRow value={profile.displayName} onChange={(displayName) => update({ displayName })} />
         </View>
         <Section title={t('settings.preferences')}>
           <View>
             <CurrencyRow value={profile.currency} onChange={(currency) => update({ currency })} />
-            <ChoiceRow label={t('settings.temperature')} options={units.map((value) => ({ value, label: t(`settings.units.${value}`) }))} value={profile.temperatureUnit} onChange={(temperatureUnit) => update({ temperatureUnit })} />
-            <ChoiceRow label={t('settings.weekStart')} options={weekdays.map((value) => ({ value, label: dayjs().day(value).format('dddd') }))} value={profile.weekStart} onChange={(weekStart) => update({ weekStart })} />
+            <ChoiceRow
+              label={t('settings.temperature')}
+              options={units.map((value) => ({ value, label: t(`settings.units.${value}`) }))}
+              value={profile.temperatureUnit}
+              onChange={(temperatureUnit) => update({ temperatureUnit })}
+            />
+            <ChoiceRow
+              label={t('settings.weekStart')}
+              options={weekdays.map((value) => ({ value, label: dayjs().day(value).format('dddd') }))}
+              value={profile.weekStart}
+              onChange={(weekStart) => update({ weekStart })}
+            />
           </View>
         </Section>
         <AccountSection />
       </ScrollPage>
-      {choosingAvatar && <PhotoSourceSheet title={t('settings.avatar')} onPhoto={async (uri) => update({ avatarUrl: await edits.keepPhoto(uri) })} onClose={() => setChoosingAvatar(false)} />}
+      {choosingAvatar && (
+        <PhotoSourceSheet
+          title={t('settings.avatar')}
+          onPhoto={async (uri) => update({ avatarUrl: await edits.keepPhoto(uri) })}
+          onClose={() => setChoosingAvatar(false)}
+        />
+      )}
     </Screen>
   );
 };

@@ -29,14 +29,45 @@ const StyleProfileScreen = (): ReactElement => {
       <DetailHeader title={t('style.title')} />
       <SyncNotice />
       <ScrollPage>
-        <ChipGroup label={t('style.wear')} options={terms.wearPreferences} value={draft.wearPreference} onChange={(wearPreference) => change({ wearPreference })} />
-        <ChipGroup multiple label={t('style.tags')} options={terms.styleTags} value={draft.styleTags} onChange={(styleTags) => change({ styleTags })} />
+        <ChipGroup
+          label={t('style.wear')}
+          options={terms.wearPreferences}
+          value={draft.wearPreference}
+          onChange={(wearPreference) => change({ wearPreference })}
+        />
+        <ChipGroup
+          multiple
+          label={t('style.tags')}
+          options={terms.styleTags}
+          value={draft.styleTags}
+          onChange={(styleTags) => change({ styleTags })}
+        />
         <View>
-          <ChoicesRow label={t('style.liked')} options={terms.colors} value={draft.likedColors} onChange={(likedColors) => change({ likedColors, avoidColors: difference(draft.avoidColors, likedColors) })} />
-          <ChoicesRow label={t('style.avoided')} options={terms.colors} value={draft.avoidColors} onChange={(avoidColors) => change({ avoidColors, likedColors: difference(draft.likedColors, avoidColors) })} />
-          <DetailRow label={t('common:weather.homeCity')} value={draft.homeCity ?? t('common:notSet')} onPress={() => setChoosingCity(true)} />
+          <ChoicesRow
+            label={t('style.liked')}
+            options={terms.colors}
+            value={draft.likedColors}
+            onChange={(likedColors) => change({ likedColors, avoidColors: difference(draft.avoidColors, likedColors) })}
+          />
+          <ChoicesRow
+            label={t('style.avoided')}
+            options={terms.colors}
+            value={draft.avoidColors}
+            onChange={(avoidColors) => change({ avoidColors, likedColors: difference(draft.likedColors, avoidColors) })}
+          />
+          <DetailRow
+            label={t('common:weather.homeCity')}
+            value={draft.homeCity ?? t('common:notSet')}
+            onPress={() => setChoosingCity(true)}
+          />
         </View>
-        <ChipGroup multiple label={t('style.fits')} options={terms.fits} value={draft.fits} onChange={(fits) => change({ fits })} />
+        <ChipGroup
+          multiple
+          label={t('style.fits')}
+          options={terms.fits}
+          value={draft.fits}
+          onChange={(fits) => change({ fits })}
+        />
         {(['fitNotes', 'goals'] as const).map((field) => (
           <TextField
             key={field}
@@ -56,7 +87,13 @@ const StyleProfileScreen = (): ReactElement => {
           <Button label={t('common:save')} onPress={save} />
         </FloatingBar>
       )}
-      {choosingCity && <PlaceSheet title={t('common:weather.homeCity')} onChange={({ label, lat, lon }) => change({ homeCity: label, lat, lon })} onClose={() => setChoosingCity(false)} />}
+      {choosingCity && (
+        <PlaceSheet
+          title={t('common:weather.homeCity')}
+          onChange={({ label, lat, lon }) => change({ homeCity: label, lat, lon })}
+          onClose={() => setChoosingCity(false)}
+        />
+      )}
     </Screen>
   );
 };

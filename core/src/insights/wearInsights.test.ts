@@ -2,7 +2,16 @@ import { expect, test } from 'vitest';
 import { pieceDefaults } from '../records/piece.ts';
 import { wearInsights } from './wearInsights.ts';
 
-const piece = (id, fields) => ({ ...pieceDefaults, id, category: 'top', currency: 'EUR', wearCount: 0, lastWornOn: null, createdAt: '', ...fields });
+const piece = (id, fields) => ({
+  ...pieceDefaults,
+  id,
+  category: 'top',
+  currency: 'EUR',
+  wearCount: 0,
+  lastWornOn: null,
+  createdAt: '',
+  ...fields,
+});
 const ids = (pieces) => pieces.map(({ id }) => id);
 
 const insights = wearInsights(
@@ -23,6 +32,10 @@ test('each currency has its own total, and an unpriced piece is left out', () =>
 });
 
 test('pieces in the closet are ranked by wear, with the never worn apart', () => {
-  expect([insights.mostWorn, insights.leastWorn, insights.neverWorn].map(ids)).toEqual([['euro', 'unpriced'], ['unpriced'], ['yen']]);
+  expect([insights.mostWorn, insights.leastWorn, insights.neverWorn].map(ids)).toEqual([
+    ['euro', 'unpriced'],
+    ['unpriced'],
+    ['yen'],
+  ]);
   expect(insights).toMatchObject({ size: 3, wornRecently: 1, palette: [{ color: 'navy', count: 2 }] });
 });

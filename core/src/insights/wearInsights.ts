@@ -28,7 +28,12 @@ export type WearInsights = {
 const roughCost = ({ price, wearCount }: Piece): number => Number(price) / Math.max(wearCount, 1);
 
 const spendingOn = (pieces: Piece[]): Spending[] =>
-  Object.entries(groupBy(pieces.filter(({ price }) => price !== null), ({ currency }) => currency))
+  Object.entries(
+    groupBy(
+      pieces.filter(({ price }) => price !== null),
+      ({ currency }) => currency,
+    ),
+  )
     .map(([currency, priced]) => ({
       currency,
       total: priced.reduce((sum, { price }) => sum.plus(price ?? 0), new Big(0)).toFixed(currencyDigits(currency)),
@@ -50,7 +55,10 @@ export const wearInsights = (pieces: readonly Piece[], today: string): WearInsig
     leastWorn: mostWorn.filter(({ wearCount }) => wearCount !== mostWorn[0]?.wearCount).reverse(),
     neverWorn,
     categories: categories.map((category) => ({ category, count: byCategory[category] ?? 0 })),
-    palette: colorNames.map((color) => ({ color, count: byColor[color] ?? 0 })).filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
+    palette: colorNames
+      .map((color) => ({ color, count: byColor[color] ?? 0 }))
+      .filter(({ count }) => count > 0)
+      .sort((a, b) => b.count - a.count),
     spending: spendingOn(closet),
   };
 };

@@ -10,8 +10,14 @@ type Props = { piece: Piece; caption?: string; onPress: () => void; style?: Styl
 const NamedPiece = ({ piece, caption, onPress, style }: Props): ReactElement => (
   <View style={[styles.item, style]}>
     <PieceTile piece={piece} onPress={onPress} />
-    <AppText variant="caption" numberOfLines={caption ? 1 : 2} aria-hidden>{piece.name}</AppText>
-    {!!caption && <AppText variant="caption" tone="secondary">{caption}</AppText>}
+    <AppText variant="caption" numberOfLines={caption ? 1 : 2} aria-hidden>
+      {piece.name}
+    </AppText>
+    {!!caption && (
+      <AppText variant="caption" tone="secondary">
+        {caption}
+      </AppText>
+    )}
   </View>
 );
 

@@ -20,7 +20,13 @@ const PieceStrip = ({ pieces, caption, onPress }: Props): ReactElement => {
   return (
     <Strip bleed gap={space.md}>
       {pieces.map((piece) => (
-        <NamedPiece key={piece.id} piece={piece} caption={caption?.(piece)} onPress={() => press(piece)} style={styles.item} />
+        <NamedPiece
+          key={piece.id}
+          piece={piece}
+          caption={caption?.(piece)}
+          onPress={() => press(piece)}
+          style={styles.item}
+        />
       ))}
     </Strip>
   );

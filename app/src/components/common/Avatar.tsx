@@ -12,13 +12,21 @@ const Avatar = ({ member: { displayName, avatarUrl }, size = 48 }: Props): React
     {avatarUrl ? (
       <Picture url={avatarUrl} fit="cover" />
     ) : (
-      <AppText variant="button" allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}>{Array.from(displayName)[0]?.toUpperCase()}</AppText>
+      <AppText variant="button" allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.6 }}>
+        {Array.from(displayName)[0]?.toUpperCase()}
+      </AppText>
     )}
   </View>
 );
 
 const styles = StyleSheet.create({
-  disc: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, backgroundColor: colors.accentSoft },
+  disc: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accentSoft,
+  },
 });
 
 export default Avatar;

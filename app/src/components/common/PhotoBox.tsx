@@ -14,13 +14,23 @@ type Props = { icon: IconName; label: string; onPress: () => void; disabled?: bo
 const PhotoBox = ({ icon, label, onPress, disabled, children }: Props): ReactElement => (
   <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.box, !children && styles.empty]}>
     {!children && <IconDisc icon={icon} size={64} />}
-    {!children && <AppText variant="chip" tone="secondary" centered>{label}</AppText>}
+    {!children && (
+      <AppText variant="chip" tone="secondary" centered>
+        {label}
+      </AppText>
+    )}
     {children}
   </Touchable>
 );
 
 const styles = StyleSheet.create({
-  box: { flex: 1, aspectRatio: boardRatio, overflow: 'hidden', borderRadius: radius.tile, backgroundColor: colors.tile },
+  box: {
+    flex: 1,
+    aspectRatio: boardRatio,
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: colors.tile,
+  },
   empty: { alignItems: 'center', justifyContent: 'center', gap: space.sm },
 });
 

@@ -18,11 +18,15 @@ const CategoryBalance = ({ counts }: Props): ReactElement => {
       <Card>
         {counts.map(({ category, count }) => (
           <View key={category} accessible style={styles.row}>
-            <AppText variant="chip" style={styles.name}>{t(`terms:categories.${category}`)}</AppText>
+            <AppText variant="chip" style={styles.name}>
+              {t(`terms:categories.${category}`)}
+            </AppText>
             <View aria-hidden style={styles.bar}>
               <ProgressBar label={t(`terms:categories.${category}`)} progress={count / most} />
             </View>
-            <AppText variant="chip" tone="secondary" style={styles.count}>{count}</AppText>
+            <AppText variant="chip" tone="secondary" style={styles.count}>
+              {count}
+            </AppText>
           </View>
         ))}
       </Card>

@@ -17,9 +17,19 @@ const ClosetTeamwork = (): ReactElement => {
 
   return (
     <>
-      <PieceRanking title={t('insights.versatile')} pieces={versatilePieces} caption={({ id }) => looks(versatile.find(({ pieceId }) => pieceId === id)?.looks)} />
+      <PieceRanking
+        title={t('insights.versatile')}
+        pieces={versatilePieces}
+        caption={({ id }) => looks(versatile.find(({ pieceId }) => pieceId === id)?.looks)}
+      />
       <PieceRanking title={t('insights.orphans')} hint={t('insights.orphansHint')} pieces={orphans} />
-      {gap && <TipsCard title={t('insights.gap')} icon="lightbulb-on-outline" lines={[t('insights.gapLine', { name: gap.name, looks: looks(gap.looks) })]} />}
+      {gap && (
+        <TipsCard
+          title={t('insights.gap')}
+          icon="lightbulb-on-outline"
+          lines={[t('insights.gapLine', { name: gap.name, looks: looks(gap.looks) })]}
+        />
+      )}
     </>
   );
 };

@@ -15,13 +15,17 @@ const ColorPalette = ({ palette }: Props): ReactElement => {
   return (
     <Section title={t('insights.palette')}>
       <View aria-hidden style={styles.band}>
-        {palette.map(({ color, count }) => <View key={color} style={{ flex: count, backgroundColor: swatches[color] }} />)}
+        {palette.map(({ color, count }) => (
+          <View key={color} style={{ flex: count, backgroundColor: swatches[color] }} />
+        ))}
       </View>
       <View style={styles.legend}>
         {palette.map(({ color, count }) => (
           <View key={color} style={styles.entry}>
             <View style={[styles.swatch, { backgroundColor: swatches[color] }]} />
-            <AppText variant="detail" tone="secondary">{t('insights.colorCount', { color: t(`terms:color.${color}`), count })}</AppText>
+            <AppText variant="detail" tone="secondary">
+              {t('insights.colorCount', { color: t(`terms:color.${color}`), count })}
+            </AppText>
           </View>
         ))}
       </View>
@@ -30,7 +34,14 @@ const ColorPalette = ({ palette }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  band: { height: 56, flexDirection: 'row', overflow: 'hidden', borderRadius: radius.tile, borderWidth: 1, borderColor: colors.divider },
+  band: {
+    height: 56,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colors.divider,
+  },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   swatch: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 1, borderColor: colors.border },

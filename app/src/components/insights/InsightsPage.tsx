@@ -26,7 +26,14 @@ const InsightsPage = (): ReactElement => {
   const drawn = useDeferredValue(true, false);
 
   if (insights.size === 0) {
-    return <EmptyState icon="chart-donut" title={t('insights.empty')} message={t('insights.emptyHint')} action={{ label: t('closet:empty.action'), onPress: () => navigation.navigate('AddPiece') }} />;
+    return (
+      <EmptyState
+        icon="chart-donut"
+        title={t('insights.empty')}
+        message={t('insights.emptyHint')}
+        action={{ label: t('closet:empty.action'), onPress: () => navigation.navigate('AddPiece') }}
+      />
+    );
   }
 
   const share = insights.mostWorn.length / insights.size;
@@ -34,13 +41,26 @@ const InsightsPage = (): ReactElement => {
 
   return (
     <ScrollPage>
-      <ProgressCard title={t('insights.share')} figure={t('common:percent', { percent: Math.floor(share * 100) })} progress={share}>
-        <AppText variant="detail" tone="secondary">{t('insights.shareDetail', { worn: insights.mostWorn.length, count: insights.size, recent: insights.wornRecently, days: recentDays })}</AppText>
+      <ProgressCard
+        title={t('insights.share')}
+        figure={t('common:percent', { percent: Math.floor(share * 100) })}
+        progress={share}
+      >
+        <AppText variant="detail" tone="secondary">
+          {t('insights.shareDetail', {
+            worn: insights.mostWorn.length,
+            count: insights.size,
+            recent: insights.wornRecently,
+            days: recentDays,
+          })}
+        </AppText>
       </ProgressCard>
       <PieceRanking title={t('insights.mostWorn')} pieces={insights.mostWorn} caption={wears} />
       <PieceRanking title={t('insights.leastWorn')} pieces={insights.leastWorn} caption={wears} />
       <PieceRanking title={t('insights.neverWorn')} pieces={insights.neverWorn} />
-      {insights.spending.map((spending) => <CostPerWear key={spending.currency} spending={spending} />)}
+      {insights.spending.map((spending) => (
+        <CostPerWear key={spending.currency} spending={spending} />
+      ))}
       <CategoryBalance counts={insights.categories} />
       {insights.palette.length > 0 && <ColorPalette palette={insights.palette} />}
       {drawn ? <ClosetTeamwork /> : <Loading />}

@@ -32,7 +32,11 @@ const PieceRanking = ({ title, hint, pieces, caption }: Props): ReactElement | n
       <PieceStrip pieces={pieces.slice(0, inStrip)} caption={caption} />
       {open && (
         <Sheet tall title={title} onClose={() => setOpen(false)}>
-          <TileGrid items={pieces} columns={3} renderTile={(piece) => <NamedPiece piece={piece} caption={caption?.(piece)} onPress={() => show(piece)} />} />
+          <TileGrid
+            items={pieces}
+            columns={3}
+            renderTile={(piece) => <NamedPiece piece={piece} caption={caption?.(piece)} onPress={() => show(piece)} />}
+          />
         </Sheet>
       )}
     </Section>

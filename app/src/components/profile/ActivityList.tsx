@@ -14,9 +14,17 @@ import IconDisc from '../common/IconDisc.tsx';
 import QueryState from '../common/QueryState.tsx';
 
 const icons: Record<ActivityType, IconName> = {
-  piece_added: 'hanger', piece_washed: 'washing-machine', piece_archived: 'archive-outline', piece_deleted: 'trash-can-outline',
-  outfit_saved: 'cards-outline', outfit_deleted: 'trash-can-outline', day_planned: 'calendar-plus', day_worn: 'check', day_changed: 'swap-horizontal',
-  day_skipped: 'calendar-remove-outline', style_profile_updated: 'palette-outline',
+  piece_added: 'hanger',
+  piece_washed: 'washing-machine',
+  piece_archived: 'archive-outline',
+  piece_deleted: 'trash-can-outline',
+  outfit_saved: 'cards-outline',
+  outfit_deleted: 'trash-can-outline',
+  day_planned: 'calendar-plus',
+  day_worn: 'check',
+  day_changed: 'swap-horizontal',
+  day_skipped: 'calendar-remove-outline',
+  style_profile_updated: 'palette-outline',
 };
 
 const ActivityList = (): ReactElement => {
@@ -28,21 +36,42 @@ const ActivityList = (): ReactElement => {
     <View style={styles.event}>
       <IconDisc icon={icons[type]} size={40} fill="tile" />
       <View style={styles.words}>
-        <AppText variant="chip">{t(`activity.${type}`, { count, name: name ?? t('activity.loosePieces'), day: date && dayLabel(date) })}</AppText>
-        <AppText variant="caption" tone="secondary">{t('activity.at', { day: dayLabel(localDay(new Date(at))), at: new Date(at) })}</AppText>
+        <AppText variant="chip">
+          {t(`activity.${type}`, { count, name: name ?? t('activity.loosePieces'), day: date && dayLabel(date) })}
+        </AppText>
+        <AppText variant="caption" tone="secondary">
+          {t('activity.at', { day: dayLabel(localDay(new Date(at))), at: new Date(at) })}
+        </AppText>
       </View>
     </View>
   );
 
   return (
     <QueryState query={query}>
-      {(events) => events.length > 0 ? <FlashList data={events} renderItem={renderEvent} keyExtractor={({ id }) => id} onEndReached={query.loadMore} /> : <EmptyState icon="history" title={t('activity.empty')} message={t('activity.emptyHint')} />}
+      {(events) =>
+        events.length > 0 ? (
+          <FlashList
+            data={events}
+            renderItem={renderEvent}
+            keyExtractor={({ id }) => id}
+            onEndReached={query.loadMore}
+          />
+        ) : (
+          <EmptyState icon="history" title={t('activity.empty')} message={t('activity.emptyHint')} />
+        )
+      }
     </QueryState>
   );
 };
 
 const styles = StyleSheet.create({
-  event: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: gutter, paddingVertical: space.sm },
+  event: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: gutter,
+    paddingVertical: space.sm,
+  },
   words: { flex: 1 },
 });
 

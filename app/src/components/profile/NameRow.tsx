@@ -21,7 +21,14 @@ const NameRow = ({ value, onChange }: Props): ReactElement => {
 
   return (
     <>
-      <InputRow label={t('settings.name')} autoComplete="name" value={typed ?? value} onChangeText={setTyped} onSubmitEditing={() => void save()} error={name ? undefined : t('settings.nameLength')} />
+      <InputRow
+        label={t('settings.name')}
+        autoComplete="name"
+        value={typed ?? value}
+        onChangeText={setTyped}
+        onSubmitEditing={() => void save()}
+        error={name ? undefined : t('settings.nameLength')}
+      />
       {name !== value && <Button label={t('settings.saveName')} disabled={!name} onPress={save} />}
     </>
   );

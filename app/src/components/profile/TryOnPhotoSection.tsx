@@ -20,23 +20,37 @@ const TryOnPhotoSection = (): ReactElement => {
   const edits = useEdits();
   const [choosing, setChoosing] = useState(false);
 
-  const keep = async (uri: string): Promise<void> => edits.update('profile', id, { tryOnPhotoUrl: await edits.keepPhoto(uri, 'tryon') });
+  const keep = async (uri: string): Promise<void> =>
+    edits.update('profile', id, { tryOnPhotoUrl: await edits.keepPhoto(uri, 'tryon') });
 
   const remove = async (): Promise<void> => {
-    const agreed = await confirm({ title: t('photo.deleteTitle'), message: t('photo.deleteMessage'), confirmLabel: t('common:delete'), danger: true });
+    const agreed = await confirm({
+      title: t('photo.deleteTitle'),
+      message: t('photo.deleteMessage'),
+      confirmLabel: t('common:delete'),
+      danger: true,
+    });
     if (agreed) await edits.update('profile', id, { tryOnPhotoUrl: null });
   };
 
   return (
     <Section title={t('photo.title')}>
       <View style={styles.row}>
-        <PhotoBox icon="account-outline" label={t(tryOnPhotoUrl ? 'photo.change' : 'photo.add')} onPress={() => setChoosing(true)}>
+        <PhotoBox
+          icon="account-outline"
+          label={t(tryOnPhotoUrl ? 'photo.change' : 'photo.add')}
+          onPress={() => setChoosing(true)}
+        >
           {!!tryOnPhotoUrl && <Picture url={tryOnPhotoUrl} fit="cover" />}
         </PhotoBox>
         <View style={styles.note}>
           <Icon name="lock-outline" />
-          <AppText variant="detail" tone="secondary">{t('photo.privacy')}</AppText>
-          {!!tryOnPhotoUrl && <Button kind="secondary" icon="trash-can-outline" label={t('photo.delete')} onPress={remove} />}
+          <AppText variant="detail" tone="secondary">
+            {t('photo.privacy')}
+          </AppText>
+          {!!tryOnPhotoUrl && (
+            <Button kind="secondary" icon="trash-can-outline" label={t('photo.delete')} onPress={remove} />
+          )}
         </View>
       </View>
       {choosing && <PhotoSourceSheet title={t('photo.title')} onPhoto={keep} onClose={() => setChoosing(false)} />}
