@@ -48,6 +48,14 @@ it('answers all edits made during a round with one more round', async () => {
   expect(round).toHaveBeenCalledTimes(2);
 });
 
+it('sends at once an edit that is made during the round that ends an outage', async () => {
+  const { round, scheduler } = await started(() => Promise.reject(new ApiError(0, 'unreachable', '')));
+  round.mockImplementationOnce(async () => scheduler.nudge()).mockResolvedValue(undefined);
+  await scheduler.syncNow();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(round).toHaveBeenCalledTimes(3);
+});
+
 it('pauses at a 401', async () => {
   const { round, scheduler } = await started(() => Promise.reject(new ApiError(401, 'unauthorized', '')));
   await vi.advanceTimersByTimeAsync(10 * idleMs);

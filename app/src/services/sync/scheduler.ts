@@ -59,7 +59,10 @@ export const createScheduler = ({ round, isAwake }: SchedulerParts): Scheduler =
       void syncNow();
     },
     nudge: () => {
-      if (state === 'running' && failures === 0) void syncNow();
+      // Decided once the round in progress has ended, since that round may be the one that ends an outage.
+      void latest.then(() => {
+        if (state === 'running' && failures === 0) void syncNow();
+      });
     },
     syncNow,
     stop: async () => {
