@@ -1,3 +1,4 @@
+import { lookKey } from '@pleat/core/closet/outfitPieces';
 import type { Outfit } from '@pleat/core/records/outfit';
 import type { PlanEntry, PlanEntryFields } from '@pleat/core/records/planEntry';
 import { pick } from 'es-toolkit';
@@ -5,11 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../stores/overlays.ts';
 import { useDayLabel } from './useDayLabel.ts';
 import { useEdits } from './useEdits.ts';
+import { useRecords } from './useRecords.ts';
 
 /** A saved outfit, or loose pieces. */
 export type ChosenLook = Outfit | { pieceIds: string[] };
 
 type PlanActions = {
+  /** A look that is planned for that day already is not added again. */
   add: (date: string, look: ChosenLook, status: 'planned' | 'worn') => Promise<void>;
   /** Going back to `planned` is the undo. */
   mark: (entry: PlanEntry, status: 'planned' | 'worn' | 'skipped') => Promise<void>;
@@ -26,6 +29,7 @@ const planning = (look: ChosenLook): Pick<PlanEntryFields, 'outfitId' | 'pieceId
 export const usePlanActions = (): PlanActions => {
   const { t } = useTranslation(['calendar', 'common']);
   const edits = useEdits();
+  const entries = useRecords('plan');
   const dayLabel = useDayLabel();
 
   const offerUndo = (message: string, entry: PlanEntry, fields: (keyof PlanEntryFields)[]): void =>
@@ -34,7 +38,18 @@ export const usePlanActions = (): PlanActions => {
   return {
     add: async (date, look, status) => {
       const occasion = ('id' in look ? look.occasion : null) ?? 'casual';
-      await edits.create('plan', { date, occasion, status, ...planning(look) });
+      const fields = planning(look);
+      const waiting = entries.find(
+        (entry) =>
+          entry.date === date &&
+          entry.status === 'planned' &&
+          entry.outfitId === fields.outfitId &&
+          lookKey(entry.pieceIds) === lookKey(fields.pieceIds),
+      );
+      await (waiting
+        ? edits.update('plan', waiting.id, { status })
+        : edits.create('plan', { date, occasion, status, ...fields }));
+      toast(t(status === 'worn' ? 'done.logged' : 'common:look.planned', { day: dayLabel(date) }));
     },
     mark: ({ id }, status) => edits.update('plan', id, { status }),
     markChanged: ({ id }, worn) => {

@@ -1,16 +1,21 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Loading from '../components/common/Loading.tsx';
 import Screen from '../components/common/Screen.tsx';
 import ScrollPage from '../components/common/ScrollPage.tsx';
 import TitleHeader from '../components/common/TitleHeader.tsx';
+import ChecklistCard from '../components/home/ChecklistCard.tsx';
+import ChecklistPage from '../components/home/ChecklistPage.tsx';
+import ComingUp from '../components/home/ComingUp.tsx';
 import NothingToday from '../components/home/NothingToday.tsx';
 import QuickActions from '../components/home/QuickActions.tsx';
 import TodayLook from '../components/home/TodayLook.tsx';
 import ToolCards from '../components/home/ToolCards.tsx';
+import DaySheet from '../components/plan/DaySheet.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import HomeWeather from '../components/weather/HomeWeather.tsx';
 import { useCalendar } from '../hooks/useCalendar.ts';
+import { useChecklist } from '../hooks/useChecklist.ts';
 import { useFirstPullDone } from '../hooks/useSyncStatus.ts';
 import { useToday } from '../hooks/useToday.ts';
 
@@ -18,21 +23,33 @@ const HomeScreen = (): ReactElement => {
   const { t } = useTranslation('home');
   const today = useToday();
   const looks = useCalendar()(today);
+  const checklist = useChecklist();
   const loaded = useFirstPullDone();
+  const [openDay, setOpenDay] = useState<string>();
+  const isNewMember = loaded && checklist.doneCount === 0 && !checklist.dismissed;
 
   return (
     <Screen>
-      <TitleHeader title={t('title')} />
+      <TitleHeader title={t(isNewMember ? 'start.title' : 'title')} />
       <SyncNotice />
-      <ScrollPage>
-        <HomeWeather date={today} />
-        {looks.map((look) => (
-          <TodayLook key={look.entry.id} look={look} />
-        ))}
-        {looks.length === 0 && (loaded ? <NothingToday /> : <Loading />)}
-        <QuickActions />
-        <ToolCards />
-      </ScrollPage>
+      {!loaded ? (
+        <Loading />
+      ) : isNewMember ? (
+        <ChecklistPage checklist={checklist} onDismiss={checklist.dismiss} />
+      ) : (
+        <ScrollPage>
+          <HomeWeather date={today} />
+          {looks.map((look) => (
+            <TodayLook key={look.entry.id} look={look} onOpen={() => setOpenDay(today)} />
+          ))}
+          {looks.length === 0 && <NothingToday onChoose={() => setOpenDay(today)} />}
+          <QuickActions />
+          <ChecklistCard checklist={checklist} />
+          <ComingUp onOpen={setOpenDay} />
+          <ToolCards />
+        </ScrollPage>
+      )}
+      {!!openDay && <DaySheet day={openDay} onClose={() => setOpenDay(undefined)} />}
     </Screen>
   );
 };

@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import type { ProfileFields } from './profile.ts';
+import { onboardingSteps, profileDefaults, type OnboardingStep, type Profile, type ProfileFields } from './profile.ts';
 
 export const piecesToStart = 5;
 
@@ -15,6 +15,19 @@ const styleFields = [
   'tryOnPhotoUrl',
 ] as const;
 
+type Style = Pick<ProfileFields, (typeof styleFields)[number]>;
+
 /** Compares what the style profile asks for, leaving out the member's name and settings. */
-export const isSameStyle = (a: ProfileFields, b: ProfileFields): boolean =>
-  styleFields.every((field) => isEqual(a[field], b[field]));
+export const isSameStyle = (a: Style, b: Style): boolean => styleFields.every((field) => isEqual(a[field], b[field]));
+
+/** The steps that the server has ticked, with those that it will tick once this phone's records reach it. */
+export const stepsDone = (profile: Profile, counts: Record<'piece' | 'outfit' | 'plan', number>): OnboardingStep[] => {
+  const earned = {
+    pieces: counts.piece >= piecesToStart,
+    profile: !isSameStyle(profile, profileDefaults),
+    outfit: counts.outfit > 0,
+    plan: counts.plan > 0,
+    chat: false,
+  };
+  return onboardingSteps.filter((step) => earned[step] || profile.onboardingSteps.includes(step));
+};

@@ -3,10 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../hooks/useRecords.ts';
+import { space } from '../../styles/metrics.ts';
+import Button from '../common/Button.tsx';
 import Card from '../common/Card.tsx';
 import EmptyState from '../common/EmptyState.tsx';
 
-const NothingToday = (): ReactElement => {
+type Props = { onChoose: () => void };
+
+const NothingToday = ({ onChoose }: Props): ReactElement => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const state = useRecords('piece').length > 0 ? 'unplanned' : 'noPieces';
@@ -20,11 +24,15 @@ const NothingToday = (): ReactElement => {
           label: t(`${state}.action`),
           onPress: () => (state === 'unplanned' ? navigation.navigate('AiOutfit') : navigation.navigate('AddPiece')),
         }}
-      />
+      >
+        {state === 'unplanned' && (
+          <Button kind="plain" label={t('unplanned.choose')} onPress={onChoose} style={styles.choose} />
+        )}
+      </EmptyState>
     </Card>
   );
 };
 
-const styles = StyleSheet.create({ card: { padding: 0 } });
+const styles = StyleSheet.create({ card: { padding: 0 }, choose: { marginTop: -space.sm, marginBottom: -space.md } });
 
 export default NothingToday;

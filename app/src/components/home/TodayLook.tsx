@@ -7,9 +7,9 @@ import EntryCard from '../plan/EntryCard.tsx';
 import RepairCard from '../plan/RepairCard.tsx';
 import StatusBadge from '../plan/StatusBadge.tsx';
 
-type Props = { look: DayLook };
+type Props = { look: DayLook; onOpen: () => void };
 
-const TodayLook = ({ look }: Props): ReactElement => {
+const TodayLook = ({ look, onOpen }: Props): ReactElement => {
   const { t } = useTranslation(['home', 'common']);
   const { mark } = usePlanActions();
   const { entry } = look;
@@ -17,12 +17,15 @@ const TodayLook = ({ look }: Props): ReactElement => {
     <>
       <EntryCard look={look} coverWidth="46%">
         {entry.status === 'planned' ? (
-          <Button
-            icon="check"
-            label={t('today.markWorn')}
-            disabled={look.pieceIds.length === 0}
-            onPress={() => mark(entry, 'worn')}
-          />
+          <>
+            <Button
+              icon="check"
+              label={t('today.markWorn')}
+              disabled={look.pieceIds.length === 0}
+              onPress={() => mark(entry, 'worn')}
+            />
+            <Button kind="secondary" label={t('today.more')} onPress={onOpen} />
+          </>
         ) : (
           <>
             <StatusBadge look={look} />

@@ -1,3 +1,5 @@
-export const calendarTab = {};
+import CalendarScreen from '../../screens/CalendarScreen.tsx';
+
+export const calendarTab = { Calendar: { screen: CalendarScreen, linking: 'calendar' } };
 
 export const calendarRoutes = {};
