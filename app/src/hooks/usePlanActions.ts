@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from '../stores/overlays.ts';
 import { useDayLabel } from './useDayLabel.ts';
 import { useEdits } from './useEdits.ts';
-import { useRecords } from './useRecords.ts';
+import { useRecordMap, useRecords } from './useRecords.ts';
 
 /** A saved outfit, or loose pieces. */
 export type ChosenLook = Outfit | { pieceIds: string[] };
@@ -30,6 +30,7 @@ export const usePlanActions = (): PlanActions => {
   const { t } = useTranslation(['calendar', 'common']);
   const edits = useEdits();
   const entries = useRecords('plan');
+  const outfits = useRecordMap('outfit');
   const dayLabel = useDayLabel();
 
   const offerUndo = (message: string, entry: PlanEntry, fields: (keyof PlanEntryFields)[]): void =>
@@ -51,7 +52,11 @@ export const usePlanActions = (): PlanActions => {
         : edits.create('plan', { date, occasion, status, ...fields }));
       toast(t(status === 'worn' ? 'done.logged' : 'common:look.planned', { day: dayLabel(date) }));
     },
-    mark: ({ id }, status) => edits.update('plan', id, { status }),
+    mark: ({ id, status: was, outfitId, wornPieceIds }, status) => {
+      // Once its outfit is deleted, the mark is all that knows the day's pieces.
+      const lastTrace = was === 'worn' && outfitId !== null && !outfits.has(outfitId) && wornPieceIds.length > 0;
+      return edits.update('plan', id, { status, ...(lastTrace && planning({ pieceIds: wornPieceIds })) });
+    },
     markChanged: ({ id }, worn) => {
       const { outfitId, pieceIds } = planning(worn);
       // Unmarking first makes the new list count even where it equals the one that it replaces.

@@ -7,6 +7,7 @@ import TitleHeader from '../components/common/TitleHeader.tsx';
 import ChecklistCard from '../components/home/ChecklistCard.tsx';
 import ChecklistPage from '../components/home/ChecklistPage.tsx';
 import ComingUp from '../components/home/ComingUp.tsx';
+import HeaderButtons from '../components/home/HeaderButtons.tsx';
 import NothingToday from '../components/home/NothingToday.tsx';
 import QuickActions from '../components/home/QuickActions.tsx';
 import TodayLook from '../components/home/TodayLook.tsx';
@@ -30,7 +31,9 @@ const HomeScreen = (): ReactElement => {
 
   return (
     <Screen>
-      <TitleHeader title={t(isNewMember ? 'start.title' : 'title')} />
+      <TitleHeader title={t(isNewMember ? 'start.title' : 'title')}>
+        <HeaderButtons />
+      </TitleHeader>
       <SyncNotice />
       {!loaded ? (
         <Loading />

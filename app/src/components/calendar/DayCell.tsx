@@ -14,7 +14,7 @@ type Props = { day: string; heading: string; looks: DayLook[]; isToday?: boolean
 const DayCell = ({ day, heading, looks, isToday, onOpen }: Props): ReactElement => {
   const summaryOf = useDaySummary();
   return (
-    <Touchable aria-label={summaryOf(day, looks)} onPress={() => onOpen(day)}>
+    <Touchable aria-label={summaryOf(day, looks)} onPress={() => onOpen(day)} style={styles.cell}>
       <View style={styles.heading}>
         <AppText
           variant="caption"
@@ -33,6 +33,7 @@ const DayCell = ({ day, heading, looks, isToday, onOpen }: Props): ReactElement 
 };
 
 const styles = StyleSheet.create({
+  cell: { paddingBottom: space.xs },
   heading: { alignItems: 'center' },
   today: {
     overflow: 'hidden',

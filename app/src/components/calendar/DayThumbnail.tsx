@@ -12,18 +12,22 @@ import { statusIcons, statusOf } from '../plan/lookStatus.ts';
 type Props = { looks: DayLook[]; outlined?: boolean };
 
 /** The look that matters most on a day, with its mark and a count of the others. */
-const DayThumbnail = ({ looks, outlined = false }: Props): ReactElement => {
+const DayThumbnail = ({ looks, outlined }: Props): ReactElement => {
   const look =
     looks.find(({ needsRepair }) => needsRepair) ?? looks.find(({ entry }) => entry.status !== 'skipped') ?? looks[0];
   const status = look ? statusOf(look) : 'planned';
   return (
     <View aria-hidden style={styles.frame}>
-      {look && (
+      {look ? (
         <View style={status === 'skipped' && styles.skipped}>
           <LookCover small look={look} />
         </View>
+      ) : (
+        <View style={styles.free}>
+          <Icon name="plus" size={16} color={colors.border} />
+        </View>
       )}
-      {(outlined || !look) && <View style={[styles.edge, outlined && styles.outlined]} />}
+      {outlined && <View style={styles.outline} />}
       {status !== 'planned' && (
         <View style={[styles.dot, styles.mark, status === 'repair' && styles.alert]}>
           <Icon name={statusIcons[status]} size={12} color={status === 'repair' ? colors.page : colors.ink} />
@@ -42,8 +46,21 @@ const DayThumbnail = ({ looks, outlined = false }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   frame: { aspectRatio: boardRatio },
-  edge: { position: 'absolute', inset: 0, borderRadius: radius.control, borderWidth: 1, borderColor: colors.divider },
-  outlined: { borderWidth: 2, borderColor: colors.accentOutline },
+  free: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: 0.6,
+    borderRadius: radius.control,
+    backgroundColor: colors.tile,
+  },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: colors.accentOutline,
+  },
   skipped: { opacity: 0.4 },
   dot: {
     position: 'absolute',

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   date: { minWidth: touchTarget, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.tile },
   today: { backgroundColor: colors.accent },
   looks: { flex: 1, gap: space.sm },
-  thumbnail: { width: 60 },
+  thumbnail: { width: 48 },
   words: { flex: 1, gap: 2 },
 });
 
