@@ -7,7 +7,7 @@ import { boardRatio, unitSide } from './board.ts';
 export const layouts = ['flatLay', 'column', 'grid'] as const;
 export type Layout = (typeof layouts)[number];
 
-type Placeable = { id: string; category: Category; subcategory?: string | null };
+export type Placeable = { id: string; category: Category; subcategory?: string | null };
 type Spot = { piece: Placeable; x: number; y: number; side: number };
 
 const headToToe: Category[] = ['outerwear', 'top', 'dress', 'bottom', 'accessory', 'bag', 'shoes'];

@@ -22,6 +22,7 @@ import Screen from '../common/Screen.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
 import Section from '../common/Section.tsx';
 import TagEditor from '../common/TagEditor.tsx';
+import RelatedOutfits from '../outfit/RelatedOutfits.tsx';
 import SyncNotice from '../sync/SyncNotice.tsx';
 import PieceBasics from './PieceBasics.tsx';
 import PiecePhoto from './PiecePhoto.tsx';
@@ -98,6 +99,7 @@ const PiecePage = ({ piece }: Props): ReactElement => {
             onPress={() => navigation.navigate('AiOutfit', { pieceId: piece.id })}
           />
         )}
+        <RelatedOutfits pieceId={piece.id} />
         <Section title={t('section.details')}>
           <PieceBasics form={form} />
         </Section>

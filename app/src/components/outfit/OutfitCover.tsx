@@ -1,14 +1,15 @@
-import { boardRatio, itemFrame } from '@pleat/core/canvas/board';
+import { boardRatio } from '@pleat/core/canvas/board';
 import { arrange } from '@pleat/core/canvas/layouts';
 import type { OutfitItem } from '@pleat/core/records/outfit';
 import { pictureOf } from '@pleat/core/records/piece';
-import { compact, sortBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useRecordMap } from '../../hooks/useRecords.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius } from '../../styles/metrics.ts';
 import Picture from '../common/Picture.tsx';
+import PlacedPieces from './PlacedPieces.tsx';
 
 type Props = {
   /** A saved outfit, or the pieces of a look that nobody has arranged. */
@@ -18,34 +19,13 @@ type Props = {
   children?: ReactNode;
 };
 
-const placed = (item: OutfitItem): ViewStyle => {
-  const { left, top, side } = itemFrame(item, 100);
-  return {
-    position: 'absolute',
-    left: `${left}%`,
-    top: `${top * boardRatio}%`,
-    width: `${side}%`,
-    height: `${side * boardRatio}%`,
-    transform: [{ rotate: `${item.rotation}deg` }],
-  };
-};
-
 /** A look on its 3:4 tile, as wide as its parent. */
 const OutfitCover = ({ look, size, style, children }: Props): ReactElement => {
   const pieces = useRecordMap('piece');
   const items = 'items' in look ? look.items : arrange(compact(look.pieceIds.map((id) => pieces.get(id))));
   return (
     <View style={[styles.board, style]}>
-      {sortBy(items, ['z']).map((item) => {
-        const piece = pieces.get(item.pieceId);
-        return (
-          piece && (
-            <View key={piece.id} style={placed(item)}>
-              <Picture url={pictureOf(piece)} size={size} />
-            </View>
-          )
-        );
-      })}
+      <PlacedPieces items={items} draw={(piece) => <Picture url={pictureOf(piece)} size={size} />} />
       {children}
     </View>
   );

@@ -22,7 +22,7 @@ const OutfitPickerSheet = ({ title, onChange, onClose }: Props): ReactElement =>
 
   const create = (): void => {
     onClose();
-    navigation.navigate('AiOutfit');
+    navigation.navigate('Canvas');
   };
 
   return (

@@ -7,6 +7,7 @@ import { useLookActions } from '../../hooks/useLookActions.ts';
 import type { OutfitIdeas } from '../../hooks/useOutfitIdeas.ts';
 import { toast } from '../../stores/overlays.ts';
 import AiStatus from '../ai/AiStatus.tsx';
+import OpenInCanvasButton from '../canvas/OpenInCanvasButton.tsx';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import DetailRow from '../common/DetailRow.tsx';
@@ -52,6 +53,7 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
           onPress={ideas.request.reset}
         />
         <LookChoices looks={looks} index={index} onChange={setWanted} />
+        <OpenInCanvasButton look={proposal} />
         <LookDetails look={look} brief={brief} onChange={(replacement) => ideas.replace(look, replacement)} />
         <ButtonRow>
           <Button kind="secondary" icon="thumb-down-outline" label={t('outfit.reject')} onPress={reject} />

@@ -1,0 +1,83 @@
+import { boardRatio } from '@pleat/core/canvas/board';
+import { adjustPiece, degreesOf, piecesUnder, pulledByHandle, type Adjustment } from '@pleat/core/canvas/placement';
+import type { OutfitItem } from '@pleat/core/records/outfit';
+import { useEffect } from 'react';
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { Board } from './useBoard.ts';
+
+export type BoardGestures = {
+  liveItems: SharedValue<OutfitItem[]>;
+  liveSelectedId: SharedValue<string | null>;
+  onBoard: ComposedGesture;
+  onHandle: PanGesture;
+};
+
+const dragSlop = 4;
+
+/** Gestures change a copy of the board on the UI thread. React hears of it once, when the last finger lifts. */
+export const useBoardGestures = ({ items, selectedId, select, settle }: Board, width: number): BoardGestures => {
+  const liveItems = useSharedValue(items);
+  const liveSelectedId = useSharedValue(selectedId);
+  const itemsAtStart = useSharedValue(items);
+  const grabbedId = useSharedValue<string | null>(null);
+  const running = useSharedValue(0);
+
+  useEffect(() => {
+    if (running.get() > 0) return;
+    liveItems.set(items);
+    liveSelectedId.set(selectedId);
+  }, [items, selectedId, liveItems, liveSelectedId, running]);
+
+  const start = (): void => {
+    'worklet';
+    running.set(running.get() + 1);
+    itemsAtStart.set(liveItems.get());
+    liveSelectedId.set(grabbedId.get() ?? liveSelectedId.get());
+  };
+  const adjust = (pieceId: string | null, by: Adjustment): void => {
+    'worklet';
+    liveItems.set(adjustPiece(liveItems.get(), pieceId, by));
+  };
+  const end = (): void => {
+    'worklet';
+    running.set(running.get() - 1);
+    if (running.get() === 0) scheduleOnRN(settle, liveItems.get(), liveSelectedId.get());
+  };
+
+  const drag = Gesture.Pan()
+    .minDistance(dragSlop)
+    .averageTouches(true)
+    .onBegin((touch) => {
+      // The selected piece can be dragged out from under others.
+      const under = piecesUnder(liveItems.get(), touch, width);
+      grabbedId.set(under.find((id) => id === liveSelectedId.get()) ?? under[0] ?? null);
+    })
+    .onChange(({ changeX, changeY }) => {
+      adjust(grabbedId.get(), { dx: changeX / width, dy: (changeY * boardRatio) / width });
+    });
+  // Two fingers work anywhere on the board, since a ring has no room for them.
+  const pinch = Gesture.Pinch().onChange(({ scaleChange }) => adjust(liveSelectedId.get(), { grow: scaleChange }));
+  const twist = Gesture.Rotation().onChange(({ rotationChange }) => {
+    adjust(liveSelectedId.get(), { turn: degreesOf(rotationChange) });
+  });
+  const tap = Gesture.Tap()
+    .maxDistance(dragSlop * 2)
+    .onStart((touch) => scheduleOnRN(select, piecesUnder(liveItems.get(), touch, width)[0] ?? null));
+
+  const onHandle = Gesture.Pan()
+    .minDistance(0)
+    .onBegin(() => grabbedId.set(null))
+    .onStart(start)
+    .onUpdate(({ translationX: x, translationY: y }) => {
+      const id = liveSelectedId.get();
+      liveItems.set(
+        itemsAtStart.get().map((item) => (item.pieceId === id ? pulledByHandle(item, { x, y }, width) : item)),
+      );
+    })
+    .onEnd(end);
+
+  const moves = [drag, pinch, twist].map((gesture) => gesture.onStart(start).onEnd(end));
+  return { liveItems, liveSelectedId, onBoard: Gesture.Race(Gesture.Simultaneous(...moves), tap), onHandle };
+};

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import AddMenu from '../components/common/AddMenu.tsx';
+import Button from '../components/common/Button.tsx';
+import FloatingBar from '../components/common/FloatingBar.tsx';
+import IconButton from '../components/common/IconButton.tsx';
+import Screen from '../components/common/Screen.tsx';
+import SearchField from '../components/common/SearchField.tsx';
+import SelectionHeader from '../components/common/SelectionHeader.tsx';
+import TitleHeader from '../components/common/TitleHeader.tsx';
+import OutfitBrowser from '../components/outfit/OutfitBrowser.tsx';
+import SyncNotice from '../components/sync/SyncNotice.tsx';
+import { useOutfitDeletion } from '../hooks/useOutfitDeletion.ts';
+import { useOutfitsView } from '../hooks/useOutfitsView.ts';
+import { useSelection } from '../hooks/useSelection.ts';
+
+const OutfitsScreen = (): ReactElement => {
+  const { t } = useTranslation('outfits');
+  const navigation = useNavigation();
+  const view = useOutfitsView();
+  const selection = useSelection(view.shown);
+  const deleteOutfits = useOutfitDeletion();
+  const [searching, setSearching] = useState(false);
+  const openCanvas = (): void => navigation.navigate('Canvas');
+
+  const toggleSearch = (): void => {
+    setSearching(!searching);
+    view.change({ search: '' });
+  };
+
+  return (
+    <Screen>
+      {selection.active ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <TitleHeader title={t('title')}>
+          <IconButton
+            icon={searching ? 'magnify-close' : 'magnify'}
+            label={t(searching ? 'closeSearch' : 'search')}
+            onPress={toggleSearch}
+          />
+        </TitleHeader>
+      )}
+      <SyncNotice />
+      {searching && (
+        <SearchField
+          autoFocus
+          label={t('search')}
+          value={view.filter.search}
+          onChange={(search) => view.change({ search })}
+        />
+      )}
+      <OutfitBrowser
+        view={view}
+        behaviorOf={({ id }) => ({
+          checked: selection.checked(id),
+          onPress: () => (selection.active ? selection.toggle(id) : navigation.navigate('Outfit', { id })),
+          onLongPress: () => selection.toggle(id),
+        })}
+        onCreate={openCanvas}
+      />
+      {selection.active ? (
+        <FloatingBar>
+          <Button
+            kind="danger"
+            icon="trash-can-outline"
+            label={t('delete.selected', { count: selection.chosen.length })}
+            onPress={() => deleteOutfits(selection.chosen, selection.clear)}
+          />
+        </FloatingBar>
+      ) : (
+        <AddMenu
+          label={t('add.title')}
+          actions={[
+            { icon: 'gesture-tap', label: t('add.canvas'), onPress: openCanvas },
+            { icon: 'creation', label: t('add.ai'), onPress: () => navigation.navigate('AiOutfit') },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default OutfitsScreen;
