@@ -78,6 +78,18 @@ describe('looks', () => {
     expect(names.some((name) => ana.piece(name).category === 'top')).toBe(true);
   });
 
+  test('a piece can be taken off and added again while the rest stays', async () => {
+    const ana = await chatMember(server);
+    const { names } = await ana.say('errands in my camel coat');
+    expect((await ana.say('lose the coat')).names).toEqual(difference(names, ['Camel coat']));
+    expect((await ana.say('add a coat')).names).toEqual(names);
+  });
+
+  test('all black is black from head to toe', async () => {
+    const { names } = await (await chatMember(server)).say('all black for a party');
+    expect(names).toEqual(expect.arrayContaining(['Black tee', 'Black skirt', 'Black ankle boots']));
+  });
+
   test('Another look never repeats one, typed or tapped', async () => {
     const ana = await chatMember(server);
     const looks = [

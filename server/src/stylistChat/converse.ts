@@ -13,7 +13,7 @@ import { answerCloset } from './replies/closet.ts';
 import { proposeLook } from './replies/look.ts';
 import { wordProposal } from './replies/proposal.ts';
 import { answerForecast, askWhatIsMeant, smallTalk } from './replies/smallTalk.ts';
-import { proposeSwap } from './replies/swap.ts';
+import { proposeRemoval, proposeSwap } from './replies/swap.ts';
 import { assertOwnThread, recentReplies } from './threads.ts';
 import { understand } from './understand.ts';
 
@@ -59,7 +59,8 @@ export const converse = async (context: Context, run: ChatRun): Promise<ChatRepl
   const { goal } = reading;
   const { action } = run.input;
 
-  if (!reading.sure && !(goal === 'outfit' && reading.occasion)) return askWhatIsMeant(conversation);
+  const saysEnough = goal === 'outfit' && reading.occasion !== null;
+  if (!reading.sure && !saysEnough && !reading.takesOff) return askWhatIsMeant(conversation);
   if (isClosetTopic(goal)) return answerCloset(conversation, goal, reading.include);
   if (goal === 'forecast') {
     const question = { ...blankReading(goal), day: reading.day, place: reading.place, unclearDay: reading.unclearDay };
@@ -72,9 +73,10 @@ export const converse = async (context: Context, run: ChatRun): Promise<ChatRepl
 
   const request = await understand(context, conversation, reading);
   const proposal =
-    goal === 'swap' && conversation.current
+    proposeRemoval(conversation, request.understood, reading) ??
+    (goal === 'swap' && conversation.current
       ? proposeSwap(conversation, request.understood, reading, action?.type === 'swap' ? action.pieceId : undefined)
-      : proposeLook(conversation, request.understood, reading);
+      : proposeLook(conversation, request.understood, reading));
   if (!('opening' in proposal)) return proposal;
   const remarks = [...request.remarks, ...proposal.remarks];
   return wordProposal({ ...proposal, remarks }, await wordWithModel(context, conversation.stylist, proposal, run));

@@ -2,7 +2,7 @@ import type { ChatAction, ChatTurn } from '@pleat/core/api/stylistChat';
 import { memo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { gutter, space } from '../../styles/metrics.ts';
+import { gutter, space, touchTarget } from '../../styles/metrics.ts';
 import Bubble from '../chat/Bubble.tsx';
 import Button from '../common/Button.tsx';
 import EmptyState from '../common/EmptyState.tsx';
@@ -18,6 +18,8 @@ type Props = {
   onEarlier?: () => Promise<unknown>;
 };
 
+const questionHeight = touchTarget + space.xl;
+
 const starters = ['today', 'work', 'date', 'rain', 'unworn', 'laundry'] as const;
 
 const Transcript = ({ turns, pending, held, onAsk, onEarlier }: Props): ReactElement => {
@@ -27,10 +29,10 @@ const Transcript = ({ turns, pending, held, onAsk, onEarlier }: Props): ReactEle
   const rows: ChatTurn[] = pending ? [...turns, { id: 'pending', role: 'user', text: pending }] : turns;
   const newest = rows.at(-1);
 
-  // A reply can be taller than the screen, so it is shown from its first line and not from its last.
+  // A reply can be taller than the screen, so it is shown from its start, under the end of the question.
   const reveal = (turn: ChatTurn, top: number): void => {
     if (turn !== newest || revealed.current === turn.id) return;
-    scroll.current?.scrollTo({ y: top - space.md, animated: revealed.current !== undefined });
+    scroll.current?.scrollTo({ y: top - questionHeight, animated: revealed.current !== undefined });
     revealed.current = turn.id;
   };
 

@@ -16,7 +16,16 @@ const env = { CHAT_MODEL_URL: model.url, CHAT_MODEL_NAME: 'small', CHAT_MODEL_KE
 const server = await startTestServer({ env, services: { sentenceModel } });
 afterAll(() => Promise.all([server.stop(), model.stop()]));
 
-const blank = { day: null, place: null, weather: [], nudge: null, include: [], exclude: [], swap: null };
+const blank = {
+  day: null,
+  place: null,
+  weather: [],
+  nudge: null,
+  include: [],
+  exclude: [],
+  swap: null,
+  takesOff: false,
+};
 const party = { ...blank, goal: 'outfit', occasion: 'party', include: ['red dress'] };
 const wording = { reply: 'Your red dress will carry the evening.' };
 

@@ -23,6 +23,7 @@ const answer = z.object({
   include: z.array(phrase).max(8),
   exclude: z.array(phrase).max(8),
   swap: phrase.nullable(),
+  takesOff: z.boolean(),
 });
 
 const instructions = `You read one message sent to a wardrobe app's stylist. Answer with a JSON object of these fields,
@@ -37,7 +38,8 @@ weather: those of ${conditions.join(', ')} that the message states.
 nudge: one of ${nudges.join(', ')}, if the look should move that way.
 include: the clothes or colours wanted or asked about, each in a few English words, such as "black jeans".
 exclude: the clothes or colours not wanted.
-swap: the piece of the current look to replace.`;
+swap: the piece of the current look to replace.
+takesOff: true if that piece should go with nothing in its place, otherwise false.`;
 
 /** The language model's reading of a message, or null if there is no model or its answer cannot be used. */
 export const readWithModel = async (

@@ -81,7 +81,8 @@ export const findMentions = (message: Message): Mention[] => {
     }
   }
   const described = groups.map(({ noun, ...group }): Mention => {
-    const span = group.value.category ? widen(message, group) : group;
+    const allOver = words[group.start - 1]?.text === 'all';
+    const span = group.value.category ? widen(message, group) : { ...group, start: group.start - Number(allOver) };
     return { ...span, value: { ...group.value, words: `${textOf(words, span)} ${noun ?? ''}`.trim() } };
   });
   const named = message.names.map((name): Mention => ({ ...name, value: { words: name.value } }));

@@ -10,7 +10,7 @@ import { phraseSet } from './phraseTable.ts';
 import { intentOf, isClosetTopic, type Goal, type Reading, type ReadingContext } from './reading.ts';
 import { findRefused } from './refusals.ts';
 import weights from './reader.weights.json' with { type: 'json' };
-import { goesWithoutSaying, lookWishes, swapWishes } from './wishes.ts';
+import { goesWithoutSaying, lookWishes, swapWishes, takesOff } from './wishes.ts';
 
 /** One sentence embedding for each text, or null while the model is not there. */
 export type Embed = (texts: string[]) => Promise<Float32Array[] | null>;
@@ -110,5 +110,6 @@ export const readMessage = async (text: string, context: ReadingContext, embed: 
     celsius,
     nudge: stated.find((cue) => cue.nudge)?.nudge ?? null,
     ...wishesFor(goal, words, mentions),
+    takesOff: takesOff(words, mentions),
   };
 };

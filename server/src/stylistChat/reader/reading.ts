@@ -49,6 +49,8 @@ export type Reading = {
   exclude: Wish[];
   /** The piece to replace. */
   swap: Wish | null;
+  /** The pieces turned down should go with nothing in their place: "lose the scarf". */
+  takesOff: boolean;
 };
 
 export const blankReading = (goal: Goal): Reading => ({
@@ -64,6 +66,7 @@ export const blankReading = (goal: Goal): Reading => ({
   include: [],
   exclude: [],
   swap: null,
+  takesOff: false,
 });
 
 export type ReadingContext = { today: string; temperatureUnit: 'C' | 'F'; pieceNames: string[] };

@@ -1,8 +1,8 @@
 import type { Wish } from '@pleat/core/api/stylistChat';
 import { isEqual, omit, uniqWith } from 'es-toolkit';
 import type { Mention } from './mentions.ts';
-import { phrasesIn, textOf, type Word } from './message.ts';
-import { phraseTable } from './phraseTable.ts';
+import { covers, phrasesIn, textOf, type Word } from './message.ts';
+import { phraseSet, phraseTable } from './phraseTable.ts';
 import type { Reading } from './reading.ts';
 
 type Wishes = Pick<Reading, 'include' | 'exclude' | 'swap'>;
@@ -78,6 +78,19 @@ export const swapWishes = (words: Word[], mentions: Mention[], refused: Set<Ment
   return {
     include,
     exclude: changesKind ? [leaving, ...alsoLeaving] : alsoLeaving.filter(isSpecific),
-    swap: leaving ?? (category ? { category, words: category } : null),
+    swap: leaving ?? (category && !words.some(({ text }) => text === 'add') ? { category, words: category } : null),
   };
+};
+
+const removals = phraseSet('no, without, lose, drop, ditch, remove, skip, off, rid, out');
+const aroundRemovals = phraseSet(
+  'take, get, leave, of, the, that, those, a, my, and, or, please, pls, just, can, you, we',
+);
+
+/** Whether the message only asks for pieces to go. */
+export const takesOff = (words: Word[], mentions: Mention[]): boolean => {
+  const rest = words.filter(
+    ({ text }, at) => !aroundRemovals.has(text) && !mentions.some((mention) => covers(mention, at)),
+  );
+  return mentions.length > 0 && rest.length > 0 && rest.every(({ text }) => removals.has(text));
 };

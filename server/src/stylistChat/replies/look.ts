@@ -42,11 +42,12 @@ export const proposeLook = (
 
   // A new detail asks for the best look that has it. Asking the same again asks for a different one.
   const addsDetail = goal === 'outfit' && !isEqual(understood, current?.understood);
-  const avoided = addsDetail && understood.date === current?.understood.date ? [] : shown;
   const from = understood.occasion === current?.understood.occasion ? current.look : undefined;
+  const forAnotherDay = from && understood.date !== current?.understood.date;
+  const avoided = addsDetail && !forAnotherDay ? [] : shown;
   const look = nudge ? nudged(stylist, brief, nudge, from) : suggestLooks(stylist, { ...brief, shown: avoided }, 1)[0];
   if (!look && nudge && from) {
-    const text = `Nothing ${directions[nudge].label} among your clean pieces works ${purpose} in this weather.`;
+    const text = `Nothing ${directions[nudge].label} among your clean pieces is right ${purpose} in this weather.`;
     return { text, suggestions: ['Another look'] };
   }
   if (!look) return { text: say('missing.ruledOut'), understood };

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, upperFirst } from 'es-toolkit';
 import type { ChatReply } from '@pleat/core/api/stylistChat';
 import { costPerWear } from '@pleat/core/money/costPerWear';
 import { formatMoney } from '@pleat/core/money/format';
@@ -27,7 +27,7 @@ const rankBy = (garments: Garment[], amountOf: typeof costPerWear): [string, Pri
 
 const bothEnds = (ranked: Priced[], what: string, factOf: (piece: Priced) => string): ChatReply[] =>
   ranked.length <= 2 * ends
-    ? [listing('', ranked, factOf)]
+    ? [listing(`${upperFirst(what)}:`, ranked, factOf)]
     : [
         listing(`Highest ${what}:`, ranked.slice(0, ends), factOf),
         listing(`Lowest ${what}:`, ranked.slice(-ends).reverse(), factOf),
@@ -43,8 +43,8 @@ const together = (heading: string, parts: ChatReply[], scope: string): ChatReply
 
 export const answerCostPerWear = (garments: Garment[], scope: string): ChatReply => {
   const factOf = (piece: Priced): string => `${money(piece.amount, piece.currency)} (${wearsOf(piece)})`;
-  const parts = rankBy(garments, costPerWear).flatMap(([, ranked]) => bothEnds(ranked, 'cost', factOf));
-  return together(`Cost per wear of your pieces${scope}:`, parts, scope);
+  const parts = rankBy(garments, costPerWear).flatMap(([, ranked]) => bothEnds(ranked, 'cost per wear', factOf));
+  return together('', parts, scope);
 };
 
 export const answerPrice = (garments: Garment[], scope: string): ChatReply => {

@@ -11,7 +11,7 @@ export const wordProposal = (
   modelWords: string | null,
 ): ChatReply => ({
   text: paragraphs(
-    modelWords ? plain(modelWords) : paragraphs(`**${plain(opening)}**`, bullets(look.reasons.slice(0, 3).map(plain))),
+    modelWords ? plain(modelWords) : paragraphs(`**${plain(opening)}**`, bullets(look.reasons.slice(0, 2).map(plain))),
     plain([...remarks, ...look.notes].join(' ')),
   ),
   look,

@@ -1,11 +1,12 @@
-import { difference, isSubset, uniq } from 'es-toolkit';
+import { compact, difference, intersection, isSubset, uniq } from 'es-toolkit';
 import type { Look } from '@pleat/core/api/stylist';
 import type { ChatReply, Understood, Wish } from '@pleat/core/api/stylistChat';
 import { poolFor } from '@pleat/core/stylist/brief';
+import { describeLook } from '@pleat/core/stylist/explain';
 import { idsOf, ofCategory, type Garment } from '@pleat/core/stylist/garment';
 import { suggestLooks } from '@pleat/core/stylist/looks';
 import { pairsOf } from '@pleat/core/stylist/pairMap';
-import { isWearable } from '@pleat/core/stylist/rules';
+import { isComplete, isWearable } from '@pleat/core/stylist/rules';
 import { listOf, mention } from '@pleat/core/stylist/say';
 import { createScorer } from '@pleat/core/stylist/scorer';
 import type { Stylist } from '@pleat/core/stylist/stylist';
@@ -19,12 +20,20 @@ import type { Proposal } from './proposal.ts';
 
 const names = (garments: Garment[]): string => listOf(garments.map(mention));
 
+/** On the body, a blazer is a jacket too. */
+const wornAs = (worn: Garment[], wish: Wish): Garment[] => [
+  ...meantBy(worn, wish),
+  ...(wish.subcategory === 'jacket' ? meantBy(worn, { ...wish, subcategory: 'blazer' }) : []),
+];
+
 /** The worn pieces that a swap could mean. People call a jacket a coat, so the category is near enough. */
 const whichLeave = ({ allows }: Stylist, worn: Garment[], swap: Wish | null, arriving: Garment[]): Garment[] => {
-  const named = swap ? meantBy(worn, swap) : [];
-  const inTheWay = worn.filter((garment) => arriving.length > 0 && arriving.every((next) => !allows(garment, next)));
-  if (arriving.length > 0 && (named.length !== 1 || swap?.words === swap?.category)) return inTheWay.slice(0, 1);
-  return named.length > 0 || !swap?.category || swap.category === 'accessory' ? named : ofCategory(worn, swap.category);
+  const named = swap ? wornAs(worn, swap) : [];
+  const near =
+    named.length === 0 && swap?.category && swap.category !== 'accessory' ? ofCategory(worn, swap.category) : named;
+  if (arriving.length === 0) return near;
+  const inTheWay = worn.filter((garment) => arriving.every((next) => !allows(garment, next)));
+  return [...intersection(near, inTheWay), ...near, ...inTheWay].slice(0, 1);
 };
 
 /** One for one. It prefers a piece worn in the same spot, and never goes back to a look while there are new ones. */
@@ -51,6 +60,10 @@ const rebuild = (stylist: Stylist, brief: Brief, kept: Garment[], arriving: Garm
   const excludedIds = [...(brief.excludedIds ?? []), ...idsOf(difference(extras, [...staying, ...arriving]))];
   return suggestLooks(stylist, { ...brief, oneOf, excludedIds }, 1)[0];
 };
+
+/** Since a look was made, a piece may have been worn, a pair banned or the weather restated. */
+const stillStands = (stylist: Stylist, brief: Brief, kept: Garment[]): boolean =>
+  isSubset(poolFor(createScorer(stylist, brief)), kept) && pairsOf(kept).every(([a, b]) => stylist.allows(a, b));
 
 const askWhich = (choices: Garment[]): ChatReply => ({
   text: 'Which piece should I swap?',
@@ -80,10 +93,7 @@ export const proposeSwap = (
   const kept = worn.filter((garment) => garment !== leaving);
   const { excludedIds = [], ...setting } = briefFor(stylist, asked);
   const brief = { ...setting, oneOf: wish ? [idsOf(arriving)] : [], excludedIds: [...excludedIds, ...idsOf(choices)] };
-  const restStands =
-    worn.length === current?.look.pieceIds.length &&
-    isSubset(poolFor(createScorer(stylist, brief)), kept) &&
-    pairsOf(kept).every(([a, b]) => stylist.allows(a, b));
+  const restStands = worn.length === current?.look.pieceIds.length && stillStands(stylist, brief, kept);
   const exchanged = leaving && restStands ? exchange(conversation, brief, worn, leaving) : undefined;
   const look = exchanged ?? (wish || !restStands ? rebuild(stylist, brief, kept, arriving) : undefined);
 
@@ -97,9 +107,32 @@ export const proposeSwap = (
   }
   return {
     look,
-    understood: { ...asked, include: asked.include.filter((wanted) => meantBy(now, wanted).length > 0) },
+    understood: {
+      ...asked,
+      include: asked.include.filter((wanted) => wanted !== wish && meantBy(now, wanted).length > 0),
+    },
     opening:
       removed.length > 0 ? `Swapped your ${names(removed)} for your ${names(added)}.` : `Added your ${names(added)}.`,
+    remarks: [],
+  };
+};
+
+/** The current look without some pieces, or null if that is not asked for or would leave no look. */
+export const proposeRemoval = (
+  { stylist, current }: Conversation,
+  asked: Understood,
+  reading: Reading,
+): Proposal | null => {
+  const worn = stylist.garments(reading.takesOff && current ? current.look.pieceIds : []);
+  const leaving = uniq(compact([reading.swap, ...reading.exclude]).flatMap((wish) => wornAs(worn, wish)));
+  const kept = difference(worn, leaving);
+  if (leaving.length === 0 || !isComplete(kept)) return null;
+  const brief = briefFor(stylist, asked);
+  if (!stillStands(stylist, brief, kept)) return null;
+  return {
+    look: describeLook(stylist, brief, idsOf(kept)),
+    understood: { ...asked, include: asked.include.filter((wanted) => meantBy(kept, wanted).length > 0) },
+    opening: `Took off your ${names(leaving)}.`,
     remarks: [],
   };
 };
