@@ -9,6 +9,12 @@ import { outfitsRoutes } from './routes/outfits.ts';
 import { profileRoutes } from './routes/profile.ts';
 import { stylistRoutes } from './routes/stylist.ts';
 import { syncRoutes } from './routes/sync.ts';
+import { exploreRoutes } from './routes/explore.ts';
+import { messagesRoutes } from './routes/messages.ts';
+import { moderationRoutes } from './routes/moderation.ts';
+import { shopRoutes } from './routes/shop.ts';
+import { tripsRoutes } from './routes/trips.ts';
+import { tryOnRoutes } from './routes/tryOn.ts';
 import { Tabs } from './Tabs.tsx';
 
 export const RootStack = createNativeStackNavigator({
@@ -25,6 +31,12 @@ export const RootStack = createNativeStackNavigator({
     ...stylistRoutes,
     ...chatRoutes,
     ...profileRoutes,
+    ...exploreRoutes,
+    ...messagesRoutes,
+    ...moderationRoutes,
+    ...shopRoutes,
+    ...tripsRoutes,
+    ...tryOnRoutes,
     ...syncRoutes,
   },
 });

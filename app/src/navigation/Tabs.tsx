@@ -2,11 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import TabBar from './TabBar.tsx';
 import { calendarTab } from './routes/calendar.ts';
 import { closetTab } from './routes/closet.ts';
+import { exploreTab } from './routes/explore.ts';
 import { homeTab } from './routes/home.ts';
 import { outfitsTab } from './routes/outfits.ts';
 
 export const Tabs = createBottomTabNavigator({
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false, freezeOnBlur: true },
-  screens: { ...homeTab, ...closetTab, ...outfitsTab, ...calendarTab },
+  screens: { ...homeTab, ...closetTab, ...outfitsTab, ...calendarTab, ...exploreTab },
 });

@@ -1,0 +1,3 @@
+export const exploreTab = {};
+
+export const exploreRoutes = {};
