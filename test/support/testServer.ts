@@ -12,6 +12,7 @@ import { startMailbox } from '../../dev/server/mailbox.ts';
 import { startSampleWeather } from '../../dev/server/sampleWeather.ts';
 import { signInWithoutCode, type TestLogin } from '../../dev/server/testLogin.ts';
 import { type ApiClient, apiClient } from './apiClient.ts';
+import { cannedVision } from './cannedVision.ts';
 import { createTestDatabase } from './testDatabase.ts';
 
 export type TestMember = ApiClient & SignedIn;
@@ -45,6 +46,7 @@ export const startTestServer = async ({ services, env, features, sampleWeather }
   const build = (PORT: string) =>
     createServer(
       {
+        vision: cannedVision(),
         ...servicesFrom(readSettings({ ...environment, PORT })),
         ...(weather && { weather: weather.source }),
         ...services,
