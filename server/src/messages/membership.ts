@@ -1,0 +1,31 @@
+import { and, eq } from 'drizzle-orm';
+import type { Queries } from '../db/database.ts';
+import { signal } from './signals.ts';
+import { conversationMembers } from './tables.ts';
+
+/** Has the members' phones read the conversation again. */
+export const announceChange = async (db: Queries, conversationId: string): Promise<void> => {
+  const members = await db
+    .select({ id: conversationMembers.userId })
+    .from(conversationMembers)
+    .where(eq(conversationMembers.conversationId, conversationId));
+  await signal(db, { type: 'conversation.changed', conversationId, to: members.map(({ id }) => id) });
+};
+
+export const addToConversation = async (db: Queries, conversationId: string, userId: string): Promise<void> => {
+  const added = await db
+    .insert(conversationMembers)
+    .values({ conversationId, userId })
+    .onConflictDoNothing()
+    .returning();
+  if (added.length > 0) await announceChange(db, conversationId);
+};
+
+/** History, images and live events all end with the commit, since each is checked against the members' table. */
+export const removeFromConversation = async (db: Queries, conversationId: string, userId: string): Promise<void> => {
+  await db
+    .delete(conversationMembers)
+    .where(and(eq(conversationMembers.conversationId, conversationId), eq(conversationMembers.userId, userId)));
+  await signal(db, { type: 'conversation.changed', conversationId, to: [userId] });
+  await announceChange(db, conversationId);
+};
