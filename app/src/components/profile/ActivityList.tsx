@@ -40,7 +40,7 @@ const ActivityList = (): ReactElement => {
           {t(`activity.${type}`, { count, name: name ?? t('activity.loosePieces'), day: date && dayLabel(date) })}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {t('activity.at', { day: dayLabel(localDay(new Date(at))), at: new Date(at) })}
+          {t('activity.at', { date: dayLabel(localDay(new Date(at))), at: new Date(at) })}
         </AppText>
       </View>
     </View>
