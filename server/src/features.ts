@@ -1,5 +1,6 @@
 import { aiFeature } from './ai/feature.ts';
 import { authFeature } from './auth/feature.ts';
+import { communityFeature } from './community/feature.ts';
 import type { Feature } from './feature.ts';
 import { httpFeature } from './http/feature.ts';
 import { lensFeature } from './lens/feature.ts';
@@ -18,6 +19,7 @@ export const allFeatures: Feature[] = [
   weatherFeature,
   placesFeature,
   syncFeature,
+  communityFeature,
   stylistFeature,
   lensFeature,
   stylistChatFeature,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { day, id, sentStamp, stamp } from '../records/fields.ts';
+import { day, id, stamp } from '../records/fields.ts';
+import { momentCursor } from './pages.ts';
 
 export const activityTypes = [
   'piece_added',
@@ -35,11 +36,7 @@ export const activityPageSchema = z.object({ items: z.array(activityEventSchema)
 export type ActivityPage = z.infer<typeof activityPageSchema>;
 
 export const activityQuery = z.object({
-  cursor: z
-    .string()
-    .transform((cursor) => cursor.split('_'))
-    .pipe(z.tuple([sentStamp, id]))
-    .optional(),
+  cursor: momentCursor.optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 });
 export type ActivityQuery = z.infer<typeof activityQuery>;

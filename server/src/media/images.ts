@@ -15,6 +15,8 @@ import { addJob } from '../jobs/addJob.ts';
 import { encodeImage } from './encode.ts';
 import { media, type MediaRow } from './tables.ts';
 
+export type ImageStorage = Pick<Context, 'mediaStore'> & { db: Queries };
+
 const fileKey = (id: string, size: MediaSize): string => `${id}-${size}.webp`;
 
 export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> =>
@@ -22,7 +24,7 @@ export const findImage = async (db: Queries, id: string): Promise<MediaRow | und
 
 /** Keeps an upload, or an image that a feature made. It is readable when this returns. */
 export const storeImage = async (
-  { db, mediaStore }: Context,
+  { db, mediaStore }: ImageStorage,
   ownerId: string,
   file: Buffer,
   purpose: MediaPurpose = 'general',
@@ -36,7 +38,7 @@ export const storeImage = async (
 };
 
 /** The stored WebP file. The caller has checked who may see it. */
-export const readImageFile = async ({ mediaStore }: Context, id: string, size: MediaSize): Promise<Buffer> => {
+export const readImageFile = async ({ mediaStore }: ImageStorage, id: string, size: MediaSize): Promise<Buffer> => {
   const file = await mediaStore.get(fileKey(id, size));
   if (!file) throw notFound();
   return file;

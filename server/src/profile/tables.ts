@@ -1,6 +1,7 @@
 import { boolean, doublePrecision, index, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import type { Profile } from '@pleat/core/records/profile';
 import { stamp, syncedColumns } from '../sync/columns.ts';
+import { nameWords } from './nameSearch.ts';
 
 /** A profile's id is its owner's. */
 export const profiles = pgTable(
@@ -28,5 +29,5 @@ export const profiles = pgTable(
     tryOnPhotoUrl: text(),
     learnSince: stamp(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [index().on(table.ownerId), index('profiles_name_words_index').using('gin', nameWords(table.displayName))],
 );
