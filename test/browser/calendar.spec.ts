@@ -1,5 +1,5 @@
 import { dayCell, expectStored, giveOutfit, spoken, storedPlan } from './harness/calendar.ts';
-import { button } from './harness/closet.ts';
+import { button, tile } from './harness/closet.ts';
 import { expect, test } from './harness/fixtures.ts';
 
 const [yesterday, today, tomorrow] = ['2026-03-09', '2026-03-10', '2026-03-11'];
@@ -10,12 +10,15 @@ const tick = (page, name) => page.getByRole('checkbox', { name }).click();
 test.use({ timezoneId: 'Europe/Amsterdam' });
 test.beforeEach(({ page }) => page.clock.setSystemTime('2026-03-09T23:30:00Z'));
 
-test("Acceptance 5: an outfit planned for today and marked worn counts on the member's own day", async ({ page, member }) => {
+test("Acceptance 5: an outfit planned for today and marked worn counts on the member's own day", async ({
+  page,
+  member,
+}) => {
   const { shirt, jeans, sneakers, sweater } = await giveOutfit(member);
   await page.goto('/calendar');
   await button(page, 'Add to calendar').click();
   await button(page, 'Plan an outfit').click();
-  await page.getByText('Office').click();
+  await tile(page, 'Office').click();
   await chip(page, 'Today').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await button(page, 'Mark worn').click();
@@ -52,7 +55,11 @@ test('Acceptance 6: a future entry cannot be marked, until it is moved to today'
   await expect(chip(page, spoken(tomorrow))).toBeDisabled();
 });
 
-test('Acceptance 10: in airplane mode the calendar shows cached plans, and marks sync afterwards', async ({ page, member, phone }) => {
+test('Acceptance 10: in airplane mode the calendar shows cached plans, and marks sync afterwards', async ({
+  page,
+  member,
+  phone,
+}) => {
   const { shirt } = await giveOutfit(member, [yesterday]);
   await page.goto('/calendar');
   await expect(dayCell(page, yesterday).locator('img')).toHaveCount(3);
@@ -91,7 +98,10 @@ test('a changed day counts what was worn instead, and a skipped one counts nothi
   await expect.poll(() => storedPlan(member)).toMatchObject([{ status: 'planned' }]);
 });
 
-test('a second look is logged from pieces, and removing it takes its wears until that is undone', async ({ page, member }) => {
+test('a second look is logged from pieces, and removing it takes its wears until that is undone', async ({
+  page,
+  member,
+}) => {
   const { sweater } = await giveOutfit(member, [yesterday]);
   await page.goto('/calendar');
   await dayCell(page, yesterday).click();

@@ -17,7 +17,7 @@ test('Acceptance 1: a new account has an empty closet, and Get started shows 0/5
   for (const [step, path] of Object.entries({
     'Add 5 pieces': '/add',
     'Create your style profile': '/profile/style',
-    'Build an outfit': '/ai-outfit',
+    'Build an outfit': '/canvas',
     'Try the AI chat': '/stylist',
   })) {
     await button(page, step).click();
@@ -35,7 +35,12 @@ test('Acceptance 1: a new account has an empty closet, and Get started shows 0/5
   await expect(page.getByText('Get started')).toHaveCount(0);
 });
 
-test('three pieces from one phone and two from another tick "Add 5 pieces" on both', async ({ page, member, phone, openPhone }) => {
+test('three pieces from one phone and two from another tick "Add 5 pieces" on both', async ({
+  page,
+  member,
+  phone,
+  openPhone,
+}) => {
   const [first] = await givePieces(member, [{ name: 'Tee' }, { name: 'Shirt' }, { name: 'Polo' }]);
   const other = await openPhone(member);
   await other.page.goto('/');

@@ -9,7 +9,13 @@ const setUp = () => {
   const wardrobe = createWardrobe();
   const [shirt, shoes] = [wardrobe.addPiece(), wardrobe.addPiece({ category: 'shoes' })];
   const outfitId = wardrobe.addOutfit([shirt, shoes]);
-  const live = (type) => new Map(wardrobe.all(type).filter(isLive).map((record) => [record.id, record]));
+  const live = (type) =>
+    new Map(
+      wardrobe
+        .all(type)
+        .filter(isLive)
+        .map((record) => [record.id, record]),
+    );
   const lookOf = (id) => dayLookOf(wardrobe.get('plan', id), { outfits: live('outfit'), pieces: live('piece') }, today);
   return { ...wardrobe, shirt, shoes, outfitId, lookOf };
 };

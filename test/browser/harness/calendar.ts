@@ -18,7 +18,8 @@ export const giveOutfit = async (member: TestMember, days: string[] = []) => {
   ]);
   const items = itemsOf([shirt.id, jeans.id, sneakers.id]);
   const outfit = await give(member, '/outfits', { name: 'Office', occasion: 'work', items });
-  for (const date of days) await give(member, '/plan', { date, occasion: 'work', status: 'planned', outfitId: outfit.id });
+  for (const date of days)
+    await give(member, '/plan', { date, occasion: 'work', status: 'planned', outfitId: outfit.id });
   return { shirt, jeans, sneakers, sweater, outfit };
 };
 

@@ -21,7 +21,7 @@ const ChecklistPage = ({ checklist: { steps, doneCount, pieceCount, figure }, on
   const links = {
     pieces: { icon: 'camera-plus-outline', open: () => navigation.navigate('AddPiece') },
     profile: { icon: 'palette-outline', open: () => navigation.navigate('StyleProfile') },
-    outfit: { icon: 'cards-outline', open: () => navigation.navigate('AiOutfit') },
+    outfit: { icon: 'cards-outline', open: () => navigation.navigate('Canvas') },
     plan: { icon: 'calendar-plus', open: () => navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true }) },
     chat: { icon: 'chat-processing-outline', open: () => navigation.navigate('StylistChat') },
   } as const;

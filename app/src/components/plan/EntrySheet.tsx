@@ -34,10 +34,10 @@ const EntrySheet = ({ look, onClose, onLeave }: Props): ReactElement => {
   const { update } = useEdits();
   const { move, remove, replan } = usePlanActions();
   const [replacing, setReplacing] = useState(false);
-  const { entry, pieceIds } = look;
+  const { entry, pieceIds, outfit } = look;
   const unmarked = entry.status === 'planned';
 
-  const open = (screen: 'Piece', id: string): void => {
+  const open = (screen: 'Piece' | 'Outfit', id: string): void => {
     onLeave();
     navigation.navigate(screen, { id });
   };
@@ -59,6 +59,7 @@ const EntrySheet = ({ look, onClose, onLeave }: Props): ReactElement => {
           onChange={(day) => move(entry, day)}
         />
         {unmarked && <DetailRow label={t('entry.replace')} onPress={() => setReplacing(true)} />}
+        {outfit && <DetailRow label={t('entry.open')} onPress={() => open('Outfit', outfit.id)} />}
         <DetailRow danger label={t('entry.remove')} onPress={() => remove(entry)} />
       </View>
       {replacing && (
