@@ -31,6 +31,12 @@ export type PublicLook = z.infer<typeof publicLookSchema>;
 
 export const lookPageSchema = pageOf(publicLookSchema);
 
+/** `look` is null once it is no longer available. */
+export const savedLookSchema = z.object({ id, look: publicLookSchema.nullable() });
+export type SavedLook = z.infer<typeof savedLookSchema>;
+
+export const savedLookPageSchema = pageOf(savedLookSchema);
+
 export const feeds = ['latest', 'following'] as const;
 export type Feed = (typeof feeds)[number];
 

@@ -17,6 +17,9 @@ export const memberProfileSchema = publicMemberSchema.extend({
 });
 export type MemberProfile = z.infer<typeof memberProfileSchema>;
 
+export const followLists = ['followers', 'following'] as const;
+export type FollowList = (typeof followLists)[number];
+
 export const shortestMemberSearch = 2;
 
 export const memberSearchQuery = z.object({ q: text(100).min(shortestMemberSearch) });

@@ -3,13 +3,17 @@ import { isEqual } from 'es-toolkit';
 import { isLive } from '@pleat/core/sync/merge';
 import { settleOutfit } from '@pleat/core/wear/incomplete';
 import { logActivity } from '../activity/log.ts';
+import { keepPublication, publishedAtOf } from '../community/publishing.ts';
 import { tickStep } from '../profile/onboarding.ts';
 import type { Hooks } from '../sync/hooks.ts';
 import { lookUpPieces } from './incomplete.ts';
 import { outfitItems } from './tables.ts';
 
 export const outfitHooks: Hooks<'outfit'> = {
-  settle: async ({ tx }, before, outfit) => settleOutfit(before, outfit, await lookUpPieces(tx, outfit.items)),
+  settle: async ({ tx }, before, outfit) => ({
+    ...settleOutfit(before, outfit, await lookUpPieces(tx, outfit.items)),
+    publishedAt: publishedAtOf(before, outfit),
+  }),
 
   afterSave: async (writing, before, outfit) => {
     const { tx } = writing;
@@ -27,5 +31,6 @@ export const outfitHooks: Hooks<'outfit'> = {
     } else if (isLive(before) && !isLive(outfit)) {
       await logActivity(writing, { ...line, type: 'outfit_deleted' });
     }
+    await keepPublication(writing, before, outfit);
   },
 };
