@@ -46,9 +46,9 @@ export const startTestServer = async ({ services, env, features, sampleWeather }
   const build = (PORT: string) =>
     createServer(
       {
-        vision: cannedVision(),
         ...servicesFrom(readSettings({ ...environment, PORT })),
         ...(weather && { weather: weather.source }),
+        vision: cannedVision(),
         ...services,
       },
       features,
