@@ -43,7 +43,7 @@ test('a piece added offline, with the camera denied, survives a restart and reac
   await phone.choosePhotos(page.getByRole('button', { name: 'Choose from gallery' }), [
     { name: 'jeans.png', mimeType: 'image/png', buffer },
   ]);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Blue jeans');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Old faithfuls');
   await button(page, 'Add to closet').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Choose a category' })).toBeVisible();
   await button(page, /^Category/).click();
@@ -53,7 +53,7 @@ test('a piece added offline, with the camera denied, survives a restart and reac
   await expect(page.getByRole('tab', { name: 'Bottoms 1' })).toBeVisible();
 
   await phone.restart('/closet');
-  await expect(tile(page, 'Blue jeans')).toBeVisible();
+  await expect(tile(page, 'Old faithfuls')).toBeVisible();
   await phone.goOnline();
   await expect
     .poll(() => storedPieces(member))

@@ -1,4 +1,5 @@
 import type { Change } from '@pleat/core/sync/registry';
+import type { Proposal } from '../../app/src/services/lens/proposal.ts';
 import type { Checkpoint, KeptPhoto, LocalStore, QueueEntry } from '../../app/src/services/storage/LocalStore.ts';
 
 const asStored = <T>(value: T): T => JSON.parse(JSON.stringify(value));
@@ -8,6 +9,7 @@ export const memoryStore = (): LocalStore => {
   const rows = new Map<string, Change>();
   const queue = new Map<number, QueueEntry>();
   const photos = new Map<string, KeptPhoto>();
+  const proposals = new Map<string, Proposal>();
   let checkpoint: Checkpoint | undefined;
 
   return {
@@ -16,6 +18,7 @@ export const memoryStore = (): LocalStore => {
         rows: [...rows.values()],
         queue: [...queue.values()].sort((a, b) => a.position - b.position),
         photos: [...photos.values()],
+        proposals: [...proposals.values()],
         checkpoint,
       }),
     commit: async (given) => {
@@ -23,6 +26,8 @@ export const memoryStore = (): LocalStore => {
       commit.rows?.forEach((row) => rows.set(`${row.type}/${row.record.id}`, row));
       commit.queue?.forEach((entry) => queue.set(entry.position, entry));
       commit.photos?.forEach((photo) => photos.set(photo.address, photo));
+      commit.proposals?.forEach((proposal) => proposals.set(proposal.id, proposal));
+      commit.dropProposals?.forEach((id) => proposals.delete(id));
       commit.dropPositions?.forEach((position) => queue.delete(position));
       commit.dropPhotos?.forEach((address) => photos.delete(address));
       checkpoint = commit.checkpoint ?? checkpoint;

@@ -1,12 +1,12 @@
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import { type TestPhone, testPhone } from './testPhone.ts';
-import { startTestServer, type TestServer } from './testServer.ts';
+import { startTestServer, type TestServer, type TestServerOptions } from './testServer.ts';
 
 /** Runs the real server for a test file, and gives a way to sign up members who own phones. */
-export const phoneSuite = () => {
+export const phoneSuite = (serverOptions?: TestServerOptions) => {
   let server: TestServer;
   const phones: TestPhone[] = [];
-  beforeAll(async () => void (server = await startTestServer()));
+  beforeAll(async () => void (server = await startTestServer(serverOptions)));
   afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.account().stop())));
   afterAll(() => server.stop());
 

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { unsentCount } from '../services/sync/status.ts';
 import { confirm } from '../stores/overlays.ts';
 import { useAccount } from './useAccount.ts';
 import { useSession } from './useSession.ts';
@@ -7,11 +6,11 @@ import { useSession } from './useSession.ts';
 /** Signs out, after a warning if edits are unsent. Those stay on the phone for the member's next sign-in. */
 export const useSignOut = (): (() => Promise<void>) => {
   const { t } = useTranslation('sync');
-  const { status } = useAccount();
+  const { unsentCount } = useAccount();
   const signOut = useSession((session) => session.signOut);
 
   return async () => {
-    const count = unsentCount(status.getState());
+    const count = unsentCount();
     const agreed =
       count === 0 ||
       (await confirm({

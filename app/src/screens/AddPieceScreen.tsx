@@ -1,41 +1,38 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import NewPieceForm from '../components/closet/NewPieceForm.tsx';
+import AppText from '../components/common/AppText.tsx';
 import CameraNotice from '../components/common/CameraNotice.tsx';
 import DetailHeader from '../components/common/DetailHeader.tsx';
 import OptionCard from '../components/common/OptionCard.tsx';
 import Screen from '../components/common/Screen.tsx';
 import ScrollPage from '../components/common/ScrollPage.tsx';
 import TipsCard from '../components/common/TipsCard.tsx';
+import ImportStrip from '../components/lens/ImportStrip.tsx';
+import PauseNotice from '../components/lens/PauseNotice.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
-import { useAddPhotos, usePhotosToAdd } from '../hooks/useAddPhotos.ts';
+import { useAddPhotos } from '../hooks/useAddPhotos.ts';
+import { useCapabilities } from '../hooks/useCapabilities.ts';
 
 const AddPieceScreen = (): ReactElement => {
-  const { t } = useTranslation('closet');
+  const { t } = useTranslation(['closet', 'lens']);
   const actions = useAddPhotos();
-  const [uri, ...later] = usePhotosToAdd().uris;
-  useEffect(() => () => usePhotosToAdd.setState({ uris: [] }), []);
+  const capabilities = useCapabilities();
+  const lens = capabilities && (capabilities.lens ?? 'unavailable');
 
   return (
     <Screen>
       <DetailHeader title={t('add.title')} />
       <SyncNotice />
-      {uri ? (
-        <NewPieceForm
-          key={uri}
-          uri={uri}
-          remaining={later.length}
-          onNext={() => usePhotosToAdd.setState({ uris: later })}
-        />
-      ) : (
-        <ScrollPage>
-          <CameraNotice inline />
-          {actions.map(({ icon, label, onPress }) => (
-            <OptionCard key={icon} leading={icon} title={label} onPress={onPress} />
-          ))}
-          <TipsCard title={t('add.tipsTitle')} lines={t('add.tips', { returnObjects: true })} />
-        </ScrollPage>
-      )}
+      <ImportStrip />
+      <ScrollPage>
+        <CameraNotice inline />
+        {actions.map(({ icon, label, onPress }) => (
+          <OptionCard key={icon} leading={icon} title={label} onPress={onPress} />
+        ))}
+        {lens === 'ready' && <AppText tone="secondary">{t('lens:intro')}</AppText>}
+        {lens && lens !== 'ready' && <PauseNotice pause={{ reason: lens }} />}
+        <TipsCard title={t('add.tipsTitle')} lines={t('add.tips', { returnObjects: true })} />
+      </ScrollPage>
     </Screen>
   );
 };

@@ -13,6 +13,7 @@ import Screen from '../components/common/Screen.tsx';
 import SearchField from '../components/common/SearchField.tsx';
 import SelectionHeader from '../components/common/SelectionHeader.tsx';
 import TitleHeader from '../components/common/TitleHeader.tsx';
+import ImportStrip from '../components/lens/ImportStrip.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useAddPhotos } from '../hooks/useAddPhotos.ts';
 import { useClosetView } from '../hooks/useClosetView.ts';
@@ -54,6 +55,7 @@ const ClosetScreen = (): ReactElement => {
       )}
       <SyncNotice />
       <CameraNotice />
+      <ImportStrip />
       {searching && (
         <SearchField
           autoFocus

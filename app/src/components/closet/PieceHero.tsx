@@ -3,14 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors.ts';
 import { gutter, space } from '../../styles/metrics.ts';
 import Picture from '../common/Picture.tsx';
+import Veil from '../lens/Veil.tsx';
 
-type Props = { url: string; label: string; short?: boolean; children?: ReactNode };
+type Props = {
+  url: string;
+  label: string;
+  short?: boolean;
+  /** What is being done to the picture, which is veiled meanwhile. */
+  working?: string;
+  children?: ReactNode;
+};
 
 /** A piece's picture across the top of a padded page, with round buttons in its corner. */
-const PieceHero = ({ url, label, short, children }: Props): ReactElement => (
+const PieceHero = ({ url, label, short, working, children }: Props): ReactElement => (
   <View style={[styles.hero, short && styles.short]}>
     <Picture url={url} size="full" label={label} />
-    <View style={styles.buttons}>{children}</View>
+    {working ? <Veil caption={working} /> : <View style={styles.buttons}>{children}</View>}
   </View>
 );
 

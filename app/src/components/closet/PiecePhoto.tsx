@@ -1,20 +1,23 @@
 import { pictureOf, type Piece } from '@pleat/core/records/piece';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCutout } from '../../hooks/useCutout.ts';
 import { useEdits } from '../../hooks/useEdits.ts';
 import { useUpload } from '../../hooks/useUpload.ts';
 import IconButton from '../common/IconButton.tsx';
 import Notice from '../common/Notice.tsx';
 import PhotoSourceSheet from '../common/PhotoSourceSheet.tsx';
 import ProgressCard from '../common/ProgressCard.tsx';
+import CutoutControl from '../lens/CutoutControl.tsx';
 import PieceHero from './PieceHero.tsx';
 
 type Props = { piece: Piece };
 
 const PiecePhoto = ({ piece }: Props): ReactElement => {
-  const { t } = useTranslation(['closet', 'common']);
+  const { t } = useTranslation(['closet', 'common', 'lens']);
   const edits = useEdits();
   const upload = useUpload(piece.imageUrl);
+  const cutout = useCutout(piece);
   const [changing, setChanging] = useState(false);
 
   const replace = async (uri: string): Promise<void> =>
@@ -22,7 +25,11 @@ const PiecePhoto = ({ piece }: Props): ReactElement => {
 
   return (
     <>
-      <PieceHero url={pictureOf(piece)} label={piece.name}>
+      <PieceHero
+        url={pictureOf(piece)}
+        label={piece.name}
+        working={cutout.request.status === 'waiting' ? t('lens:cutout.working') : undefined}
+      >
         <IconButton
           icon="camera-retake-outline"
           fill="page"
@@ -40,6 +47,7 @@ const PiecePhoto = ({ piece }: Props): ReactElement => {
           action={{ label: t('common:retry'), onPress: upload.retry }}
         />
       )}
+      <CutoutControl piece={piece} cutout={cutout} />
       {changing && <PhotoSourceSheet title={t('photo.change')} onPhoto={replace} onClose={() => setChanging(false)} />}
     </>
   );

@@ -1,17 +1,21 @@
-import { partition } from 'es-toolkit';
+import { once, partition } from 'es-toolkit';
 import type { KeptPhoto, Stored } from '../storage/LocalStore.ts';
-import { localPhotosOf } from './mediaFields.ts';
+import { liveMediaUrls, localPhotosOf } from './mediaFields.ts';
 
-/** A photo that no edit holds may belong to an import that the member has yet to review. */
-const unusedPhotoMs = 30 * 24 * 3_600_000;
-
-/** A try-on photo gets no such grace, since the member may have deleted it. */
-const mayBeWanted = ({ replaced, purpose, keptAt }: KeptPhoto, now: number): boolean =>
-  !replaced && purpose !== 'tryon' && now - keptAt < unusedPhotoMs;
+/** How long a photo is kept that exists nowhere else, though nothing here holds it. */
+const unusedPhotoMs = 7 * 24 * 3_600_000;
 
 /** Tells the copies that can go from those still needed. Done at start, when no screen or form holds one. */
-export const sortPhotos = ({ photos, queue }: Stored, now: number): { spent: string[]; needed: KeptPhoto[] } => {
-  const queued = new Set(queue.flatMap(({ write }) => localPhotosOf(write)));
-  const [needed, spent] = partition(photos, (photo) => queued.has(photo.address) || mayBeWanted(photo, now));
+export const sortPhotos = (stored: Stored, now: number): { spent: string[]; needed: KeptPhoto[] } => {
+  const held = new Set([
+    ...stored.queue.flatMap(({ write }) => localPhotosOf(write)),
+    ...stored.proposals.map(({ photo }) => photo),
+  ]);
+  const inRecords = once(() => new Set(liveMediaUrls(stored.rows)));
+  const [needed, spent] = partition(
+    stored.photos,
+    ({ address, url, replaced, keptAt }) =>
+      held.has(address) || (url ? !replaced && inRecords().has(url) : now - keptAt < unusedPhotoMs),
+  );
   return { spent: spent.map(({ address }) => address), needed };
 };

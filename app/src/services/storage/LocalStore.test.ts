@@ -17,7 +17,7 @@ const row = (id, name = id, type = 'piece') => ({ type, record: { id, name } });
 const entry = (position, more = {}) => ({ position, creates: true, write: { type: 'piece', fields: null }, ...more });
 const photo = (address, more = {}) => ({ address, keptAt: 1, ...more });
 const checkpoint = (version) => ({ version, complete: true, serverTime: 'now', clockOffset: -5, shape: '' });
-const empty = { rows: [], queue: [], photos: [], checkpoint: undefined };
+const empty = { rows: [], queue: [], photos: [], proposals: [], checkpoint: undefined };
 
 /** Each gives a new storage, as a function that opens it. */
 const storages = {
@@ -38,7 +38,13 @@ describe.each(Object.entries(storages))('the %s store', (_name, newStorage) => {
 
   it('has everything after a restart', async () => {
     const open = newStorage();
-    const stored = { rows: [row('a')], queue: [entry(1)], photos: [photo('local:a')], checkpoint: checkpoint(3) };
+    const stored = {
+      rows: [row('a')],
+      queue: [entry(1)],
+      photos: [photo('local:a')],
+      proposals: [{ id: 'a' }],
+      checkpoint: checkpoint(3),
+    };
     const store = await open();
     void store.commit(stored);
     await store.close();
@@ -54,14 +60,19 @@ describe.each(Object.entries(storages))('the %s store', (_name, newStorage) => {
 
     const { rows, ...rest } = await store.load();
     expect(new Set(rows)).toEqual(new Set([row('a', 'renamed'), row('a', 'look', 'outfit')]));
-    expect(rest).toEqual({ ...newer, checkpoint: checkpoint(2) });
+    expect(rest).toEqual({ ...newer, proposals: [], checkpoint: checkpoint(2) });
   });
 
   it('gives the queue in order, without what was dropped', async () => {
     const store = await newStorage()();
     await store.commit({ queue: [10, 2, 1, 9].map((at) => entry(at)), photos: [photo('local:a'), photo('local:b')] });
-    await store.commit({ dropPositions: [9, 77], dropPhotos: ['local:a'] });
-    expect(await store.load()).toMatchObject({ queue: [entry(1), entry(2), entry(10)], photos: [photo('local:b')] });
+    await store.commit({ proposals: [{ id: 'a' }, { id: 'b' }] });
+    await store.commit({ dropProposals: ['a'], dropPositions: [9, 77], dropPhotos: ['local:a'] });
+    expect(await store.load()).toMatchObject({
+      queue: [entry(1), entry(2), entry(10)],
+      photos: [photo('local:b')],
+      proposals: [{ id: 'b' }],
+    });
   });
 
   it('applies overlapping commits in the order of the calls', async () => {

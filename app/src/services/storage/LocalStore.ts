@@ -1,6 +1,7 @@
 import type { MediaPurpose } from '@pleat/core/api/media';
 import type { Change } from '@pleat/core/sync/registry';
 import type { Write } from '@pleat/core/sync/write';
+import type { Proposal } from '../lens/proposal.ts';
 
 export interface Refusal {
   /** The position of the write that the server refused. Its dependants carry the same refusal. */
@@ -49,13 +50,15 @@ export interface Stored {
   /** In order of position. */
   queue: QueueEntry[];
   photos: KeptPhoto[];
+  proposals: Proposal[];
   checkpoint: Checkpoint | undefined;
 }
 
-/** Rows, entries and photos are added, or replace the ones with the same key. */
+/** Rows, entries, photos and proposals are added, or replace the ones with the same key. */
 export interface Commit extends Partial<Stored> {
   dropPositions?: number[];
   dropPhotos?: string[];
+  dropProposals?: string[];
 }
 
 /** What one account keeps on the phone. */

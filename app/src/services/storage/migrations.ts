@@ -4,4 +4,5 @@ export const migrations = [
    CREATE TABLE queue (position INTEGER PRIMARY KEY, body TEXT NOT NULL);
    CREATE TABLE photos (address TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);
    CREATE TABLE checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), body TEXT NOT NULL);`,
+  'CREATE TABLE proposals (id TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);',
 ];

@@ -1,6 +1,7 @@
 import type { Change } from '@pleat/core/sync/registry';
 import { noop } from 'es-toolkit';
 import type { SqlDatabase } from '../device/Device.ts';
+import type { Proposal } from '../lens/proposal.ts';
 import { takeTurns } from './inTurn.ts';
 import type { Checkpoint, Commit, KeptPhoto, LocalStore, QueueEntry } from './LocalStore.ts';
 import { migrations } from './migrations.ts';
@@ -10,9 +11,11 @@ const statements: Record<keyof Commit, string> = {
   rows: `REPLACE INTO rows SELECT value ->> '$.type', value ->> '$.record.id', value FROM json_each(?)`,
   queue: `REPLACE INTO queue SELECT value ->> '$.position', value FROM json_each(?)`,
   photos: `REPLACE INTO photos SELECT value ->> '$.address', value FROM json_each(?)`,
+  proposals: `REPLACE INTO proposals SELECT value ->> '$.id', value FROM json_each(?)`,
   checkpoint: 'REPLACE INTO checkpoint VALUES (1, ?)',
   dropPositions: 'DELETE FROM queue WHERE position IN (SELECT value FROM json_each(?))',
   dropPhotos: 'DELETE FROM photos WHERE address IN (SELECT value FROM json_each(?))',
+  dropProposals: 'DELETE FROM proposals WHERE id IN (SELECT value FROM json_each(?))',
 };
 const parts = Object.keys(statements) as (keyof Commit)[];
 
@@ -58,13 +61,14 @@ export const openSqliteStore = async (database: SqlDatabase): Promise<LocalStore
   return {
     load: () =>
       inTurn(async () => {
-        const [rows, queue, photos, [checkpoint]] = await Promise.all([
+        const [rows, queue, photos, proposals, [checkpoint]] = await Promise.all([
           read<Change>('rows'),
           read<QueueEntry>('queue'),
           read<KeptPhoto>('photos'),
+          read<Proposal>('proposals'),
           read<Checkpoint>('checkpoint'),
         ]);
-        return { rows, queue: queue.sort((a, b) => a.position - b.position), photos, checkpoint };
+        return { rows, queue: queue.sort((a, b) => a.position - b.position), photos, proposals, checkpoint };
       }),
     commit: (commit) => {
       const steps = parts

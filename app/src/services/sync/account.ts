@@ -2,6 +2,7 @@ import type { Change } from '@pleat/core/sync/registry';
 import { attemptAsync, once } from 'es-toolkit';
 import type { ApiClient } from '../api/client.ts';
 import type { Device } from '../device/Device.ts';
+import { createImports, type Imports } from '../lens/imports.ts';
 import { createKeptPhotos, type KeptPhotos } from '../photos/keptPhotos.ts';
 import { liveMediaUrls, mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
 import { sortPhotos } from '../photos/spentPhotos.ts';
@@ -15,18 +16,23 @@ import { push } from './push.ts';
 import type { LiveRecords } from './replica.ts';
 import { createScheduler } from './scheduler.ts';
 import { loadInKnownShape } from './shape.ts';
-import { createSyncStatus, type SyncStatusStore } from './status.ts';
+import { createSyncStatus, type SyncStatusStore, unsentCount } from './status.ts';
 
 /** One member's data on this phone, and the engine that keeps it equal with the server's. */
 export interface Account {
   records: LiveRecords;
   status: SyncStatusStore;
   photos: KeptPhotos;
+  imports: Imports;
+  /** How many edits and unreviewed pieces exist only on this phone. */
+  unsentCount: () => number;
   /** Resolves once the edits are saved on the phone and visible in `records`. Saves all of them or none. */
   edit: (edits: Edit[]) => Promise<void>;
   retry: (refusalId: number) => Promise<void>;
   discard: (refusalId: number) => Promise<void>;
   startSyncing: () => void;
+  /** The connection is back or the app is in front, so whatever waits is tried at once. */
+  wake: () => void;
   /** Sends the queue and pulls, and tells whether that went through. */
   syncNow: () => Promise<boolean>;
   /** Sends what waits, if anything, and tells whether the server now has it all. */
@@ -68,8 +74,9 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
   const reviewThumbnails = once(() => {
     const onServer = liveMediaUrls(ledger.replica.serverRows());
     const queued = ledger.entries().flatMap(({ write }) => mediaUrlsOf(write.type, write.fields ?? {}));
+    const proposed = imports.state.getState().proposals.flatMap(({ fields }) => mediaUrlsOf('piece', fields));
     thumbnails.want(onServer);
-    device.images.keepOnly([...onServer, ...queued].map((url) => api.image(url, 'thumb'))).catch(report);
+    device.images.keepOnly([...onServer, ...queued, ...proposed].map((url) => api.image(url, 'thumb'))).catch(report);
   });
 
   const exchange = async (): Promise<void> => {
@@ -104,23 +111,35 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     return { ...edit, fields: withMediaUrls(edit.type, edit.fields, current) } as Edit;
   };
 
+  const edit = (edits: Edit[]): Promise<void> => ledger.edit(edits.map(withCurrentPhotos)).then(scheduler.nudge);
+  // The app may have been closed between saving a piece and forgetting its proposal.
+  const unreviewed = stored.proposals.filter(({ id }) => !ledger.replica.draft().get('piece', id));
+  const { newId } = device;
+  const imports = createImports({ store, stored: unreviewed, api, photos, thumbnails, edit, newId, isAwake, signal });
+
   return {
     records: ledger.replica,
     status,
     photos,
-    edit: (edits) => ledger.edit(edits.map(withCurrentPhotos)).then(scheduler.nudge),
+    imports,
+    unsentCount: () => unsentCount(status.getState()) + imports.state.getState().proposals.length,
+    edit,
     retry: async (refusalId) => {
       await ledger.retry(refusalId);
       await scheduler.syncNow();
     },
     discard: ledger.discard,
-    startSyncing: scheduler.start,
+    startSyncing: () => {
+      scheduler.start();
+      imports.reading.start();
+    },
+    wake: () => void Promise.all([scheduler.syncNow(), imports.reading.syncNow()]),
     syncNow: scheduler.syncNow,
     flush: async () => status.getState().pending === 0 || scheduler.syncNow(),
     stop: async () => {
       // The API client outlives the account, and must not carry this queue under the next member's token.
       lifetime.abort();
-      await Promise.all([scheduler.stop(), sweep, ledger.refresh()]);
+      await Promise.all([scheduler.stop(), imports.reading.stop(), sweep, ledger.refresh()]);
     },
   };
 };

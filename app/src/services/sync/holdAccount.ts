@@ -3,7 +3,6 @@ import type { Services } from '../services.ts';
 import { takeTurns } from '../storage/inTurn.ts';
 import { openSqliteStore } from '../storage/sqliteStore.ts';
 import { type Account, loadAccount } from './account.ts';
-import { unsentCount } from './status.ts';
 
 /** A database is opened only once the one before it has been closed, however fast members come and go. */
 const inTurn = takeTurns();
@@ -12,7 +11,7 @@ const isAwake = (): boolean => onlineManager.isOnline() && focusManager.isFocuse
 
 const syncUntil = async (account: Account, released: Promise<void>): Promise<void> => {
   const wake = (awake: boolean): void => {
-    if (awake) void account.syncNow();
+    if (awake) account.wake();
   };
   const subscriptions = [onlineManager.subscribe(wake), focusManager.subscribe(wake)];
   account.startSyncing();
@@ -46,7 +45,7 @@ export const holdAccount = (
 
     if (!(await signedOut)) return;
     await device.images.clear();
-    if (unsentCount(account.status.getState()) > 0) return;
+    if (account.unsentCount() > 0) return;
     await Promise.all(account.photos.addresses().map((address) => device.photos.remove(address)));
     await device.deleteDatabase(name);
   });

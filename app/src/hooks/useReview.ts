@@ -1,0 +1,70 @@
+import type { Repeat } from '@pleat/core/api/lens';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isComplete, type Proposal } from '../services/lens/proposal.ts';
+import { confirm, toast } from '../stores/overlays.ts';
+import { useAccount } from './useAccount.ts';
+import { useImports } from './useImports.ts';
+import { useRecordMap } from './useRecords.ts';
+import { useShownFailure } from './useShownFailure.ts';
+
+export interface ReviewItem {
+  proposal: Proposal;
+  /** What it seems to repeat, if that is still in the closet or in this list. */
+  repeats: Repeat | undefined;
+  chosen: boolean;
+}
+
+export interface Review {
+  items: ReviewItem[];
+  chosenCount: number;
+  toggle: (item: ReviewItem) => void;
+  addChosen: () => Promise<void>;
+  drop: (proposal: Proposal) => Promise<void>;
+  dropAll: () => Promise<void>;
+  readAgain: (proposal: Proposal) => Promise<void>;
+  setShowCutouts: (show: boolean) => void;
+}
+
+/** Every complete proposal starts out chosen, unless it is a repeat. */
+export const useReview = (): Review => {
+  const { t } = useTranslation(['lens', 'common']);
+  const navigation = useNavigation();
+  const { imports } = useAccount();
+  const { proposals } = useImports();
+  const pieces = useRecordMap('piece');
+  const showingFailure = useShownFailure();
+  const [choices, setChoices] = useState<Record<string, boolean>>({});
+
+  const proposed = new Set(proposals.map(({ id }) => id));
+  const items = proposals.map((proposal) => {
+    const twin = proposal.repeats;
+    const repeats = twin && (proposed.has(twin.id) || pieces.has(twin.id)) ? twin : undefined;
+    return { proposal, repeats, chosen: isComplete(proposal) && (choices[proposal.id] ?? !repeats) };
+  });
+  const chosen = items.filter((item) => item.chosen).map(({ proposal }) => proposal);
+
+  return {
+    items,
+    chosenCount: chosen.length,
+    toggle: (item) => setChoices((before) => ({ ...before, [item.proposal.id]: !item.chosen })),
+    addChosen: async () => {
+      await showingFailure(imports.accept(chosen));
+      toast(t('review.added', { count: chosen.length }));
+      if (chosen.length === proposals.length) navigation.navigate('Tabs', { screen: 'Closet' }, { pop: true });
+    },
+    drop: (proposal) => {
+      const undo = { label: t('common:undo'), onPress: () => showingFailure(imports.restore(proposal)) };
+      return showingFailure(imports.drop([proposal]).then(() => toast(t('review.dropped'), undo)));
+    },
+    dropAll: async () => {
+      const question = { title: t('dropAll.title', { count: proposals.length }), message: t('dropAll.message') };
+      if (await confirm({ ...question, confirmLabel: t('dropAll.confirm'), danger: true })) {
+        void showingFailure(imports.drop(imports.state.getState().proposals));
+      }
+    },
+    readAgain: (proposal) => showingFailure(imports.readAgain(proposal)),
+    setShowCutouts: (showCutouts) => imports.state.setState({ showCutouts }),
+  };
+};
