@@ -1,11 +1,10 @@
 import type { ChatAction } from '@pleat/core/api/stylistChat';
 import type { Occasion } from '@pleat/core/vocabulary/terms';
-import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLookActions } from '../../hooks/useLookActions.ts';
-import { useRecordMap } from '../../hooks/useRecords.ts';
+import { usePieces } from '../../hooks/usePieces.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
@@ -27,12 +26,11 @@ type Props = {
 
 const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): ReactElement => {
   const { t } = useTranslation(['chat', 'terms']);
-  const closet = useRecordMap('piece');
+  const pieces = usePieces(pieceIds);
   const { savedAs, save } = useLookActions();
   const [sheet, setSheet] = useState<'swap' | 'plan' | null>(null);
   const close = (): void => setSheet(null);
 
-  const pieces = compact(pieceIds.map((id) => closet.get(id)));
   const gone = pieceIds.length - pieces.length;
   const look = { pieceIds, occasion, source: 'chat' } as const;
   const saved = savedAs(pieceIds) !== undefined;

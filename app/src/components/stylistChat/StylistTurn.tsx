@@ -1,8 +1,9 @@
 import type { ChatAction, ChatTurn } from '@pleat/core/api/stylistChat';
-import { compact, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useProfile, useRecordMap } from '../../hooks/useRecords.ts';
+import { usePieces } from '../../hooks/usePieces.ts';
+import { useProfile } from '../../hooks/useRecords.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import { space } from '../../styles/metrics.ts';
 import Bubble from '../chat/Bubble.tsx';
@@ -20,11 +21,10 @@ const StylistTurn = ({
   held,
   onAsk,
 }: Props): ReactElement => {
-  const closet = useRecordMap('piece');
   const profile = useProfile();
   const today = useToday();
   const { lat, lon } = understood?.place ?? profile;
-  const listed = compact(pieceIds.map((pieceId) => closet.get(pieceId)));
+  const listed = usePieces(pieceIds);
   if (lack) return <MissingPieces missing={lack} onLeave={noop} />;
   return (
     <View style={styles.turn}>

@@ -1,11 +1,9 @@
-import { pictureOf, type Piece } from '@pleat/core/records/piece';
+import type { Piece } from '@pleat/core/records/piece';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { rowHeight } from '../../styles/metrics.ts';
 import OptionCard from '../common/OptionCard.tsx';
-import Picture from '../common/Picture.tsx';
 import Sheet from '../common/Sheet.tsx';
+import PieceThumbnail from '../stylist/PieceThumbnail.tsx';
 
 type Props = { pieces: Piece[]; onChoose: (piece: Piece) => void; onClose: () => void };
 
@@ -16,7 +14,7 @@ const WhichPieceSheet = ({ pieces, onChoose, onClose }: Props): ReactElement => 
       {pieces.map((piece) => (
         <OptionCard
           key={piece.id}
-          leading={<Picture url={pictureOf(piece)} style={styles.picture} />}
+          leading={<PieceThumbnail piece={piece} />}
           title={piece.name}
           onPress={() => {
             onClose();
@@ -27,7 +25,5 @@ const WhichPieceSheet = ({ pieces, onChoose, onClose }: Props): ReactElement => 
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({ picture: { width: rowHeight, height: rowHeight } });
 
 export default WhichPieceSheet;

@@ -1,6 +1,7 @@
 import { compact, difference, intersection, isSubset, uniq } from 'es-toolkit';
 import type { Look } from '@pleat/core/api/stylist';
 import type { ChatReply, Understood, Wish } from '@pleat/core/api/stylistChat';
+import { lookKey } from '@pleat/core/closet/outfitPieces';
 import { poolFor } from '@pleat/core/stylist/brief';
 import { describeLook } from '@pleat/core/stylist/explain';
 import { idsOf, ofCategory, type Garment } from '@pleat/core/stylist/garment';
@@ -43,11 +44,11 @@ const exchange = (
   worn: Garment[],
   leaving: Garment,
 ): Look | undefined => {
-  const seen = new Set(shown.map((ids) => ids.toSorted().join()));
+  const seen = new Set(shown.map(lookKey));
   const swaps = rankSwaps(stylist, brief, idsOf(worn), leaving.id, 12 + shown.length);
   const alike = swaps.filter(({ pieceId }) => stylist.garments([pieceId])[0]?.spot === leaving.spot);
   const looks = (alike.length > 0 ? alike : swaps).map(({ look }) => look);
-  return looks.find(({ pieceIds }) => !seen.has(pieceIds.toSorted().join())) ?? looks[0];
+  return looks.find(({ pieceIds }) => !seen.has(lookKey(pieceIds))) ?? looks[0];
 };
 
 /** For what one exchange cannot do: jeans for a dress, a piece added, or a kept piece that has since been worn. */
