@@ -33,7 +33,11 @@ export const useOutfitCheck = (outfitId: string | undefined): OutfitCheck => {
 
   const { mutate, isPending } = useMutation({
     mutationFn: async () =>
-      request.ask({ occasion, pieceIds: outfit && pieceIdsOf(outfit), imageUrl: photo && (await photos.upload(photo)) }),
+      request.ask({
+        occasion,
+        pieceIds: outfit && pieceIdsOf(outfit),
+        imageUrl: photo && (await photos.upload(photo)),
+      }),
     onError: (error) => toast(messageOf(error)),
   });
 

@@ -7,6 +7,7 @@ import {
   type OutfitOutput,
 } from '@pleat/core/api/stylist';
 import type { Brief } from '@pleat/core/stylist/wardrobe';
+import { isSubset } from 'es-toolkit';
 import { useState } from 'react';
 import { useAiRequest, type AiRequest } from './useAiRequest.ts';
 
@@ -20,6 +21,7 @@ export type OutfitIdeas = {
   /** The answer, with the member's swaps made and rejected looks gone. */
   looks: Look[];
   replace: (look: Look, replacement: Look | null) => void;
+  dropPair: (pair: string[]) => void;
   brief: Brief;
 };
 
@@ -49,6 +51,7 @@ export const useOutfitIdeas = (initial: OutfitInput): OutfitIdeas => {
       setShown(seen);
       return request.ask({ ...wish, shown: seen });
     },
+    dropPair: (pair) => setRevised({ from: output, looks: looks.filter(({ pieceIds }) => !isSubset(pieceIds, pair)) }),
     replace: (look, replacement) =>
       setRevised({ from: output, looks: looks.flatMap((other) => (other === look ? (replacement ?? []) : other)) }),
   };

@@ -37,7 +37,8 @@ export const useWeekStyling = (): WeekStyling => {
   const [occasions, setOccasions] = useState<Record<string, Occasion | null>>({});
   const [revised, setRevised] = useState<{ from?: WeekOutput; days: ProposedDay[]; passedOver: ProposedDay[] }>();
   const { output } = request;
-  const { days, passedOver } = revised && revised.from === output ? revised : { days: output?.days ?? [], passedOver: [] };
+  const { days, passedOver } =
+    revised && revised.from === output ? revised : { days: output?.days ?? [], passedOver: [] };
 
   const wishes = range(7).map((offset) => {
     const date = addDays(start, offset);

@@ -37,7 +37,9 @@ const LearnedScreen = (): ReactElement => {
       <SyncNotice />
       <ScrollPage>
         <Section title={t('learned.signals')} hint={t(hasLearned ? 'learned.hint' : 'learned.nothing')}>
-          <Figures figures={signalKinds.map((kind) => ({ label: t(`learned.${kind}`), value: String(signals[kind]) }))} />
+          <Figures
+            figures={signalKinds.map((kind) => ({ label: t(`learned.${kind}`), value: String(signals[kind]) }))}
+          />
         </Section>
         {likes.length > 0 && <TipsCard title={t('learned.likes')} icon="arrow-up" lines={likes} />}
         {dislikes.length > 0 && <TipsCard title={t('learned.dislikes')} icon="arrow-down" lines={dislikes} />}

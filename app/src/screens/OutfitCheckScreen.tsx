@@ -55,23 +55,49 @@ const OutfitCheckScreen = ({ route: { params } }: Props): ReactElement => {
               <PhotoBox icon="hanger" label={t('check.outfit')} disabled={busy} onPress={() => setPicking('outfit')}>
                 {outfit && <OutfitCover look={outfit} />}
               </PhotoBox>
-              <PhotoBox icon="camera-outline" label={t('check.photo')} disabled={busy || lens !== 'ready'} onPress={() => setPicking('photo')}>
+              <PhotoBox
+                icon="camera-outline"
+                label={t('check.photo')}
+                disabled={busy || lens !== 'ready'}
+                onPress={() => setPicking('photo')}
+              >
                 {!!photo && <Picture url={photo} fit="cover" />}
               </PhotoBox>
             </View>
             {lens && lens !== 'ready' && <Notice inline message={t(`check.lens.${lens}`)} />}
-            <ChipGroup label={t('check.occasion')} options={terms.occasions} value={occasion} disabled={busy} onChange={(chosen) => choose({ ...choice, occasion: chosen })} onClear={() => choose({ ...choice, occasion: null })} />
+            <ChipGroup
+              label={t('check.occasion')}
+              options={terms.occasions}
+              value={occasion}
+              disabled={busy}
+              onChange={(chosen) => choose({ ...choice, occasion: chosen })}
+              onClear={() => choose({ ...choice, occasion: null })}
+            />
           </ScrollPage>
           <FloatingBar>
-            <Button icon="creation" label={t('check.submit')} disabled={!subject || !online} busy={busy} onPress={check} />
+            <Button
+              icon="creation"
+              label={t('check.submit')}
+              disabled={!subject || !online}
+              busy={busy}
+              onPress={check}
+            />
           </FloatingBar>
         </>
       )}
       {picking === 'outfit' && (
-        <OutfitPickerSheet title={t('check.outfit')} onChange={({ id }) => choose({ occasion: choice.occasion, outfitId: id })} onClose={close} />
+        <OutfitPickerSheet
+          title={t('check.outfit')}
+          onChange={({ id }) => choose({ occasion: choice.occasion, outfitId: id })}
+          onClose={close}
+        />
       )}
       {picking === 'photo' && (
-        <PhotoSourceSheet title={t('check.photo')} onPhoto={async (uri) => choose({ occasion: choice.occasion, photo: await keepPhoto(uri) })} onClose={close} />
+        <PhotoSourceSheet
+          title={t('check.photo')}
+          onPhoto={async (uri) => choose({ occasion: choice.occasion, photo: await keepPhoto(uri) })}
+          onClose={close}
+        />
       )}
     </Screen>
   );

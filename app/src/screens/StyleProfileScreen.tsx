@@ -1,4 +1,5 @@
 import { limits } from '@pleat/core/limits';
+import { useNavigation } from '@react-navigation/native';
 import { difference } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import ChipGroup from '../components/common/ChipGroup.tsx';
 import DetailHeader from '../components/common/DetailHeader.tsx';
 import DetailRow from '../components/common/DetailRow.tsx';
 import FloatingBar from '../components/common/FloatingBar.tsx';
+import OptionCard from '../components/common/OptionCard.tsx';
 import Screen from '../components/common/Screen.tsx';
 import ScrollPage from '../components/common/ScrollPage.tsx';
 import TextField from '../components/common/TextField.tsx';
@@ -19,7 +21,8 @@ import { useTerms } from '../hooks/useTerms.ts';
 import { View } from 'react-native';
 
 const StyleProfileScreen = (): ReactElement => {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation(['profile', 'stylist', 'common']);
+  const navigation = useNavigation();
   const terms = useTerms();
   const { draft, change, edited, save } = useProfileDraft();
   const [choosingCity, setChoosingCity] = useState(false);
@@ -80,6 +83,12 @@ const StyleProfileScreen = (): ReactElement => {
             onChangeText={(text) => change({ [field]: text })}
           />
         ))}
+        <OptionCard
+          leading="creation"
+          title={t('stylist:learned.title')}
+          description={t('stylist:learned.link')}
+          onPress={() => navigation.navigate('Learned')}
+        />
         <TryOnPhotoSection />
       </ScrollPage>
       {edited && (

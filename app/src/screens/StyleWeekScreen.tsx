@@ -19,7 +19,15 @@ const StyleWeekScreen = (): ReactElement => {
   return (
     <Screen>
       <DetailHeader title={t('week.title')} />
-      {!loaded ? <Loading /> : week.days.length > 0 ? <WeekPreview week={week} /> : missing ? <MissingPieces missing={missing} onLeave={week.request.reset} /> : <WeekForm week={week} />}
+      {!loaded ? (
+        <Loading />
+      ) : week.days.length > 0 ? (
+        <WeekPreview week={week} />
+      ) : missing ? (
+        <MissingPieces missing={missing} onLeave={week.request.reset} />
+      ) : (
+        <WeekForm week={week} />
+      )}
     </Screen>
   );
 };

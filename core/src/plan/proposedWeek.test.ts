@@ -13,8 +13,22 @@ const pieces = (['top', 'bottom', 'shoes'] as const).flatMap((category) =>
   range(4).map((at) => ({ id: `${category}${at}`, name: `Piece ${at}`, category })),
 );
 const stylistWith = (plan) => createStylist({ pieces, plan, outfits: [], feedback: [], profile: profileDefaults });
-const entry = (offset, status, pieceIds) => ({ ...planEntryDefaults, id: `${status}${offset}`, date: addDays(start, offset), occasion, status, pieceIds, wornPieceIds: pieceIds, updatedAt: '2027-03-01T00:00:00Z' });
-const day = (offset, pieceIds?) => ({ date: addDays(start, offset), occasion, weather: null, look: pieceIds && { pieceIds, reasons: [], notes: [] } });
+const entry = (offset, status, pieceIds) => ({
+  ...planEntryDefaults,
+  id: `${status}${offset}`,
+  date: addDays(start, offset),
+  occasion,
+  status,
+  pieceIds,
+  wornPieceIds: pieceIds,
+  updatedAt: '2027-03-01T00:00:00Z',
+});
+const day = (offset, pieceIds?) => ({
+  date: addDays(start, offset),
+  occasion,
+  weather: null,
+  look: pieceIds && { pieceIds, reasons: [], notes: [] },
+});
 const look = ['top0', 'bottom0', 'shoes0'];
 
 test('a week replaces planned entries, never worn ones, and none on a day it cannot fill', () => {
@@ -25,7 +39,9 @@ test('a week replaces planned entries, never worn ones, and none on a day it can
 
 test('a swap may not bring in a piece that two other days use, unless it is shoes', () => {
   const stylist = stylistWith([entry(0, 'worn', look)]);
-  expect(usedUpFor(stylist, start, [day(1, ['top0', 'shoes0']), day(2, ['bottom0'])], addDays(start, 2))).toEqual(['top0']);
+  expect(usedUpFor(stylist, start, [day(1, ['top0', 'shoes0']), day(2, ['bottom0'])], addDays(start, 2))).toEqual([
+    'top0',
+  ]);
 });
 
 test('keeping an entry that the week meant to replace can pass the cap, which is named', () => {
@@ -42,7 +58,9 @@ test('redoing a day leaves the others, and keeps within the cap', () => {
     const revised = reviseWeek(stylist, days, { date, shown: [look!.pieceIds] });
     const piecesOf = (week) => week.map((one) => one.look.pieceIds);
     expect(piecesOf(revised.toSpliced(at, 1))).toEqual(piecesOf(days.toSpliced(at, 1)));
-    const clothes: string[] = piecesOf(revised).flat().filter((id) => !id.startsWith('shoes'));
+    const clothes: string[] = piecesOf(revised)
+      .flat()
+      .filter((id) => !id.startsWith('shoes'));
     expect(Math.max(...Object.values(countBy(clothes, (id) => id)))).toBe(2);
   }
 });

@@ -17,7 +17,9 @@ export const isApproved = ({ calendar }: Stylist, { date, look }: ProposedDay): 
 
 /** A week replaces planned entries only, and only on days that it has a look for. */
 export const replaceableBy = ({ calendar }: Stylist, days: ProposedDay[]): CalendarEntry[] =>
-  days.flatMap(({ date, look }) => calendar.filter(({ entry }) => look && entry.date === date && entry.status === 'planned'));
+  days.flatMap(({ date, look }) =>
+    calendar.filter(({ entry }) => look && entry.date === date && entry.status === 'planned'),
+  );
 
 const ledgerWith = (stylist: Stylist, start: string, days: ProposedDay[], replaced: CalendarEntry[]): Ledger =>
   ledgerOf([
@@ -35,7 +37,12 @@ export const usedUpFor = (stylist: Stylist, start: string, days: ProposedDay[], 
 };
 
 /** The pieces that approving these days would take past the cap, because entries stay that the week meant to replace. */
-export const overCapAfter = (stylist: Stylist, start: string, days: ProposedDay[], replaced: CalendarEntry[]): Garment[] => {
+export const overCapAfter = (
+  stylist: Stylist,
+  start: string,
+  days: ProposedDay[],
+  replaced: CalendarEntry[],
+): Garment[] => {
   const ledger = ledgerWith(stylist, start, days, replaced);
   const worn = stylist.garments(uniq(days.flatMap(({ look }) => look?.pieceIds ?? [])));
   return worn.filter((garment) => (ledger.get(garment)?.length ?? 0) > weeklyCap(garment.category));

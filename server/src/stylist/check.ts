@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { checkInputSchema, checkOutputSchema } from '@pleat/core/api/stylist';
 import { checkOutfit } from '@pleat/core/stylist/check';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import type { StylePiece } from '@pleat/core/stylist/wardrobe';
 import { defineAiKind } from '../ai/kind.ts';
+import type { Context } from '../context.ts';
 import { invalid } from '../http/errors.ts';
+import { assertLensReady, readPhoto } from '../lens/readPhoto.ts';
+import { assertOwnMedia } from '../media/ownership.ts';
 import { loadStylist, withWeather } from './wardrobe.ts';
 
 /** An outfit that has lost a piece is judged on the rest. */
@@ -13,20 +17,33 @@ const ownPieces = (stylist: Stylist, pieceIds: string[]): StylePiece[] => {
   return pieces;
 };
 
+/** What the lens finds in a photo, as pieces that belong to no closet. */
+const seenPieces = async (context: Context, photo: Parameters<typeof readPhoto>[1]): Promise<StylePiece[]> => {
+  const { items } = await readPhoto(context, photo);
+  const pieces = items.flatMap(({ name, category, subcategory, colors, pattern }) =>
+    category ? [{ id: randomUUID(), name: name || category, category, subcategory, colors, pattern }] : [],
+  );
+  if (pieces.length === 0)
+    throw invalid('imageUrl', 'No clothes were found in that photo. Try one that shows the whole outfit.');
+  return pieces;
+};
+
 export const checkKind = defineAiKind({
   name: 'check',
   queue: 'styling',
+  queueFor: ({ imageUrl }) => (imageUrl ? 'vision' : 'styling'),
   input: checkInputSchema,
   output: checkOutputSchema,
-  async admit({ db }, { ownerId, input }) {
-    ownPieces(await loadStylist(db, ownerId), input.pieceIds ?? []);
+  async admit(context, { ownerId, input: { imageUrl, pieceIds = [] } }) {
+    if (imageUrl) {
+      assertLensReady(context);
+      await assertOwnMedia(context.db, ownerId, { imageUrl });
+    } else ownPieces(await loadStylist(context.db, ownerId), pieceIds);
   },
-  async run(context, { ownerId, input }) {
+  async run(context, { ownerId, input, signal }) {
+    const { imageUrl, pieceIds = [] } = input;
     const stylist = await loadStylist(context.db, ownerId);
-    return checkOutfit(
-      stylist,
-      ownPieces(stylist, input.pieceIds ?? []),
-      await withWeather(context, stylist.profile, input),
-    );
+    const pieces = imageUrl ? await seenPieces(context, { ownerId, imageUrl, signal }) : ownPieces(stylist, pieceIds);
+    return checkOutfit(stylist, pieces, await withWeather(context, stylist.profile, input));
   },
 });

@@ -1,4 +1,5 @@
 import type { Outfit } from '@pleat/core/records/outfit';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlanActions } from '../../hooks/usePlanActions.ts';
@@ -10,6 +11,7 @@ import PlanSheet from '../plan/PlanSheet.tsx';
 
 const CalendarAddMenu = (): ReactElement => {
   const { t } = useTranslation('calendar');
+  const navigation = useNavigation();
   const today = useToday();
   const { add } = usePlanActions();
   const [asking, setAsking] = useState<'outfit' | 'worn'>();
@@ -23,6 +25,7 @@ const CalendarAddMenu = (): ReactElement => {
         actions={[
           { icon: 'calendar-plus', label: t('add.plan'), onPress: () => setAsking('outfit') },
           { icon: 'check', label: t('add.logToday'), onPress: () => setAsking('worn') },
+          { icon: 'creation', label: t('add.styleWeek'), onPress: () => navigation.navigate('StyleWeek') },
         ]}
       />
       {asking === 'outfit' && <OutfitPickerSheet title={t('add.plan')} onChange={setOutfit} onClose={close} />}

@@ -14,6 +14,7 @@ const QuickActions = (): ReactElement => {
   const actions = [
     { icon: 'camera-plus-outline', label: t('actions.addPiece'), open: () => navigation.navigate('AddPiece') },
     { icon: 'chat-processing-outline', label: t('actions.askAi'), open: () => navigation.navigate('StylistChat') },
+    { icon: 'calendar-week-outline', label: t('actions.styleWeek'), open: () => navigation.navigate('StyleWeek') },
   ] as const;
 
   return (

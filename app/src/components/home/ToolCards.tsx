@@ -15,6 +15,12 @@ const ToolCards = (): ReactElement => {
         description={t('tools.aiOutfitHint')}
         onPress={() => navigation.navigate('AiOutfit')}
       />
+      <OptionCard
+        leading="star-check-outline"
+        title={t('tools.check')}
+        description={t('tools.checkHint')}
+        onPress={() => navigation.navigate('OutfitCheck')}
+      />
     </Section>
   );
 };

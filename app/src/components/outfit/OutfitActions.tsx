@@ -17,7 +17,7 @@ type Props = { outfit: Outfit };
 
 /** Planning, then everything else that can be done with an outfit, two to a row. */
 const OutfitActions = ({ outfit }: Props): ReactElement => {
-  const { t } = useTranslation('outfits');
+  const { t } = useTranslation(['outfits', 'stylist']);
   const navigation = useNavigation();
   const edits = useEdits();
   const [planning, setPlanning] = useState(false);
@@ -29,6 +29,13 @@ const OutfitActions = ({ outfit }: Props): ReactElement => {
   };
 
   const actions = [
+    <Button
+      key="check"
+      kind="secondary"
+      icon="star-check-outline"
+      label={t('stylist:check.title')}
+      onPress={() => navigation.navigate('OutfitCheck', { outfitId: outfit.id })}
+    />,
     <ShareImageButton key="share" outfit={outfit} />,
     <Button key="duplicate" kind="secondary" icon="content-copy" label={t('duplicate')} onPress={duplicate} />,
   ];

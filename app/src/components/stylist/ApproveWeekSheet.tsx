@@ -31,7 +31,10 @@ const ApproveWeekSheet = ({ stylist, start, days, onApprove, onClose }: Props): 
   const footer = (
     <>
       {overused.length > 0 && <Notice inline message={t('week.overCap', { names: overused.join(', ') })} />}
-      <Button label={replaced.length > 0 ? t('week.replace', { count: replaced.length }) : t('week.keepAll')} onPress={() => onApprove(days, replaced).then(onClose)} />
+      <Button
+        label={replaced.length > 0 ? t('week.replace', { count: replaced.length }) : t('week.keepAll')}
+        onPress={() => onApprove(days, replaced).then(onClose)}
+      />
     </>
   );
 
@@ -41,7 +44,13 @@ const ApproveWeekSheet = ({ stylist, start, days, onApprove, onClose }: Props): 
         {t(planned.length > 0 ? 'week.replaceHint' : 'week.overCapHint')}
       </AppText>
       {planned.map(({ entry: { id, date }, plannedIds }) => (
-        <LookRow key={id} title={dayLabel(date)} pieceIds={plannedIds} ticked={!keptIds.includes(id)} onTick={() => setKeptIds(xor(keptIds, [id]))} />
+        <LookRow
+          key={id}
+          title={dayLabel(date)}
+          pieceIds={plannedIds}
+          ticked={!keptIds.includes(id)}
+          onTick={() => setKeptIds(xor(keptIds, [id]))}
+        />
       ))}
     </Sheet>
   );

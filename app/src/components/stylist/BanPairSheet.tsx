@@ -27,14 +27,22 @@ const BanPairSheet = ({ pieceIds, onBanned, onClose }: Props): ReactElement => {
   };
 
   return (
-    <Sheet title={t('ban.title')} footer={<Button label={t('ban.confirm')} disabled={pair.length < 2} onPress={ban} />} onClose={onClose}>
+    <Sheet
+      title={t('ban.title')}
+      footer={<Button label={t('ban.confirm')} disabled={pair.length < 2} onPress={ban} />}
+      onClose={onClose}
+    >
       <AppText variant="detail" tone="secondary">
         {t('ban.hint')}
       </AppText>
       <View style={styles.grid}>
         {pieces.map((piece) => (
           <View key={piece.id} style={styles.cell}>
-            <PieceTile piece={piece} checked={pair.includes(piece.id)} onPress={() => setPair(xor(pair, [piece.id]).slice(-2))} />
+            <PieceTile
+              piece={piece}
+              checked={pair.includes(piece.id)}
+              onPress={() => setPair(xor(pair, [piece.id]).slice(-2))}
+            />
           </View>
         ))}
       </View>

@@ -52,13 +52,25 @@ const CheckResult = ({ subject, occasion, answer, onRestart }: Props): ReactElem
         {offers.length > 0 && (
           <Section title={t('check.suggestions')} hint={t(isPhoto ? 'check.fromCloset' : 'check.tapToTry')}>
             {offers.map((offer) => (
-              <SuggestionCard key={offer.text} suggestion={offer} onPress={() => (isPhoto && offer.addPieceId ? navigation.navigate('Piece', { id: offer.addPieceId }) : tryOut(offer.pieceIds))} />
+              <SuggestionCard
+                key={offer.text}
+                suggestion={offer}
+                onPress={() =>
+                  isPhoto && offer.addPieceId
+                    ? navigation.navigate('Piece', { id: offer.addPieceId })
+                    : tryOut(offer.pieceIds)
+                }
+              />
             ))}
           </Section>
         )}
         <TipsCard title={t('check.strengths')} lines={check.strengths} />
         {check.notes.length + advice.length > 0 && (
-          <TipsCard title={t('check.notes')} icon="lightbulb-outline" lines={[...check.notes, ...advice.map(({ text }) => text)]} />
+          <TipsCard
+            title={t('check.notes')}
+            icon="lightbulb-outline"
+            lines={[...check.notes, ...advice.map(({ text }) => text)]}
+          />
         )}
         {isPhoto && <TipsCard title={t('check.seen')} icon="hanger" lines={[check.items.join(', ')]} />}
         {check.suggestions.length === 0 && <TipsCard title={t('check.suggestions')} lines={[t('check.noBetter')]} />}
@@ -68,7 +80,11 @@ const CheckResult = ({ subject, occasion, answer, onRestart }: Props): ReactElem
         <FloatingBar>
           <ButtonRow>
             <Button icon="undo" label={t('common:undo')} onPress={() => setTries(tries.slice(0, -1))} />
-            <Button label={t(saved ? 'outfit.saved' : 'check.save')} disabled={saved} onPress={() => save({ pieceIds: tried.pieceIds, occasion: check.occasion, source: 'ai' })} />
+            <Button
+              label={t(saved ? 'outfit.saved' : 'check.save')}
+              disabled={saved}
+              onPress={() => save({ pieceIds: tried.pieceIds, occasion: check.occasion, source: 'ai' })}
+            />
           </ButtonRow>
         </FloatingBar>
       )}

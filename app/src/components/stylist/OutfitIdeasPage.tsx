@@ -14,6 +14,7 @@ import DetailRow from '../common/DetailRow.tsx';
 import FloatingBar from '../common/FloatingBar.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
 import PlanSheet from '../plan/PlanSheet.tsx';
+import BanPairSheet from './BanPairSheet.tsx';
 import LookChoices from './LookChoices.tsx';
 import LookDetails from './LookDetails.tsx';
 import { useOnline } from '../../hooks/useOnline.ts';
@@ -28,6 +29,7 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
   const { savedAs, save } = useLookActions();
   const [wanted, setWanted] = useState(0);
   const [planning, setPlanning] = useState(false);
+  const [banning, setBanning] = useState(false);
   const { looks, wish, brief } = ideas;
   const index = Math.min(wanted, looks.length - 1);
   const look = looks[index];
@@ -57,14 +59,15 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
         <LookDetails look={look} brief={brief} onChange={(replacement) => ideas.replace(look, replacement)} />
         <ButtonRow>
           <Button kind="secondary" icon="thumb-down-outline" label={t('outfit.reject')} onPress={reject} />
-          <Button
-            kind="secondary"
-            icon="refresh"
-            label={t('outfit.regenerate')}
-            disabled={!online}
-            onPress={ideas.generate}
-          />
+          <Button kind="secondary" icon="link-off" label={t('ban.title')} onPress={() => setBanning(true)} />
         </ButtonRow>
+        <Button
+          kind="secondary"
+          icon="refresh"
+          label={t('outfit.regenerate')}
+          disabled={!online}
+          onPress={ideas.generate}
+        />
       </ScrollPage>
       <FloatingBar>
         <ButtonRow>
@@ -77,6 +80,7 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
           <Button icon="calendar-plus" label={t('outfit.plan')} onPress={() => setPlanning(true)} />
         </ButtonRow>
       </FloatingBar>
+      {banning && <BanPairSheet pieceIds={look.pieceIds} onBanned={ideas.dropPair} onClose={() => setBanning(false)} />}
       {planning && <PlanSheet look={proposal} date={wish.date} onClose={() => setPlanning(false)} />}
     </>
   );

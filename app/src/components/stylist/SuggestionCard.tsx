@@ -10,7 +10,13 @@ type Props = { suggestion: Suggestion; onPress: () => void };
 const SuggestionCard = ({ suggestion: { text, score, addPieceId, removePieceId }, onPress }: Props): ReactElement => {
   const piece = useRecord('piece', addPieceId ?? removePieceId);
   return (
-    <OptionCard leading={piece ? <PieceThumbnail piece={piece} /> : 'hanger'} title={piece?.name ?? text} description={piece && text} trailing={<Badge icon="arrow-up" label={score.toFixed(1)} />} onPress={onPress} />
+    <OptionCard
+      leading={piece ? <PieceThumbnail piece={piece} /> : 'hanger'}
+      title={piece?.name ?? text}
+      description={piece && text}
+      trailing={<Badge icon="arrow-up" label={score.toFixed(1)} />}
+      onPress={onPress}
+    />
   );
 };
 

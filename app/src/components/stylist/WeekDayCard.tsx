@@ -22,7 +22,14 @@ type Props = {
   onApprove: () => unknown;
 };
 
-const WeekDayCard = ({ day: { date, occasion, weather, look, shortage = '' }, ticked, onTick, onRedo, onSwap, onApprove }: Props): ReactElement => {
+const WeekDayCard = ({
+  day: { date, occasion, weather, look, shortage = '' },
+  ticked,
+  onTick,
+  onRedo,
+  onSwap,
+  onApprove,
+}: Props): ReactElement => {
   const { t } = useTranslation(['stylist', 'terms']);
   const title = `${useDayLabel()(date)} · ${t(`terms:occasion.${occasion}`)}`;
   const approved = ticked === undefined;
@@ -40,7 +47,12 @@ const WeekDayCard = ({ day: { date, occasion, weather, look, shortage = '' }, ti
           <ButtonRow>
             <Button kind="secondary" label={t('week.redo')} onPress={onRedo} />
             <Button kind="secondary" label={t('week.swap')} onPress={onSwap} />
-            <Button kind="secondary" label={t(approved ? 'week.planned' : 'week.approve')} disabled={approved} onPress={onApprove} />
+            <Button
+              kind="secondary"
+              label={t(approved ? 'week.planned' : 'week.approve')}
+              disabled={approved}
+              onPress={onApprove}
+            />
           </ButtonRow>
         </>
       ) : (

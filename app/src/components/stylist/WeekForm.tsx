@@ -32,13 +32,25 @@ const WeekForm = ({ week: { start, setStart, wishes, setOccasion, request, gener
         <Section title={t('week.occasions')} hint={t('week.rule')}>
           <View>
             {wishes.map(({ date, occasion }) => (
-              <ChoiceRow key={date} label={dayLabel(date)} options={options} value={occasion ?? 'none'} onChange={(chosen) => setOccasion(date, chosen === 'none' ? null : chosen)} />
+              <ChoiceRow
+                key={date}
+                label={dayLabel(date)}
+                options={options}
+                value={occasion ?? 'none'}
+                onChange={(chosen) => setOccasion(date, chosen === 'none' ? null : chosen)}
+              />
             ))}
           </View>
         </Section>
       </ScrollPage>
       <FloatingBar>
-        <Button icon="creation" label={t('outfit.generate')} disabled={!online || wishes.every(({ occasion }) => !occasion)} busy={request.status === 'waiting'} onPress={generate} />
+        <Button
+          icon="creation"
+          label={t('outfit.generate')}
+          disabled={!online || wishes.every(({ occasion }) => !occasion)}
+          busy={request.status === 'waiting'}
+          onPress={generate}
+        />
       </FloatingBar>
     </>
   );

@@ -31,7 +31,8 @@ const WeekPreview = ({ week: { stylist, start, days, request, redo, change } }: 
   const open = days.find(({ date }) => date === openDate);
 
   const approve = async (chosen: ProposedDay[]): Promise<void> => {
-    const needsAsking = replaceableBy(stylist, chosen).length > 0 || overCapAfter(stylist, start, chosen, []).length > 0;
+    const needsAsking =
+      replaceableBy(stylist, chosen).length > 0 || overCapAfter(stylist, start, chosen, []).length > 0;
     if (needsAsking) setConfirming(chosen);
     else await save(chosen, []);
   };
@@ -41,22 +42,53 @@ const WeekPreview = ({ week: { stylist, start, days, request, redo, change } }: 
       <ScrollPage>
         <DetailRow label={t('week.days', { count: days.length })} value={t('outfit.change')} onPress={request.reset} />
         {days.map((day) => (
-          <WeekDayCard key={day.date} day={day} ticked={waiting.includes(day) ? ticked.includes(day) : undefined} onTick={() => setUnticked(xor(unticked, [day.date]))} onRedo={() => redo(day)} onSwap={() => setOpenDate(day.date)} onApprove={() => approve([day])} />
+          <WeekDayCard
+            key={day.date}
+            day={day}
+            ticked={waiting.includes(day) ? ticked.includes(day) : undefined}
+            onTick={() => setUnticked(xor(unticked, [day.date]))}
+            onRedo={() => redo(day)}
+            onSwap={() => setOpenDate(day.date)}
+            onApprove={() => approve([day])}
+          />
         ))}
       </ScrollPage>
       <FloatingBar>
         {waiting.length > 0 ? (
-          <Button icon="check" label={ticked.length === waiting.length ? t('week.approveAll') : t('week.approveSome', { count: ticked.length })} disabled={ticked.length === 0} onPress={() => approve(ticked)} />
+          <Button
+            icon="check"
+            label={
+              ticked.length === waiting.length ? t('week.approveAll') : t('week.approveSome', { count: ticked.length })
+            }
+            disabled={ticked.length === 0}
+            onPress={() => approve(ticked)}
+          />
         ) : (
-          <Button icon="calendar-month-outline" label={t('week.openCalendar')} onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true })} />
+          <Button
+            icon="calendar-month-outline"
+            label={t('week.openCalendar')}
+            onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true })}
+          />
         )}
       </FloatingBar>
       {open?.look && (
         <Sheet title={dayLabel(open.date)} onClose={() => setOpenDate(undefined)}>
-          <LookDetails look={open.look} brief={{ ...open, excludedIds: usedUpFor(stylist, start, days, open.date) }} onChange={(look) => change(open, look)} />
+          <LookDetails
+            look={open.look}
+            brief={{ ...open, excludedIds: usedUpFor(stylist, start, days, open.date) }}
+            onChange={(look) => change(open, look)}
+          />
         </Sheet>
       )}
-      {confirming && <ApproveWeekSheet stylist={stylist} start={start} days={confirming} onApprove={save} onClose={() => setConfirming(undefined)} />}
+      {confirming && (
+        <ApproveWeekSheet
+          stylist={stylist}
+          start={start}
+          days={confirming}
+          onApprove={save}
+          onClose={() => setConfirming(undefined)}
+        />
+      )}
     </>
   );
 };
