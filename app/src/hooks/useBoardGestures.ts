@@ -1,5 +1,5 @@
 import { boardRatio } from '@pleat/core/canvas/board';
-import { adjustPiece, degreesOf, piecesUnder, pulledByHandle, type Adjustment } from '@pleat/core/canvas/placement';
+import { adjustPiece, degreesOf, pieceAt, pulledByHandle, type Adjustment } from '@pleat/core/canvas/placement';
 import type { OutfitItem } from '@pleat/core/records/outfit';
 import { useEffect } from 'react';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
@@ -14,7 +14,7 @@ export type BoardGestures = {
   onHandle: PanGesture;
 };
 
-const dragSlop = 4;
+const dragSlop = 6;
 
 /** Gestures change a copy of the board on the UI thread. React hears of it once, when the last finger lifts. */
 export const useBoardGestures = ({ items, selectedId, select, settle }: Board, width: number): BoardGestures => {
@@ -49,22 +49,18 @@ export const useBoardGestures = ({ items, selectedId, select, settle }: Board, w
   const drag = Gesture.Pan()
     .minDistance(dragSlop)
     .averageTouches(true)
-    .onBegin((touch) => {
-      // The selected piece can be dragged out from under others.
-      const under = piecesUnder(liveItems.get(), touch, width);
-      grabbedId.set(under.find((id) => id === liveSelectedId.get()) ?? under[0] ?? null);
-    })
+    .onBegin((touch) => grabbedId.set(pieceAt(liveItems.get(), touch, width, liveSelectedId.get())))
     .onChange(({ changeX, changeY }) => {
       adjust(grabbedId.get(), { dx: changeX / width, dy: (changeY * boardRatio) / width });
     });
-  // Two fingers work anywhere on the board, since a ring has no room for them.
+  // Two fingers work anywhere on the board, since a small piece has no room for them.
   const pinch = Gesture.Pinch().onChange(({ scaleChange }) => adjust(liveSelectedId.get(), { grow: scaleChange }));
   const twist = Gesture.Rotation().onChange(({ rotationChange }) => {
     adjust(liveSelectedId.get(), { turn: degreesOf(rotationChange) });
   });
   const tap = Gesture.Tap()
     .maxDistance(dragSlop * 2)
-    .onStart((touch) => scheduleOnRN(select, piecesUnder(liveItems.get(), touch, width)[0] ?? null));
+    .onStart((touch) => scheduleOnRN(select, pieceAt(liveItems.get(), touch, width, null)));
 
   const onHandle = Gesture.Pan()
     .minDistance(0)

@@ -3,7 +3,7 @@ import { boardRatio, itemFrame } from './board.ts';
 
 // These run on the UI thread during a gesture, where only worklets can be called.
 
-export type Point = { x: number; y: number };
+type Point = { x: number; y: number };
 
 /** A move in fractions of the board, a factor of size, and a clockwise turn in degrees. */
 export type Adjustment = { dx?: number; dy?: number; grow?: number; turn?: number };
@@ -39,7 +39,7 @@ const fromCenter = (item: OutfitItem, point: Point, boardWidth: number): Point =
 };
 
 /** The centre stays on the board, so no piece can be lost over its edge. */
-export const adjusted = (item: OutfitItem, { dx = 0, dy = 0, grow = 1, turn = 0 }: Adjustment): OutfitItem => {
+const adjusted = (item: OutfitItem, { dx = 0, dy = 0, grow = 1, turn = 0 }: Adjustment): OutfitItem => {
   'worklet';
   // Two fingers that meet give a pinch of zero by zero.
   if (!Number.isFinite(dx + dy + grow + turn)) return item;
@@ -57,16 +57,21 @@ export const adjustPiece = (items: readonly OutfitItem[], pieceId: string | null
   return items.map((item) => (item.pieceId === pieceId ? adjusted(item, by) : item));
 };
 
-/** The pieces under a point of the board, topmost first. */
-export const piecesUnder = (items: readonly OutfitItem[], point: Point, boardWidth: number): string[] => {
+/** The topmost piece at a point of the board, unless it covers a smaller one that is already selected. */
+export const pieceAt = (
+  items: readonly OutfitItem[],
+  point: Point,
+  boardWidth: number,
+  selectedId: string | null,
+): string | null => {
   'worklet';
-  return items
-    .filter((item) => {
-      const { x, y } = turned(fromCenter(item, point, boardWidth), -item.rotation);
-      return Math.max(Math.abs(x), Math.abs(y)) <= itemFrame(item, boardWidth).side / 2;
-    })
-    .sort((a, b) => b.z - a.z)
-    .map(({ pieceId }) => pieceId);
+  const under = items.filter((item) => {
+    const { x, y } = turned(fromCenter(item, point, boardWidth), -item.rotation);
+    return Math.max(Math.abs(x), Math.abs(y)) <= itemFrame(item, boardWidth).side / 2;
+  });
+  const topmost = under.sort((a, b) => b.z - a.z)[0];
+  if (!topmost) return null;
+  return (under.find(({ pieceId, scale }) => pieceId === selectedId && scale <= topmost.scale) ?? topmost).pieceId;
 };
 
 export type Corner = 'topRight' | 'bottomRight';
