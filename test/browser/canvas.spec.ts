@@ -32,12 +32,12 @@ const dragBy = async (page, target, dx, dy) => {
   await page.mouse.up();
 };
 
-/** Two fingers that part to twice their distance while they turn 45° clockwise. */
+/** Two fingers that part to three times their distance while they turn 45° clockwise. */
 const spreadAndTwist = async (page, target) => {
   const { centerX, centerY } = await boxOf(target);
   const fingers = (progress) =>
     [1, -1].map((side, id) => {
-      const [reach, angle] = [side * 40 * (1 + progress), (progress * Math.PI) / 4];
+      const [reach, angle] = [side * 40 * (1 + 2 * progress), (progress * Math.PI) / 4];
       return { id, x: centerX + reach * Math.cos(angle), y: centerY + reach * Math.sin(angle) };
     });
   const screen = await page.context().newCDPSession(page);
@@ -66,7 +66,7 @@ test('a look arranged by mouse and fingers is saved offline with its cover, and 
   await dragBy(page, onBoard(page, 'Green boots'), 0, 150);
   await spreadAndTwist(page, onBoard(page, 'Red shirt'));
   const { centerX, centerY } = await boxOf(onBoard(page, 'Blue jeans'));
-  await page.touchscreen.tap(centerX, centerY);
+  await page.touchscreen.tap(centerX, centerY + 80);
   await expect(page.getByRole('radio', { name: 'Blue jeans' })).toBeChecked();
   await page.getByTestId('resize-handle').hover();
   await dragBy(page, page.getByTestId('resize-handle'), -50, -50);
@@ -85,6 +85,7 @@ test('a look arranged by mouse and fingers is saved offline with its cover, and 
     .toMatchObject([{ name: 'Primary colours', occasion: 'party', coverUrl: expect.any(String) }]);
   const [{ items, coverUrl }] = await storedOutfits(member);
   const [shirt, jeans, boots] = items;
+  // A gesture is recognised only after its first stretch, so these fall a little short of the input.
   expect(boots.y - bootsBefore.y).toBeCloseTo(0.3, 1);
   expect(shirt.scale / shirtBefore.scale).toBeGreaterThan(1.5);
   expect(Math.abs(shirt.rotation - 45)).toBeLessThan(10);

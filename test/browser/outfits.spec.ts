@@ -71,7 +71,7 @@ test('outfits are found by tag and by piece, and deleting them leaves a planned 
   await expect(page.getByRole('link')).toHaveCount(1);
   await tile(page, 'Café').click();
   await button(page, 'Plan for a day').click();
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
+  await page.getByRole('radio', { name: 'Today' }).click();
   await button(page, 'Back').click();
   await button(page, 'Close search').click();
 

@@ -15,12 +15,13 @@ export type BoardGestures = {
 };
 
 const dragSlop = 6;
+const slowestTapMs = 3000;
 
 /** Gestures change a copy of the board on the UI thread. React hears of it once, when the last finger lifts. */
 export const useBoardGestures = ({ items, selectedId, select, settle }: Board, width: number): BoardGestures => {
   const liveItems = useSharedValue(items);
   const liveSelectedId = useSharedValue(selectedId);
-  const itemsAtStart = useSharedValue(items);
+  const itemsBeforePull = useSharedValue(items);
   const grabbedId = useSharedValue<string | null>(null);
   const running = useSharedValue(0);
 
@@ -33,17 +34,20 @@ export const useBoardGestures = ({ items, selectedId, select, settle }: Board, w
   const start = (): void => {
     'worklet';
     running.set(running.get() + 1);
-    itemsAtStart.set(liveItems.get());
     liveSelectedId.set(grabbedId.get() ?? liveSelectedId.get());
   };
   const adjust = (pieceId: string | null, by: Adjustment): void => {
     'worklet';
     liveItems.set(adjustPiece(liveItems.get(), pieceId, by));
   };
+  const report = (): void => {
+    'worklet';
+    scheduleOnRN(settle, liveItems.get(), liveSelectedId.get());
+  };
   const end = (): void => {
     'worklet';
     running.set(running.get() - 1);
-    if (running.get() === 0) scheduleOnRN(settle, liveItems.get(), liveSelectedId.get());
+    if (running.get() === 0) report();
   };
 
   const drag = Gesture.Pan()
@@ -60,19 +64,19 @@ export const useBoardGestures = ({ items, selectedId, select, settle }: Board, w
   });
   const tap = Gesture.Tap()
     .maxDistance(dragSlop * 2)
+    .maxDuration(slowestTapMs)
     .onStart((touch) => scheduleOnRN(select, pieceAt(liveItems.get(), touch, width, null)));
 
   const onHandle = Gesture.Pan()
     .minDistance(0)
-    .onBegin(() => grabbedId.set(null))
-    .onStart(start)
+    .onStart(() => itemsBeforePull.set(liveItems.get()))
     .onUpdate(({ translationX: x, translationY: y }) => {
       const id = liveSelectedId.get();
       liveItems.set(
-        itemsAtStart.get().map((item) => (item.pieceId === id ? pulledByHandle(item, { x, y }, width) : item)),
+        itemsBeforePull.get().map((item) => (item.pieceId === id ? pulledByHandle(item, { x, y }, width) : item)),
       );
     })
-    .onEnd(end);
+    .onEnd(report);
 
   const moves = [drag, pinch, twist].map((gesture) => gesture.onStart(start).onEnd(end));
   return { liveItems, liveSelectedId, onBoard: Gesture.Race(Gesture.Simultaneous(...moves), tap), onHandle };
