@@ -11,7 +11,8 @@ export const newestFirst = (outfits: readonly Outfit[]): Outfit[] => orderBy(out
 
 const folded = new WeakMap<Outfit | Piece, string>();
 
-const wordsOf = (record: Outfit | Piece): string => {
+const wordsOf = (record: Outfit | Piece | undefined): string => {
+  if (!record) return '';
   let words = folded.get(record);
   if (words === undefined) {
     const details = 'items' in record ? [record.occasion, ...record.seasons, ...record.tags] : [];
@@ -29,7 +30,7 @@ export const filterOutfits = (
 ): Outfit[] => {
   const matches = matcherFor(search);
   const isFound = (outfit: Outfit): boolean =>
-    matches([outfit, ...outfit.items.flatMap(({ pieceId }) => closet.get(pieceId) ?? [])].map(wordsOf).join(' '));
+    matches([wordsOf(outfit), ...outfit.items.map(({ pieceId }) => wordsOf(closet.get(pieceId)))].join(' '));
   return outfits.filter(
     (outfit) => tags.every((tag) => outfit.tags.includes(tag)) && (search === '' || isFound(outfit)),
   );
