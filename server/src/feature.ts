@@ -5,6 +5,7 @@ import type { AiKind } from './ai/kind.ts';
 import type { Context } from './context.ts';
 import type { Tx } from './db/database.ts';
 import type { App } from './http/app.ts';
+import type { MessageRow } from './messages/tables.ts';
 
 export type Job = (context: Context, payload: unknown) => Promise<void>;
 
@@ -25,6 +26,8 @@ export type Feature = {
   grantsMedia?: (context: Context, member: Member, image: { url: string; ownerId: string }) => Promise<boolean>;
   /** Runs inside the transaction in which an owner deletes an image. */
   onMediaErased?: (tx: Tx, image: { url: string; ownerId: string }) => Promise<void>;
+  /** Runs once a message is stored. The recipients leave out its sender, and anyone blocked or suspended. */
+  onMessage?: (context: Context, sent: { message: MessageRow; recipientIds: string[] }) => Promise<void>;
   /** The server listens only after this returns, so slow work goes on in the background. */
   start?: (context: Context) => void | Promise<void>;
   stop?: (context: Context) => void | Promise<void>;

@@ -5,6 +5,7 @@ import type { Feature } from './feature.ts';
 import { httpFeature } from './http/feature.ts';
 import { lensFeature } from './lens/feature.ts';
 import { mediaFeature } from './media/feature.ts';
+import { messagesFeature } from './messages/feature.ts';
 import { placesFeature } from './places/feature.ts';
 import { stylistFeature } from './stylist/feature.ts';
 import { stylistChatFeature } from './stylistChat/feature.ts';
@@ -23,4 +24,5 @@ export const allFeatures: Feature[] = [
   stylistFeature,
   lensFeature,
   stylistChatFeature,
+  messagesFeature,
 ];

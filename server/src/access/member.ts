@@ -15,6 +15,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Unset, a route is for signed-in members who are not suspended. */
     access?: 'public' | 'evenSuspended' | 'moderator';
+    /** For a WebSocket, whose handshake can carry no header of the caller's. */
+    tokenInQuery?: boolean;
   }
 }
 
@@ -22,6 +24,11 @@ export const suspended = (): ApiError => new ApiError(403, 'suspended', 'This ac
 
 const bearerToken = (request: FastifyRequest): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+
+const queryToken = (request: FastifyRequest): string | undefined => {
+  const { token } = request.query as { token?: unknown };
+  return request.routeOptions.config.tokenInQuery && typeof token === 'string' ? token : undefined;
+};
 
 /** Denies by default, and before any body is read. */
 export const requireMembers = (app: App, { db }: Context): void => {
@@ -31,7 +38,7 @@ export const requireMembers = (app: App, { db }: Context): void => {
     const { access } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
 
-    const token = bearerToken(request);
+    const token = bearerToken(request) ?? queryToken(request);
     const member = token && (await findMember(token));
     if (!member) throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
     if (member.suspended && access !== 'evenSuspended') throw suspended();

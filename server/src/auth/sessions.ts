@@ -4,6 +4,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Member } from '../access/member.ts';
 import { batched } from '../db/batched.ts';
 import type { Db, Queries } from '../db/database.ts';
+import { recheckSockets } from '../messages/signals.ts';
 import { hashSecret } from './secrets.ts';
 import { sessions, users } from './tables.ts';
 
@@ -19,7 +20,8 @@ export const openSession = async (db: Queries, userId: string): Promise<string> 
 };
 
 export const closeSession = async (db: Queries, sessionId: string): Promise<void> => {
-  await db.delete(sessions).where(eq(sessions.id, sessionId));
+  const [closed] = await db.delete(sessions).where(eq(sessions.id, sessionId)).returning();
+  if (closed) await recheckSockets(db, closed.userId);
 };
 
 /** Every request asks the database and none a cache, so that sign-out and suspension are immediate. */

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Queries } from './database.ts';
@@ -14,9 +14,17 @@ export type Events = {
   close: () => Promise<void>;
 };
 
+/** Heard in a process whose connection has come back, and which may therefore have missed events. */
+export const resumedTopic = 'resumed';
+
+export const eventText = (topic: string, payload?: unknown): string => JSON.stringify({ topic, payload });
+
+/** Publishes as part of another statement. */
+export const notification = (text: string | Placeholder): SQL => sql`pg_notify(${channel}, ${text})`;
+
 /** Delivered when the transaction commits. PostgreSQL takes 8,000 bytes at most, so send ids. */
 export const publish = async (db: Queries, topic: string, payload?: unknown): Promise<void> => {
-  await db.execute(sql`select pg_notify(${channel}, ${JSON.stringify({ topic, payload })})`);
+  await db.execute(sql`select ${notification(eventText(topic, payload))}`);
 };
 
 export const listenForEvents = async (url: string, log: Logger): Promise<Events> => {
@@ -37,6 +45,7 @@ export const listenForEvents = async (url: string, log: Logger): Promise<Events>
     });
     await client.connect();
     await client.query(`listen ${channel}`);
+    topics.emit(resumedTopic);
   };
   await connect();
 

@@ -1,8 +1,10 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { frameBytes } from '@pleat/core/api/socket';
 import { limits } from '@pleat/core/limits';
 import { requireMembers } from '../access/member.ts';
 import type { Context } from '../context.ts';
@@ -34,6 +36,11 @@ export const createApp = async (context: Context): Promise<App> => {
     done();
   });
 
+  // Ahead of every other hook and route, so that it lets go of each upgrade request that is refused.
+  await app.register(websocket, {
+    options: { maxPayload: frameBytes },
+    errorHandler: (err, _socket, request) => request.log.info({ err }, 'A socket was closed'),
+  });
   await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   // Any origin may call: there are no cookies, so a page can send only a token that it was given.
   await app.register(cors, {

@@ -1,7 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queries } from '../db/database.ts';
 import { signal } from './signals.ts';
 import { conversationMembers } from './tables.ts';
+
+export const isMember = (conversationId: string, userId: string): SQL | undefined =>
+  and(eq(conversationMembers.conversationId, conversationId), eq(conversationMembers.userId, userId));
 
 /** Has the members' phones read the conversation again. */
 export const announceChange = async (db: Queries, conversationId: string): Promise<void> => {
@@ -23,9 +26,7 @@ export const addToConversation = async (db: Queries, conversationId: string, use
 
 /** History, images and live events all end with the commit, since each is checked against the members' table. */
 export const removeFromConversation = async (db: Queries, conversationId: string, userId: string): Promise<void> => {
-  await db
-    .delete(conversationMembers)
-    .where(and(eq(conversationMembers.conversationId, conversationId), eq(conversationMembers.userId, userId)));
+  await db.delete(conversationMembers).where(isMember(conversationId, userId));
   await signal(db, { type: 'conversation.changed', conversationId, to: [userId] });
   await announceChange(db, conversationId);
 };

@@ -53,7 +53,7 @@ export const messages = pgTable(
     text: text().notNull(),
     imageUrl: text(),
     outfitId: uuid(),
-    /** The shared look's name and frozen cover, as they were when it was sent. */
+    /** A private look's name and cover, frozen for this conversation. A public one is read from its publication. */
     outfitName: text(),
     coverUrl: text(),
     createdAt: createdAt(),
