@@ -13,7 +13,8 @@ export const createLog = (level: string, destination?: DestinationStream): Logge
   pino(
     {
       level,
-      serializers: { err: describeError },
+      // At the trace level, the upload parser logs its options, and the request's headers are among them.
+      serializers: { err: describeError, busboyOptions: () => undefined },
       // Queries hold socket tokens, coordinates and searches.
       redact: { paths: ['req.url', 'path'], censor: (url) => String(url).split('?')[0] },
     },
