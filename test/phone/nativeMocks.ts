@@ -3,6 +3,8 @@ import { runInThisContext } from 'node:vm';
 
 // Expo's fetch is native code. Node's own, from outside Jest's sandbox, reaches the test server.
 globalThis.fetch = runInThisContext('fetch');
+// So is the phone's WebSocket.
+globalThis.WebSocket = jest.requireActual('ws');
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));

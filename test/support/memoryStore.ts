@@ -1,6 +1,12 @@
 import type { Change } from '@pleat/core/sync/registry';
 import type { Proposal } from '../../app/src/services/lens/proposal.ts';
-import type { Checkpoint, KeptPhoto, LocalStore, QueueEntry } from '../../app/src/services/storage/LocalStore.ts';
+import type {
+  Checkpoint,
+  KeptPhoto,
+  LocalStore,
+  QueueEntry,
+  UnsentMessage,
+} from '../../app/src/services/storage/LocalStore.ts';
 
 const asStored = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 
@@ -10,6 +16,7 @@ export const memoryStore = (): LocalStore => {
   const queue = new Map<number, QueueEntry>();
   const photos = new Map<string, KeptPhoto>();
   const proposals = new Map<string, Proposal>();
+  const outbox = new Map<string, UnsentMessage>();
   let checkpoint: Checkpoint | undefined;
 
   return {
@@ -19,6 +26,7 @@ export const memoryStore = (): LocalStore => {
         queue: [...queue.values()].sort((a, b) => a.position - b.position),
         photos: [...photos.values()],
         proposals: [...proposals.values()],
+        outbox: [...outbox.values()],
         checkpoint,
       }),
     commit: async (given) => {
@@ -28,8 +36,10 @@ export const memoryStore = (): LocalStore => {
       commit.photos?.forEach((photo) => photos.set(photo.address, photo));
       commit.proposals?.forEach((proposal) => proposals.set(proposal.id, proposal));
       commit.dropProposals?.forEach((id) => proposals.delete(id));
+      commit.outbox?.forEach((message) => outbox.set(message.clientId, message));
       commit.dropPositions?.forEach((position) => queue.delete(position));
       commit.dropPhotos?.forEach((address) => photos.delete(address));
+      commit.dropMessages?.forEach((clientId) => outbox.delete(clientId));
       checkpoint = commit.checkpoint ?? checkpoint;
     },
     close: async () => undefined,

@@ -1,5 +1,5 @@
 import { limits } from '@pleat/core/limits';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../../styles/colors.ts';
@@ -15,20 +15,26 @@ type Props = {
   placeholder: string;
   /** Sending waits, while typing goes on. */
   held?: boolean;
+  /** A button before the field. */
+  leading?: ReactNode;
+  /** What goes with the text, which may then be empty. */
+  attachment?: ReactNode;
 };
 
-const Composer = ({ value, onChange, onSend, placeholder, held }: Props): ReactElement => {
+const Composer = ({ value, onChange, onSend, placeholder, held, leading, attachment }: Props): ReactElement => {
   const { t } = useTranslation('chat');
   const text = value.trim();
   const excess = text.length - limits.messageLength;
-  const canSend = !held && text !== '' && excess <= 0;
+  const canSend = !held && (text !== '' || !!attachment) && excess <= 0;
   const send = (): void => {
     if (canSend) onSend(text);
   };
   return (
     <View style={styles.composer}>
+      {attachment}
       <FieldError message={excess > 0 ? t('composer.tooLong', { count: excess }) : null} />
       <View style={styles.row}>
+        {leading}
         <TextInput
           aria-label={t('composer.label')}
           value={value}

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { usePhotoPicker, type PhotoSource } from '../../hooks/usePhotoPicker.ts';
 import CameraNotice from './CameraNotice.tsx';
 import OptionCard from './OptionCard.tsx';
 import Sheet from './Sheet.tsx';
 
-type Props = { title: string; onPhoto: (uri: string) => unknown; onClose: () => void };
+type Props = { title: string; onPhoto: (uri: string) => unknown; onClose: () => void; children?: ReactNode };
 
-/** Gets one photo, from the camera or the gallery. */
-const PhotoSourceSheet = ({ title, onPhoto, onClose }: Props): ReactElement => {
+/** Gets one photo, from the camera or the gallery. Children are further choices. */
+const PhotoSourceSheet = ({ title, onPhoto, onClose, children }: Props): ReactElement => {
   const { sources, pick } = usePhotoPicker();
 
   // The sheet stays until the picker returns: iOS cannot present one while a modal is closing.
@@ -24,6 +24,7 @@ const PhotoSourceSheet = ({ title, onPhoto, onClose }: Props): ReactElement => {
       {sources.map(({ source, icon, label }) => (
         <OptionCard key={source} leading={icon} title={label} onPress={() => choose(source)} />
       ))}
+      {children}
     </Sheet>
   );
 };

@@ -5,6 +5,7 @@ import AppNavigator from '../../navigation/AppNavigator.tsx';
 import SignInScreen from '../../screens/SignInScreen.tsx';
 import SuspendedScreen from '../../screens/SuspendedScreen.tsx';
 import AccountProvider from '../../stores/AccountProvider.tsx';
+import MessengerProvider from '../../stores/MessengerProvider.tsx';
 import QueryScope from './QueryScope.tsx';
 
 const SessionGate = (): ReactElement => {
@@ -17,7 +18,9 @@ const SessionGate = (): ReactElement => {
     <QueryScope key={userId}>
       {status === 'signedIn' && userId !== undefined && (
         <AccountProvider userId={userId}>
-          <AppNavigator />
+          <MessengerProvider>
+            <AppNavigator />
+          </MessengerProvider>
         </AccountProvider>
       )}
       {status === 'suspended' && <SuspendedScreen />}

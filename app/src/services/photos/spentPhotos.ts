@@ -9,7 +9,7 @@ const unusedPhotoMs = 7 * 24 * 3_600_000;
 export const sortPhotos = (stored: Stored, now: number): { spent: string[]; needed: KeptPhoto[] } => {
   const held = new Set([
     ...stored.queue.flatMap(({ write }) => localPhotosOf(write)),
-    ...stored.proposals.map(({ photo }) => photo),
+    ...[...stored.proposals, ...stored.outbox].map(({ photo }) => photo),
   ]);
   const inRecords = once(() => new Set(liveMediaUrls(stored.rows)));
   const [needed, spent] = partition(

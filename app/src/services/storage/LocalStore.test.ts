@@ -17,7 +17,7 @@ const row = (id, name = id, type = 'piece') => ({ type, record: { id, name } });
 const entry = (position, more = {}) => ({ position, creates: true, write: { type: 'piece', fields: null }, ...more });
 const photo = (address, more = {}) => ({ address, keptAt: 1, ...more });
 const checkpoint = (version) => ({ version, complete: true, serverTime: 'now', clockOffset: -5, shape: '' });
-const empty = { rows: [], queue: [], photos: [], proposals: [], checkpoint: undefined };
+const empty = { rows: [], queue: [], photos: [], proposals: [], outbox: [], checkpoint: undefined };
 
 /** Each gives a new storage, as a function that opens it. */
 const storages = {
@@ -43,6 +43,7 @@ describe.each(Object.entries(storages))('the %s store', (_name, newStorage) => {
       queue: [entry(1)],
       photos: [photo('local:a')],
       proposals: [{ id: 'a' }],
+      outbox: [{ clientId: 'a' }],
       checkpoint: checkpoint(3),
     };
     const store = await open();
@@ -60,7 +61,7 @@ describe.each(Object.entries(storages))('the %s store', (_name, newStorage) => {
 
     const { rows, ...rest } = await store.load();
     expect(new Set(rows)).toEqual(new Set([row('a', 'renamed'), row('a', 'look', 'outfit')]));
-    expect(rest).toEqual({ ...newer, proposals: [], checkpoint: checkpoint(2) });
+    expect(rest).toEqual({ ...newer, proposals: [], outbox: [], checkpoint: checkpoint(2) });
   });
 
   it('gives the queue in order, without what was dropped', async () => {

@@ -32,6 +32,20 @@ export interface KeptPhoto {
   replaced?: boolean;
 }
 
+/** A chat message that the server has not confirmed. */
+export interface UnsentMessage {
+  position: number;
+  clientId: string;
+  conversationId: string;
+  text: string;
+  /** A kept photo's address. */
+  photo?: string;
+  /** The member's own outfit has no `coverUrl` yet, and is drawn from its record. */
+  look?: { id: string; name: string; coverUrl?: string };
+  /** Why the server would not take it. */
+  refusal?: string;
+}
+
 /** Where the last pull left off. */
 export interface Checkpoint {
   version: number;
@@ -51,14 +65,16 @@ export interface Stored {
   queue: QueueEntry[];
   photos: KeptPhoto[];
   proposals: Proposal[];
+  outbox: UnsentMessage[];
   checkpoint: Checkpoint | undefined;
 }
 
-/** Rows, entries, photos and proposals are added, or replace the ones with the same key. */
+/** Rows, entries, photos, proposals and messages are added, or replace the ones with the same key. */
 export interface Commit extends Partial<Stored> {
   dropPositions?: number[];
   dropPhotos?: string[];
   dropProposals?: string[];
+  dropMessages?: string[];
 }
 
 /** What one account keeps on the phone. */

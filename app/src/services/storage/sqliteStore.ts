@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit';
 import type { SqlDatabase } from '../device/Device.ts';
 import type { Proposal } from '../lens/proposal.ts';
 import { takeTurns } from './inTurn.ts';
-import type { Checkpoint, Commit, KeptPhoto, LocalStore, QueueEntry } from './LocalStore.ts';
+import type { Checkpoint, Commit, KeptPhoto, LocalStore, QueueEntry, UnsentMessage } from './LocalStore.ts';
 import { migrations } from './migrations.ts';
 
 // Each call crosses to native code, so a whole list travels as one JSON parameter, and comes back as one string.
@@ -12,10 +12,12 @@ const statements: Record<keyof Commit, string> = {
   queue: `REPLACE INTO queue SELECT value ->> '$.position', value FROM json_each(?)`,
   photos: `REPLACE INTO photos SELECT value ->> '$.address', value FROM json_each(?)`,
   proposals: `REPLACE INTO proposals SELECT value ->> '$.id', value FROM json_each(?)`,
+  outbox: `REPLACE INTO outbox SELECT value ->> '$.clientId', value FROM json_each(?)`,
   checkpoint: 'REPLACE INTO checkpoint VALUES (1, ?)',
   dropPositions: 'DELETE FROM queue WHERE position IN (SELECT value FROM json_each(?))',
   dropPhotos: 'DELETE FROM photos WHERE address IN (SELECT value FROM json_each(?))',
   dropProposals: 'DELETE FROM proposals WHERE id IN (SELECT value FROM json_each(?))',
+  dropMessages: 'DELETE FROM outbox WHERE client_id IN (SELECT value FROM json_each(?))',
 };
 const parts = Object.keys(statements) as (keyof Commit)[];
 
@@ -61,14 +63,15 @@ export const openSqliteStore = async (database: SqlDatabase): Promise<LocalStore
   return {
     load: () =>
       inTurn(async () => {
-        const [rows, queue, photos, proposals, [checkpoint]] = await Promise.all([
+        const [rows, queue, photos, proposals, outbox, [checkpoint]] = await Promise.all([
           read<Change>('rows'),
           read<QueueEntry>('queue'),
           read<KeptPhoto>('photos'),
           read<Proposal>('proposals'),
+          read<UnsentMessage>('outbox'),
           read<Checkpoint>('checkpoint'),
         ]);
-        return { rows, queue: queue.sort((a, b) => a.position - b.position), photos, proposals, checkpoint };
+        return { rows, queue: queue.sort((a, b) => a.position - b.position), photos, proposals, outbox, checkpoint };
       }),
     commit: (commit) => {
       const steps = parts

@@ -3,6 +3,7 @@ import { attemptAsync, once } from 'es-toolkit';
 import type { ApiClient } from '../api/client.ts';
 import type { Device } from '../device/Device.ts';
 import { createImports, type Imports } from '../lens/imports.ts';
+import { createOutbox, type Outbox } from '../messages/outbox.ts';
 import { createKeptPhotos, type KeptPhotos } from '../photos/keptPhotos.ts';
 import { liveMediaUrls, mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
 import { sortPhotos } from '../photos/spentPhotos.ts';
@@ -24,7 +25,8 @@ export interface Account {
   status: SyncStatusStore;
   photos: KeptPhotos;
   imports: Imports;
-  /** How many edits and unreviewed pieces exist only on this phone. */
+  outbox: Outbox;
+  /** How many edits, messages and unreviewed pieces exist only on this phone. */
   unsentCount: () => number;
   /** Resolves once the edits are saved on the phone and visible in `records`. Saves all of them or none. */
   edit: (edits: Edit[]) => Promise<void>;
@@ -64,6 +66,8 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
   const sweep = Promise.all(spent.map((address) => device.photos.remove(address)))
     .then(() => store.commit({ dropPhotos: spent }))
     .catch(report);
+
+  const outbox = createOutbox(store, stored.outbox, device.newId);
 
   const thumbnails = createThumbnails(async (url) => {
     await device.images.prefetch(api.image(url, 'thumb'));
@@ -122,7 +126,9 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     status,
     photos,
     imports,
-    unsentCount: () => unsentCount(status.getState()) + imports.state.getState().proposals.length,
+    outbox,
+    unsentCount: () =>
+      unsentCount(status.getState()) + imports.state.getState().proposals.length + outbox.unsent.getState().length,
     edit,
     retry: async (refusalId) => {
       await ledger.retry(refusalId);

@@ -7,7 +7,7 @@ import { type Account, loadAccount } from './account.ts';
 /** A database is opened only once the one before it has been closed, however fast members come and go. */
 const inTurn = takeTurns();
 
-const isAwake = (): boolean => onlineManager.isOnline() && focusManager.isFocused();
+export const isAwake = (): boolean => onlineManager.isOnline() && focusManager.isFocused();
 
 const syncUntil = async (account: Account, released: Promise<void>): Promise<void> => {
   const wake = (awake: boolean): void => {

@@ -21,7 +21,8 @@ interface SchedulerParts {
 export const idleMs = 60_000;
 
 /** Doubles from a second to a minute, less a random part so that phones do not all return at once after an outage. */
-const backoffMs = (failures: number): number => Math.min(1000 * 2 ** (failures - 1), idleMs) * (1 - Math.random() / 4);
+export const backoffMs = (failures: number): number =>
+  Math.min(1000 * 2 ** (failures - 1), idleMs) * (1 - Math.random() / 4);
 
 export const createScheduler = ({ round, isAwake }: SchedulerParts): Scheduler => {
   let state: 'manual' | 'running' | 'stopped' = 'manual';
