@@ -18,5 +18,7 @@ export const limits = {
   messageLength: 4000,
   tripDays: 120,
   tripEvents: 300,
+  tripCompanions: 30,
+  trips: 2000,
   catalogBytes: 500 * 1024 * 1024,
 } as const;

@@ -16,7 +16,8 @@ export type WriteBody<T extends SyncedType> = Partial<FieldsOf<T>> & z.infer<typ
 
 /** The body of a PUT. Unknown and read-only fields are dropped. */
 export const writeSchema = <T extends SyncedType>(type: T): z.ZodType<WriteBody<T>> => {
-  const required: string[] = registry[type].alwaysSent;
+  const { alwaysSent, path } = registry[type];
+  const required: string[] = alwaysSent.filter((name) => !path.includes(`:${name}`));
   const shape: Record<string, z.ZodType> = registry[type].fields.shape;
   const fields = mapValues(shape, (field, name) => (required.includes(name) ? field : field.optional()));
   return z.object({ ...fields, ...envelope.shape }) as z.ZodType as z.ZodType<WriteBody<T>>;

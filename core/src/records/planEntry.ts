@@ -21,6 +21,8 @@ export const planEntryFields = z.object({
   changedToOutfitId: id.nullable(),
   /** What was worn, fixed at the moment of marking so that later edits to the outfit leave history alone. */
   wornPieceIds: pieceIds,
+  /** The entry has this id as its own, so an event has one entry however many phones approve its look. */
+  tripEventId: id.nullable(),
 });
 export type PlanEntryFields = z.infer<typeof planEntryFields>;
 
@@ -36,4 +38,5 @@ export const planEntryDefaults: Omit<PlanEntryFields, 'date' | 'occasion' | 'sta
   pieceIds: [],
   changedToOutfitId: null,
   wornPieceIds: [],
+  tripEventId: null,
 };

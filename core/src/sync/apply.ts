@@ -1,4 +1,5 @@
 import { isEqual, union } from 'es-toolkit';
+import { effectsOfEntry, effectsOfEvent, effectsOfTrip, settleTripEntry } from '../trips/effects.ts';
 import { isIncomplete, settleOutfit } from '../wear/incomplete.ts';
 import { outfitWornId, piecesAt, settleMark, wearsByPiece } from '../wear/marks.ts';
 import { affectsLaundry, withLaundrySetting, withWears } from '../wear/pieceWear.ts';
@@ -18,6 +19,16 @@ type Rules<T extends SyncedType> = {
   settle?: (records: Records, before: RecordOf<T> | undefined, merged: RecordOf<T>, edit: Edit<T>) => RecordOf<T>;
   /** The other records that change with this one. Their `updatedAt` stays, since nobody edited them. */
   effects?: (records: Records, before: RecordOf<T> | undefined, after: RecordOf<T>) => Change[];
+};
+
+const effectsOfWear = (records: Records, before: RecordOf<'plan'> | undefined, entry: RecordOf<'plan'>): Change[] => {
+  const pieceIds = union(before?.wornPieceIds ?? [], entry.wornPieceIds);
+  if (pieceIds.length === 0) return [];
+  const calendar = [...records.all('plan', pieceIds)].filter((other) => other.id !== entry.id).concat(entry);
+  return [...wearsByPiece(calendar, pieceIds)].flatMap(([id, wears]) => {
+    const piece = records.get('piece', id);
+    return piece ? [{ type: 'piece', record: withWears(piece, wears) }] : [];
+  });
 };
 
 const rules: { [T in SyncedType]?: Rules<T> } = {
@@ -43,22 +54,17 @@ const rules: { [T in SyncedType]?: Rules<T> } = {
   outfit: {
     settle: (records, before, outfit) => settleOutfit(before, outfit, (id) => records.get('piece', id)),
   },
+  trip: { effects: effectsOfTrip },
+  tripEvent: { effects: (records, _before, event) => effectsOfEvent(records, event) },
   plan: {
     settle: (records, before, entry, { updatedAt }) => {
       const outfitId = outfitWornId(entry);
       const outfit = outfitId === null ? undefined : records.get('outfit', outfitId);
       const outfitPieceIds = outfit && piecesAt(outfit, updatedAt, (id) => records.get('piece', id));
-      return settleMark(before, entry, updatedAt, outfitPieceIds);
+      const event = entry.tripEventId === null ? undefined : records.get('tripEvent', entry.tripEventId);
+      return settleTripEntry(before, settleMark(before, entry, updatedAt, outfitPieceIds), event);
     },
-    effects: (records, before, entry) => {
-      const pieceIds = union(before?.wornPieceIds ?? [], entry.wornPieceIds);
-      if (pieceIds.length === 0) return [];
-      const calendar = [...records.all('plan', pieceIds)].filter((other) => other.id !== entry.id).concat(entry);
-      return [...wearsByPiece(calendar, pieceIds)].flatMap(([id, wears]) => {
-        const piece = records.get('piece', id);
-        return piece ? [{ type: 'piece', record: withWears(piece, wears) }] : [];
-      });
-    },
+    effects: (records, before, entry) => [...effectsOfWear(records, before, entry), ...effectsOfEntry(records, entry)],
   },
 };
 

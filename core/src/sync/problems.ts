@@ -1,8 +1,10 @@
 import Big from 'big.js';
 import { latestDayOnEarth } from '../dates.ts';
+import { limits } from '../limits.ts';
 import { currencyDigits } from '../money/currency.ts';
 import type { PieceFields } from '../records/piece.ts';
-import type { PlanEntryFields } from '../records/planEntry.ts';
+import type { PlanEntry } from '../records/planEntry.ts';
+import { lengthOf, type TripDates } from '../trips/days.ts';
 import { canMark } from '../wear/marks.ts';
 
 export type Problem = { code: string; field: string; message: string };
@@ -14,7 +16,10 @@ export const priceProblem = ({ price, currency }: Pick<PieceFields, 'price' | 'c
   return { code: 'price_digits', field: 'price', message: `A price in ${currency} has ${allowed} decimal places.` };
 };
 
-export const planProblem = (entry: PlanEntryFields, now: Date): Problem | undefined => {
+export const planProblem = (entry: PlanEntry, now: Date): Problem | undefined => {
+  if (entry.tripEventId !== null && entry.tripEventId !== entry.id) {
+    return { code: 'trip_entry_id', field: 'tripEventId', message: "A trip event's entry must have the event's id." };
+  }
   if (entry.outfitId === null && entry.pieceIds.length === 0) {
     return { code: 'nothing_planned', field: 'outfitId', message: 'Choose an outfit or some pieces for this day.' };
   }
@@ -23,6 +28,16 @@ export const planProblem = (entry: PlanEntryFields, now: Date): Problem | undefi
   }
   if (entry.status === 'changed' && entry.changedToOutfitId === null && entry.wornPieceIds.length === 0) {
     return { code: 'nothing_worn', field: 'changedToOutfitId', message: 'Choose what you wore instead.' };
+  }
+  return undefined;
+};
+
+export const tripProblem = (trip: TripDates): Problem | undefined => {
+  if (trip.endDate < trip.startDate) {
+    return { code: 'ends_before_start', field: 'endDate', message: 'A trip cannot end before it starts.' };
+  }
+  if (lengthOf(trip) > limits.tripDays) {
+    return { code: 'limit_reached', field: 'endDate', message: `A trip can last up to ${limits.tripDays} days.` };
   }
   return undefined;
 };

@@ -11,12 +11,29 @@ import {
   planEntrySchema,
 } from '../records/planEntry.ts';
 import { type Profile, profileDefaults, type ProfileFields, profileFields, profileSchema } from '../records/profile.ts';
-import { planProblem, priceProblem, type Problem } from './problems.ts';
+import {
+  type PackingItem,
+  type PackingItemFields,
+  packingItemFields,
+  packingItemSchema,
+  type Trip,
+  type TripEvent,
+  type TripEventFields,
+  tripEventFields,
+  tripEventSchema,
+  type TripFields,
+  tripFields,
+  tripSchema,
+} from '../records/trip.ts';
+import { planProblem, priceProblem, type Problem, tripProblem } from './problems.ts';
 
 type Shapes = {
   profile: { fields: ProfileFields; record: Profile };
   piece: { fields: PieceFields; record: Piece };
   outfit: { fields: OutfitFields; record: Outfit };
+  trip: { fields: TripFields; record: Trip };
+  tripEvent: { fields: TripEventFields; record: TripEvent };
+  packing: { fields: PackingItemFields; record: PackingItem };
   plan: { fields: PlanEntryFields; record: PlanEntry };
   feedback: { fields: FeedbackFields; record: Feedback };
 };
@@ -105,6 +122,41 @@ export const registry: { [T in SyncedType]: Definition<T> } = {
     resetByDeletion: { visibility: 'private' },
     limit: limits.outfits,
   },
+  trip: {
+    path: '/trips',
+    fields: tripFields,
+    record: tripSchema,
+    alwaysSent: ['name', 'destination', 'lat', 'lon', 'startDate', 'endDate'],
+    defaults: {},
+    together: [
+      ['destination', 'lat', 'lon'],
+      ['startDate', 'endDate'],
+    ],
+    mediaFields: [],
+    references: () => [],
+    problem: tripProblem,
+    limit: limits.trips,
+  },
+  tripEvent: {
+    path: '/trips/:tripId/events',
+    fields: tripEventFields,
+    record: tripEventSchema,
+    alwaysSent: ['tripId', 'date', 'title', 'occasion'],
+    defaults: { approved: false, outfitId: null },
+    together: [],
+    mediaFields: [],
+    references: ({ tripId }) => named('trip', [tripId]),
+  },
+  packing: {
+    path: '/trips/:tripId/packing',
+    fields: packingItemFields,
+    record: packingItemSchema,
+    alwaysSent: ['tripId', 'label'],
+    defaults: { pieceId: null, manual: true, packed: false },
+    together: [],
+    mediaFields: [],
+    references: ({ tripId, pieceId }) => [...named('trip', [tripId]), ...named('piece', [pieceId])],
+  },
   plan: {
     path: '/plan',
     fields: planEntryFields,
@@ -113,7 +165,8 @@ export const registry: { [T in SyncedType]: Definition<T> } = {
     defaults: { ...planEntryDefaults, markedAt: null },
     together: [['status', 'date', 'outfitId', 'pieceIds', 'changedToOutfitId', 'wornPieceIds']],
     mediaFields: [],
-    references: ({ outfitId, changedToOutfitId, pieceIds = [], wornPieceIds = [] }) => [
+    references: ({ outfitId, changedToOutfitId, pieceIds = [], wornPieceIds = [], tripEventId }) => [
+      ...named('tripEvent', [tripEventId]),
       ...named('outfit', [outfitId, changedToOutfitId]),
       ...named('piece', [...pieceIds, ...wornPieceIds]),
     ],

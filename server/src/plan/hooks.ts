@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { Outfit } from '@pleat/core/records/outfit';
 import type { PlanEntry } from '@pleat/core/records/planEntry';
 import { isLive } from '@pleat/core/sync/merge';
+import { effectsOfEntry, settleTripEntry } from '@pleat/core/trips/effects';
 import { outfitWornId, piecesAt, settleMark } from '@pleat/core/wear/marks';
 import { logActivity, retractActivity } from '../activity/log.ts';
 import { lookUpPieces } from '../outfits/incomplete.ts';
@@ -10,6 +11,7 @@ import { tickStep } from '../profile/onboarding.ts';
 import type { Hooks } from '../sync/hooks.ts';
 import type { OwnerLock } from '../sync/ownerLock.ts';
 import { recordsWhere } from '../sync/read.ts';
+import { findEvent, storeEffects } from '../trips/effects.ts';
 import { replaceWears } from './wears.ts';
 
 /** A deleted outfit is found too: a day that was planned with it can still be marked. */
@@ -32,11 +34,14 @@ export const planHooks: Hooks<'plan'> = {
   settle: async (writing, before, entry, { updatedAt }) => {
     const outfit = await findOutfit(writing, outfitWornId(entry));
     const outfitPieceIds = outfit && piecesAt(outfit, updatedAt, await lookUpPieces(writing.tx, outfit.items));
-    return settleMark(before, entry, updatedAt, outfitPieceIds);
+    const event = await findEvent(writing, entry.tripEventId);
+    return settleTripEntry(before, settleMark(before, entry, updatedAt, outfitPieceIds), event);
   },
 
   afterSave: async (writing, before, entry) => {
     await replaceWears(writing, before, entry);
+    const event = await findEvent(writing, entry.tripEventId);
+    if (event) await storeEffects(writing, { tripEvent: [event] }, (records) => effectsOfEntry(records, entry));
     if (!before) await tickStep(writing, 'plan');
     await logEntry(writing, before, entry);
   },

@@ -15,6 +15,7 @@ export const planEntries = pgTable(
     changedToOutfitId: uuid(),
     wornPieceIds: uuid().array().notNull(),
     markedAt: stamp(),
+    tripEventId: uuid(),
   },
   syncedIndexes,
 );

@@ -39,12 +39,15 @@ export const listRecords = async <T extends SyncedType>(
   type: T,
   ownerId: string,
   { cursor, limit }: { cursor?: string; limit: number },
+  condition?: SQL,
 ): Promise<{ items: RecordOf<T>[]; nextCursor: string | null }> => {
   const { table, record } = storage[type];
   const rows = await db
     .select(record)
     .from(table)
-    .where(and(eq(table.ownerId, ownerId), isNull(table.deletedAt), cursor ? gt(table.id, cursor) : undefined))
+    .where(
+      and(eq(table.ownerId, ownerId), isNull(table.deletedAt), condition, cursor ? gt(table.id, cursor) : undefined),
+    )
     .orderBy(table.id)
     .limit(limit + 1);
   const items = rows.slice(0, limit) as RecordOf<T>[];

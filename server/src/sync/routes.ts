@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { deletionQuery, listQuery, pullQuery, pullSchema, writeSchema } from '@pleat/core/api/sync';
 import { registry, type SyncedType, syncedTypes } from '@pleat/core/sync/registry';
@@ -14,29 +15,41 @@ const recordRoutes = (app: App, context: Context, type: SyncedType): void => {
   const record: z.ZodType = registry[type].record;
   const list = z.object({ items: z.array(record), nextCursor: z.string().nullable() });
 
-  app.get(path, { schema: { querystring: listQuery, response: { 200: list } } }, ({ member, query }) =>
-    listRecords(context.db, type, member.id, query),
+  // A trip's events and packing items have its id in their address.
+  const scope = z.object(path.includes(':tripId') ? { tripId: idParams.shape.id } : {});
+  const listParams = scope as z.ZodType<{ tripId?: string }>;
+  const params = scope.extend(idParams.shape) as z.ZodType<{ tripId?: string; id: string }>;
+
+  app.get(
+    path,
+    { schema: { params: listParams, querystring: listQuery, response: { 200: list } } },
+    async ({ member, params: { tripId }, query }) => {
+      if (tripId && !(await findRecord(context.db, 'trip', member.id, tripId))) throw notFound();
+      return listRecords(context.db, type, member.id, query, tripId ? sql`trip_id = ${tripId}` : undefined);
+    },
   );
 
-  app.get(`${path}/:id`, { schema: { params: idParams, response: { 200: record } } }, async ({ member, params }) => {
-    const found = await findRecord(context.db, type, member.id, params.id);
+  app.get(`${path}/:id`, { schema: { params, response: { 200: record } } }, async ({ member, params: { id } }) => {
+    const found = await findRecord(context.db, type, member.id, id);
     if (!found) throw notFound();
     return found;
   });
 
   app.put(
     `${path}/:id`,
-    { schema: { params: idParams, body: writeSchema(type), response: { 200: record } } },
-    ({ member, params: { id }, body: { updatedAt, writeId, untouched, ...fields } }) =>
-      writeAs(context, member.id, (writing) => saveEdit(writing, type, { id, updatedAt, writeId, untouched, fields })),
+    { schema: { params, body: writeSchema(type), response: { 200: record } } },
+    ({ member, params: { id, ...addressed }, body: { updatedAt, writeId, untouched, ...sent } }) => {
+      const edit = { id, updatedAt, writeId, untouched, fields: { ...sent, ...addressed } };
+      return writeAs(context, member.id, (writing) => saveEdit(writing, type, edit));
+    },
   );
 
   if (comesWithAccount) return;
   app.delete(
     `${path}/:id`,
-    { schema: { params: idParams, querystring: deletionQuery, response: noContent } },
-    async ({ member, params, query }, reply) => {
-      await writeAs(context, member.id, (writing) => saveDeletion(writing, type, { ...query, id: params.id }));
+    { schema: { params, querystring: deletionQuery, response: noContent } },
+    async ({ member, params: { id }, query }, reply) => {
+      await writeAs(context, member.id, (writing) => saveDeletion(writing, type, { ...query, id }));
       return reply.code(204).send();
     },
   );

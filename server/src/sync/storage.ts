@@ -7,6 +7,7 @@ import { feedback } from '../feedback/tables.ts';
 import { outfitItems, outfits } from '../outfits/tables.ts';
 import { planEntries } from '../plan/tables.ts';
 import { profiles } from '../profile/tables.ts';
+import { packingItems, tripEvents, trips } from '../trips/tables.ts';
 import type { SyncedTable } from './columns.ts';
 
 /** A type's table, and the selection that reads its rows as records. */
@@ -28,6 +29,9 @@ export const storage: Record<SyncedType, Storage> = {
   profile: storedIn(profiles),
   piece: storedIn(pieces),
   outfit: storedIn(outfits, { items }),
+  trip: storedIn(trips),
+  tripEvent: storedIn(tripEvents),
+  packing: storedIn(packingItems),
   plan: storedIn(planEntries),
   feedback: storedIn(feedback),
 };

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { eq, lt } from 'drizzle-orm';
-import { isEqual, pickBy } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import { type Edit, isLive, mergeDeletion, mergeEdit } from '@pleat/core/sync/merge';
 import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
 import { clampStamp, stampAfter } from '@pleat/core/sync/stamps';
@@ -11,16 +11,21 @@ import { ApiError, forbidden } from '../http/errors.ts';
 import { outfitHooks } from '../outfits/hooks.ts';
 import { planHooks } from '../plan/hooks.ts';
 import { profileHooks } from '../profile/hooks.ts';
+import { packingHooks, tripEventHooks, tripHooks } from '../trips/hooks.ts';
 import { assertNewMediaOwned, assertNewReferencesOwned } from './checks.ts';
 import type { Hooks, Writing } from './hooks.ts';
 import { lockOwner } from './ownerLock.ts';
 import { storage } from './storage.ts';
-import { appliedWrites, syncStates } from './tables.ts';
+import { storeRecord } from './store.ts';
+import { appliedWrites } from './tables.ts';
 
 const hooks: { [T in SyncedType]?: Hooks<T> } = {
   profile: profileHooks,
   piece: pieceHooks,
   outfit: outfitHooks,
+  trip: tripHooks,
+  tripEvent: tripEventHooks,
+  packing: packingHooks,
   plan: planHooks,
 };
 
@@ -58,41 +63,13 @@ export const forgetOldWrites = async ({ db }: Context): Promise<void> => {
   await db.delete(appliedWrites).where(lt(appliedWrites.createdAt, dayjs().subtract(30, 'day').toDate()));
 };
 
-const changeCount = async ({ tx, ownerId, counts }: Writing, type: SyncedType, by: number): Promise<void> => {
-  const { limit = Infinity } = registry[type];
-  const count = (counts[type] ?? 0) + by;
-  if (by > 0 && count > limit) {
-    throw new ApiError(422, 'limit_reached', `An account can hold ${limit.toLocaleString('en')} ${type}s.`, { limit });
-  }
-  counts[type] = count;
-  await tx.update(syncStates).set({ counts }).where(eq(syncStates.ownerId, ownerId));
-};
-
 const save = async <T extends SyncedType>(
   writing: Writing,
   type: T,
   before: RecordOf<T> | undefined,
   after: RecordOf<T>,
 ): Promise<void> => {
-  const { tx, ownerId, version } = writing;
-  const { table } = storage[type];
-  if (isLive(before) !== isLive(after)) await changeCount(writing, type, isLive(after) ? 1 : -1);
-
-  if (before) {
-    const held: Record<string, unknown> = before;
-    const changed = pickBy<typeof held>(after, (value, field) => !isEqual(value, held[field]));
-    await tx
-      .update(table)
-      .set({ ...changed, version })
-      .where(eq(table.id, after.id));
-  } else {
-    const { rowCount } = await tx
-      .insert(table)
-      .values({ ...after, ownerId, version })
-      .onConflictDoNothing();
-    // Another member took this id a moment ago.
-    if (rowCount === 0) throw forbidden();
-  }
+  await storeRecord(writing, type, before, after);
   await hooks[type]?.afterSave?.(writing, before, after);
 };
 
