@@ -17,7 +17,11 @@ test('Acceptance 2: a photo with two garments gives two pieces, each under its c
   await expect.poll(() => storedPieces(member)).toHaveLength(2);
 });
 
-test('after a restart, the review leaves a repeat unticked and has an unsure item completed', async ({ page, phone, member }) => {
+test('after a restart, the review leaves a repeat unticked and has an unsure item completed', async ({
+  page,
+  phone,
+  member,
+}) => {
   vision.answer = () => [cannedShirt, { colors: ['red'] }];
   await importPhotos(phone, [await plainPhoto(), await plainPhoto()]);
   await expect(page.getByRole('heading', { name: 'Review' })).toBeVisible();
@@ -43,7 +47,11 @@ test('after a restart, the review leaves a repeat unticked and has an unsure ite
     ]);
 });
 
-test('without the lens the app says so first, and a typed name is enough to add a piece', async ({ page, phone, member }) => {
+test('without the lens the app says so first, and a typed name is enough to add a piece', async ({
+  page,
+  phone,
+  member,
+}) => {
   vision.current = { state: 'unavailable', progress: 0 };
   await page.goto('/add');
   await expect(page.getByText('This server can’t read photos')).toBeVisible();

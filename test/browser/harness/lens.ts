@@ -12,7 +12,10 @@ export const importPhotos = async (phone: Phone, photos: Buffer[]) => {
 export const confirmTopAndBottom = async ({ page }: Phone) => {
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2, { timeout: 60_000 });
   const nameOf = (category: string) =>
-    page.getByRole('group').filter({ has: page.getByText(new RegExp(`^${category}`)) }).getAttribute('aria-label');
+    page
+      .getByRole('group')
+      .filter({ has: page.getByText(new RegExp(`^${category}`)) })
+      .getAttribute('aria-label');
   const names = { 'Tops 1': await nameOf('Top'), 'Bottoms 1': await nameOf('Bottom') };
   await button(page, 'Add 2 pieces').click();
   for (const [tab, name] of Object.entries(names)) {

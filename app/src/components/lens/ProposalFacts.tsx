@@ -19,7 +19,7 @@ const ProposalFacts = ({ title, proposal: { status, message, fields } }: Props):
   const lines =
     status === 'done'
       ? [uniq(kind).join(' / '), colors.map((color) => t(`terms:color.${color}`)).join(', ')]
-      : [message, t('card.byHand')];
+      : [message, t(status === 'pending' ? 'card.waitOrByHand' : 'card.byHand')];
 
   return (
     <View style={styles.facts}>

@@ -54,7 +54,9 @@ it('adds five and flags one of six photos whose third is a repeat, though the ap
   await Promise.all([read(), restarted]);
   await read();
 
-  expect(proposals().map(({ repeats }) => repeats?.id)).toEqual(range(6).map((n) => (n === 2 ? proposals()[0].id : undefined)));
+  expect(proposals().map(({ repeats }) => repeats?.id)).toEqual(
+    range(6).map((n) => (n === 2 ? proposals()[0].id : undefined)),
+  );
   await imports().accept(proposals().filter(({ repeats }) => !repeats));
   expect(phone.list('piece')).toHaveLength(5);
   expect(proposals()).toMatchObject([{ status: 'done' }]);
@@ -64,7 +66,10 @@ it('adds five and flags one of six photos whose third is a repeat, though the ap
 it('carries on by itself when a batch meets the deadline', async () => {
   const { server, member, read, statuses, afterReading, phone } = await importing([1, 2, 3]);
   const overdue = afterReading(1).then(() =>
-    server.db.update(aiSessions).set({ deadline: new Date(0) }).where(eq(aiSessions.ownerId, member.user.id)),
+    server.db
+      .update(aiSessions)
+      .set({ deadline: new Date(0) })
+      .where(eq(aiSessions.ownerId, member.user.id)),
   );
   vision.answer = async (request) => {
     if ((await widthOf(request)) > 1) await overdue;
@@ -90,7 +95,9 @@ it('pauses with the reset time at the AI limit, lets a piece be added by hand, a
   const { server, member, phone, imports, proposals, read, statuses } = await importing([1, 2]);
   const resetAt = new Date(Date.now() + 3_600_000);
   const used = { ownerId: member.user.id, kind: 'lens', queue: 'vision', status: 'done', input: {} };
-  await server.db.insert(aiSessions).values(range(30).map(() => ({ ...used, deadline: resetAt, countsUntil: resetAt })));
+  await server.db
+    .insert(aiSessions)
+    .values(range(30).map(() => ({ ...used, deadline: resetAt, countsUntil: resetAt })));
   await read();
   expect(imports().state.getState().pause).toEqual({ reason: 'limit', resetAt: resetAt.toISOString() });
 
