@@ -1,8 +1,10 @@
+import { authorize } from '@pleat/app/src/services/device/authorize.ts';
 import type { Device } from '@pleat/app/src/services/device/Device.ts';
 import { localeHints } from '@pleat/app/src/services/device/localeHints.ts';
 import { pickPhotos } from '@pleat/app/src/services/device/pickPhotos.ts';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { browserImages, browserPhotos, saveImage } from './browserFiles.ts';
+import { browserPush } from './browserPush.ts';
 import { apiUrlKey, cameraDeniedKey, sessionKey } from './storageKeys.ts';
 
 /** `?api=` names the server once and is remembered, so one build serves any server. */
@@ -40,6 +42,8 @@ export const createBrowserDevice = (): Device => {
       return pickPhotos(request).catch(() => ({ status: 'picked', photos: [], unreadable: 1 }));
     },
     shareImage: saveImage,
+    authorize,
+    push: browserPush,
     localeHints,
     reportError: (error, tags) => console.warn('Reported:', error, tags),
   };

@@ -5,3 +5,5 @@ export const sessionKey = (apiUrl: string): string => `pleat.session.${apiUrl}`;
 
 /** Set this key to anything to have the camera refused, as a phone's owner might. */
 export const cameraDeniedKey = 'pleat.cameraDenied';
+
+export const pushTokenKey = 'pleat.pushToken';

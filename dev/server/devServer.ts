@@ -3,9 +3,12 @@ import { createServer } from '@pleat/server/server';
 import { servicesFrom } from '@pleat/server/services';
 import { readSettings } from '@pleat/server/settings';
 import { prepareDevData } from './devData.ts';
+import { startIssuer } from './issuer.ts';
 import { startMailbox } from './mailbox.ts';
 import { serveMailPage } from './mailPage.ts';
+import { startPushReceiver } from './pushReceiver.ts';
 import { startSampleWeather } from './sampleWeather.ts';
+import { startSmsGateway } from './smsGateway.ts';
 
 export type DevServer = {
   url: string;
@@ -15,11 +18,16 @@ export type DevServer = {
   stop: () => Promise<void>;
 };
 
-/** The real server, handed stand-ins for mail and, unless WEATHER_URL names a server, for weather. */
+/** The real server, handed stand-ins for mail, SMS, social sign-in, push and, unless WEATHER_URL names a server, for weather. */
 export const startDevServer = async (): Promise<DevServer> => {
   const data = await prepareDevData();
   const mailbox = await startMailbox(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
   const mailPage = await serveMailPage(mailbox);
+  const sms = await startSmsGateway(({ to, text }) => console.log(`SMS to ${to}: ${text}`));
+  const issuer = await startIssuer();
+  const push = await startPushReceiver(({ notification }) =>
+    console.log(`Push: ${notification.title}: ${notification.body}`),
+  );
   const weather = await startSampleWeather();
 
   const services = servicesFrom(
@@ -29,10 +37,16 @@ export const startDevServer = async (): Promise<DevServer> => {
       DATABASE_URL: data.url,
       MEDIA_DIR: data.mediaFolder,
       SMTP_URL: mailbox.smtpUrl,
+      SMS_URL: sms.url,
+      OIDC_PROVIDERS: JSON.stringify([issuer.provider]),
       MAIL_FROM: 'Pleat <hello@pleat.test>',
     }),
   );
-  const server = await createServer({ ...services, weather: services.weather ?? weather.source });
+  const server = await createServer({
+    ...services,
+    push: { android: push.sender },
+    weather: services.weather ?? weather.source,
+  });
 
   return {
     url: await server.start(),
@@ -41,7 +55,7 @@ export const startDevServer = async (): Promise<DevServer> => {
     context: server.context,
     stop: async () => {
       await server.stop();
-      await Promise.all([mailbox.stop(), mailPage.stop(), weather.stop()]);
+      await Promise.all([mailbox.stop(), mailPage.stop(), weather.stop(), sms.stop(), issuer.stop(), push.stop()]);
     },
   };
 };

@@ -7,6 +7,7 @@ import { lensFeature } from './lens/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { messagesFeature } from './messages/feature.ts';
 import { placesFeature } from './places/feature.ts';
+import { pushFeature } from './push/feature.ts';
 import { stylistFeature } from './stylist/feature.ts';
 import { stylistChatFeature } from './stylistChat/feature.ts';
 import { syncFeature } from './sync/feature.ts';
@@ -25,4 +26,5 @@ export const allFeatures: Feature[] = [
   lensFeature,
   stylistChatFeature,
   messagesFeature,
+  pushFeature,
 ];

@@ -1,9 +1,12 @@
 import type { Logger } from 'pino';
+import { type IdentityProvider, openIdProvider } from './auth/openId.ts';
+import { type SmsGateway, smsGateway } from './auth/sms.ts';
 import { type LensServices, lensServices } from './lens/services.ts';
 import { createLog } from './log.ts';
 import { type Mailer, smtpMailer } from './mail/mailer.ts';
 import { folderStore } from './media/folderStore.ts';
 import type { MediaStore } from './media/store.ts';
+import { type PushServices, pushServices } from './push/services.ts';
 import type { Settings } from './settings.ts';
 import { type StylistChatServices, stylistChatServices } from './stylistChat/services.ts';
 import { openMeteo } from './weather/openMeteo.ts';
@@ -11,10 +14,13 @@ import type { WeatherSource } from './weather/source.ts';
 
 /** Everything outside the process. The server is a function of these. */
 export type Services = LensServices &
+  PushServices &
   StylistChatServices & {
     settings: Settings;
     log: Logger;
     mail: Mailer;
+    sms: SmsGateway | undefined;
+    identityProviders: IdentityProvider[];
     mediaStore: MediaStore;
     weather: WeatherSource | undefined;
   };
@@ -26,6 +32,9 @@ export const servicesFrom = (settings: Settings): Services => ({
   mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   mediaStore: folderStore(settings.MEDIA_DIR),
   weather: settings.WEATHER_URL ? openMeteo(settings.WEATHER_URL) : undefined,
+  sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : undefined,
+  identityProviders: settings.OIDC_PROVIDERS.map(openIdProvider),
+  ...pushServices(settings),
   ...lensServices(settings),
   ...stylistChatServices(settings),
 });

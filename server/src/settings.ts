@@ -1,11 +1,19 @@
 import { existsSync } from 'node:fs';
-import { pickBy } from 'es-toolkit';
+import { attempt, pickBy } from 'es-toolkit';
 import { z } from 'zod';
+import { providerSchema } from '@pleat/core/api/auth';
 import { modelSettingsSchema } from './models/settings.ts';
+import { pushSettingsSchema, pushSettingsComplete } from './push/settings.ts';
 
 const required = z.string({ error: 'is not set' });
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 const portMessage = 'must be a number from 0 to 65535';
+
+const json = z.string().transform((text, { issues }): unknown => {
+  const [error, value] = attempt((): unknown => JSON.parse(text));
+  if (error) issues.push({ code: 'custom', input: text, message: 'must be JSON' });
+  return value;
+});
 
 const settingsSchema = z.object({
   DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address'),
@@ -24,6 +32,10 @@ const settingsSchema = z.object({
   CHAT_MODEL_URL: httpUrl.optional(),
   CHAT_MODEL_NAME: z.string().optional(),
   CHAT_MODEL_KEY: z.string().optional(),
+  SMS_URL: httpUrl.optional(),
+  SMS_TOKEN: z.string().optional(),
+  OIDC_PROVIDERS: json.pipe(z.array(providerSchema.extend({ clientSecret: z.string().optional() }))).default([]),
+  ...pushSettingsSchema.shape,
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -33,7 +45,9 @@ export type Environment = Record<string, string | undefined>;
 export class SetupError extends Error {}
 
 export const readSettings = (environment: Environment): Settings => {
-  const result = settingsSchema.safeParse(pickBy(environment, (value) => Boolean(value?.trim())));
+  const result = settingsSchema
+    .check(pushSettingsComplete)
+    .safeParse(pickBy(environment, (value) => Boolean(value?.trim())));
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path, message }) => `  ${path.join('.')} ${message}`);
   throw new SetupError(['Check these settings (.env.example describes them):', ...faults].join('\n'));

@@ -19,6 +19,8 @@ export const createMemoryDevice = (apiUrl: string) => {
     newId: randomUUID,
     pickPhotos: async () => ({ status: 'cancelled' }),
     shareImage: shareFromPhone,
+    authorize: async () => null,
+    push: { address: async () => null, onOpen: () => () => {} },
     localeHints,
     reportError: jest.fn(),
   } satisfies Device;

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import PushListener from '../components/push/PushListener.tsx';
 import TabBar from './TabBar.tsx';
 import { calendarTab } from './routes/calendar.ts';
 import { closetTab } from './routes/closet.ts';
@@ -7,6 +8,7 @@ import { homeTab } from './routes/home.ts';
 import { outfitsTab } from './routes/outfits.ts';
 
 export const Tabs = createBottomTabNavigator({
+  layout: ({ children }) => <PushListener>{children}</PushListener>,
   tabBar: (props) => <TabBar {...props} />,
   screenOptions: { headerShown: false, freezeOnBlur: true },
   screens: { ...homeTab, ...closetTab, ...outfitsTab, ...calendarTab, ...exploreTab },

@@ -1,29 +1,39 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import AddressForm from '../components/auth/AddressForm.tsx';
 import CodeForm from '../components/auth/CodeForm.tsx';
-import EmailForm from '../components/auth/EmailForm.tsx';
+import OtherMethods from '../components/auth/OtherMethods.tsx';
 import Welcome from '../components/auth/Welcome.tsx';
+import AppText from '../components/common/AppText.tsx';
 import Notice from '../components/common/Notice.tsx';
 import Screen from '../components/common/Screen.tsx';
 import ScrollPage from '../components/common/ScrollPage.tsx';
 import { useSession } from '../hooks/useSession.ts';
+import type { Address } from '../hooks/useSignIn.ts';
 
 const SignInScreen = (): ReactElement => {
   const { t } = useTranslation('auth');
   const expired = useSession((session) => session.status === 'expired');
   const lastEmail = useSession((session) => session.user?.email);
-  const [{ email, codeSent }, setStep] = useState({ email: lastEmail ?? '', codeSent: false });
+  const [{ codeSent, ...address }, setStep] = useState<Address & { codeSent?: true }>({
+    kind: 'email',
+    value: lastEmail ?? '',
+  });
 
   return (
     <Screen>
       {expired && <Notice icon="lock-clock" message={t('expired')} />}
       <ScrollPage>
         {codeSent ? (
-          <CodeForm email={email} onBack={() => setStep({ email, codeSent: false })} />
+          <CodeForm address={address} onBack={() => setStep(address)} />
         ) : (
           <>
             <Welcome />
-            <EmailForm initialEmail={email} onSent={(address) => setStep({ email: address, codeSent: true })} />
+            <AddressForm key={address.kind} initial={address} onSent={(sent) => setStep({ ...sent, codeSent: true })} />
+            <OtherMethods kind={address.kind} onKind={(kind) => setStep({ kind, value: '' })} />
+            <AppText variant="caption" tone="secondary" centered>
+              {t('note')}
+            </AppText>
           </>
         )}
       </ScrollPage>

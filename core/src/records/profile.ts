@@ -17,6 +17,7 @@ export const profileFields = z.object({
   /** 0 is Sunday. */
   weekStart: z.int().min(0).max(6),
   checklistDismissed: z.boolean(),
+  eveningReminder: z.boolean(),
   styleTags: setOf(styleTags),
   likedColors: setOf(colorNames),
   avoidColors: setOf(colorNames),
@@ -43,6 +44,7 @@ export const profileDefaults: Omit<ProfileFields, 'displayName'> = {
   temperatureUnit: 'C',
   weekStart: 1,
   checklistDismissed: false,
+  eveningReminder: false,
   styleTags: [],
   likedColors: [],
   avoidColors: [],

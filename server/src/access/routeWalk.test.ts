@@ -8,7 +8,14 @@ import { aiSessions } from '../ai/tables.ts';
 import { users } from '../auth/tables.ts';
 
 // Opening a route to more people takes a line here as well.
-const openToAll = ['GET /health', 'GET /openapi.json', 'POST /auth/code', 'POST /auth/verify'];
+const openToAll = [
+  'GET /health',
+  'GET /openapi.json',
+  'POST /auth/code',
+  'POST /auth/verify',
+  'GET /auth/methods',
+  'POST /auth/social',
+];
 const openToSuspended = ['POST /auth/sign-out', 'DELETE /media/:id'];
 
 const routes: { name: string; method: string; url: string }[] = [];

@@ -11,7 +11,8 @@ import { profiles } from '../profile/tables.ts';
 import { openSession } from './sessions.ts';
 import { identities, users } from './tables.ts';
 
-export type Identity = { provider: string; subject: string };
+/** A new identity with a `verifiedEmail` joins the account of that address. */
+export type Identity = { provider: string; subject: string; verifiedEmail?: string };
 
 const userById = memoize((db: Db) =>
   db
@@ -34,31 +35,38 @@ export const readUser = async (db: Db, id: string): Promise<User> => {
   return { ...user, id, createdAt: user.createdAt.toISOString() };
 };
 
-const createAccount = async (tx: Tx, identity: Identity, hints: ProfileHints): Promise<string> => {
+const createAccount = async (tx: Tx, hints: ProfileHints): Promise<string> => {
   const id = randomUUID();
   await tx.insert(users).values({ id });
-  await tx.insert(identities).values({ ...identity, userId: id });
   // Others see this name, so it is never made from the address.
   await createProfile(tx, id, { ...hints, displayName: hints.displayName ?? `Member ${randomInt(1000, 10_000)}` });
   return id;
 };
 
-const findOrCreateAccount = (db: Db, identity: Identity, hints: ProfileHints): Promise<string> =>
-  db.transaction(async (tx) => {
-    // Two first sign-ins at once must not make two accounts.
-    await takeTurn(tx, identity.provider, identity.subject);
-    const [known] = await tx
-      .select({ id: users.id, suspended: users.suspended })
-      .from(identities)
-      .innerJoin(users, eq(users.id, identities.userId))
-      .where(and(eq(identities.provider, identity.provider), eq(identities.subject, identity.subject)));
-    if (known?.suspended) throw suspended();
+const accountOf = async (
+  tx: Tx,
+  { provider, subject, verifiedEmail }: Identity,
+  hints: ProfileHints,
+): Promise<string> => {
+  // Two first sign-ins at once must not make two accounts.
+  await takeTurn(tx, provider, subject);
+  const [known] = await tx
+    .select({ id: users.id, suspended: users.suspended })
+    .from(identities)
+    .innerJoin(users, eq(users.id, identities.userId))
+    .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
+  if (known?.suspended) throw suspended();
+  if (known) return known.id;
 
-    return known?.id ?? createAccount(tx, identity, hints);
-  });
+  const userId = await (verifiedEmail
+    ? accountOf(tx, { provider: 'email', subject: verifiedEmail }, hints)
+    : createAccount(tx, hints));
+  await tx.insert(identities).values({ provider, subject, userId });
+  return userId;
+};
 
 /** Opens a session for an identity that has been proven, and an account if it has none. */
 export const signInAs = async (db: Db, identity: Identity, hints: ProfileHints = {}): Promise<SignedIn> => {
-  const id = await findOrCreateAccount(db, identity, hints);
+  const id = await db.transaction((tx) => accountOf(tx, identity, hints));
   return { token: await openSession(db, id), user: await readUser(db, id) };
 };

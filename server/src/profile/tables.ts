@@ -15,6 +15,7 @@ export const profiles = pgTable(
     temperatureUnit: text().$type<Profile['temperatureUnit']>().notNull(),
     weekStart: smallint().notNull(),
     checklistDismissed: boolean().notNull(),
+    eveningReminder: boolean().notNull().default(false),
     onboardingSteps: text().array().$type<Profile['onboardingSteps']>().notNull(),
     styleTags: text().array().$type<Profile['styleTags']>().notNull(),
     likedColors: text().array().$type<Profile['likedColors']>().notNull(),

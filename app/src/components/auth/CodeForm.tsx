@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import type { OtpInputRef } from 'react-native-otp-entry';
-import { useSendCode, useVerifyCode } from '../../hooks/useEmailSignIn.ts';
+import { useSendCode, useVerifyCode, type Address } from '../../hooks/useSignIn.ts';
 import { isRefusal } from '../../services/api/ApiError.ts';
 import { space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
@@ -13,11 +13,11 @@ import Notice from '../common/Notice.tsx';
 import CodeCells from './CodeCells.tsx';
 import SignInFailure from './SignInFailure.tsx';
 
-type Props = { email: string; onBack: () => void };
+type Props = { address: Address; onBack: () => void };
 
-const CodeForm = ({ email, onBack }: Props): ReactElement => {
+const CodeForm = ({ address, onBack }: Props): ReactElement => {
   const { t } = useTranslation(['auth', 'common']);
-  const verify = useVerifyCode(email);
+  const verify = useVerifyCode(address);
   const send = useSendCode();
   const cellsRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
@@ -53,7 +53,7 @@ const CodeForm = ({ email, onBack }: Props): ReactElement => {
 
   const resend = (): void => {
     verify.reset();
-    send.mutate(email, { onSuccess: startOver });
+    send.mutate(address, { onSuccess: startOver });
   };
 
   return (
@@ -62,9 +62,11 @@ const CodeForm = ({ email, onBack }: Props): ReactElement => {
         <IconButton icon="arrow-left" label={t('common:back')} onPress={onBack} />
       </View>
       <AppText variant="title" role="heading">
-        {t('code.title')}
+        {t(`${address.kind}.sent`)}
       </AppText>
-      <AppText tone="secondary">{t('code.sentTo', { email, length: codeLength, minutes: codeMinutes })}</AppText>
+      <AppText tone="secondary">
+        {t('code.sentTo', { address: address.value, length: codeLength, minutes: codeMinutes })}
+      </AppText>
       <CodeCells cellsRef={cellsRef} onChange={change} />
       {verify.error && <SignInFailure error={verify.error} onRetry={() => submit(code)} />}
       {send.error && <SignInFailure error={send.error} onRetry={resend} />}

@@ -1,3 +1,6 @@
+import type { Authorization, Provider } from '@pleat/core/api/auth';
+import type { PushAddress } from '@pleat/core/api/push';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's async API that Pleat uses. Transactions are `BEGIN` and `COMMIT`, queued by the caller. */
@@ -62,6 +65,13 @@ export interface ImageCache {
   clear: () => Promise<void>;
 }
 
+export interface Push {
+  /** Null without the member's permission. `ask` lets the system ask for it. */
+  address: (ask: boolean) => Promise<PushAddress | null>;
+  /** Reports the path of each tapped notification, and of the one that started the app. Returns a way to stop. */
+  onOpen: (listener: (path: string) => void) => () => void;
+}
+
 export interface LocaleHints {
   currency: string | null;
   timeZone: string;
@@ -85,6 +95,9 @@ export interface Device {
   pickPhotos: (request: PickRequest) => Promise<PickResult>;
   /** Offers an image (a file or `data:` URI) to other apps. */
   shareImage: (uri: string) => Promise<void>;
+  /** Shows a provider's sign-in page. Null if the member leaves it. */
+  authorize: (provider: Provider) => Promise<Authorization | null>;
+  push: Push;
   localeHints: () => LocaleHints;
   reportError: (error: unknown, tags?: Record<string, string>) => void;
 }

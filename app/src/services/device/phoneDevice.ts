@@ -3,11 +3,13 @@ import { createURL } from 'expo-linking';
 import * as SecureStore from 'expo-secure-store';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { z } from 'zod';
+import { authorize } from './authorize.ts';
 import { startCrashReports } from './crashReports.ts';
 import type { Device } from './Device.ts';
 import { localeHints } from './localeHints.ts';
 import { phonePhotos, shareFromPhone } from './phoneFiles.ts';
 import { phoneImages } from './phoneImages.ts';
+import { createPhonePush } from './phonePush.ts';
 import { pickPhotos } from './pickPhotos.ts';
 
 const settingsSchema = z.object({
@@ -37,6 +39,8 @@ export const createPhoneDevice = (settings: { apiUrl: unknown; sentryDsn: unknow
     newId: randomUUID,
     pickPhotos,
     shareImage: shareFromPhone,
+    authorize,
+    push: createPhonePush(),
     localeHints,
     reportError: startCrashReports(sentryDsn),
   };
