@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import BulkActions from '../components/closet/BulkActions.tsx';
 import ClosetBrowser from '../components/closet/ClosetBrowser.tsx';
@@ -7,12 +7,10 @@ import ClosetFilters from '../components/closet/ClosetFilters.tsx';
 import AddMenu from '../components/common/AddMenu.tsx';
 import CameraNotice from '../components/common/CameraNotice.tsx';
 import EmptyState from '../components/common/EmptyState.tsx';
+import GridHeader from '../components/common/GridHeader.tsx';
 import IconButton from '../components/common/IconButton.tsx';
 import Loading from '../components/common/Loading.tsx';
 import Screen from '../components/common/Screen.tsx';
-import SearchField from '../components/common/SearchField.tsx';
-import SelectionHeader from '../components/common/SelectionHeader.tsx';
-import TitleHeader from '../components/common/TitleHeader.tsx';
 import ImportStrip from '../components/lens/ImportStrip.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useAddPhotos } from '../hooks/useAddPhotos.ts';
@@ -27,43 +25,20 @@ const ClosetScreen = (): ReactElement => {
   const selection = useSelection(view.shown);
   const addActions = useAddPhotos();
   const loaded = useFirstPullDone();
-  const [searching, setSearching] = useState(false);
-
-  const toggleSearch = (): void => {
-    setSearching(!searching);
-    view.change({ search: '' });
-  };
 
   return (
     <Screen>
-      {selection.active ? (
-        <SelectionHeader selection={selection} />
-      ) : (
-        <TitleHeader title={t(view.settings.archived ? 'archiveTitle' : 'title')}>
-          <IconButton
-            icon={searching ? 'magnify-close' : 'magnify'}
-            label={t(searching ? 'closeSearch' : 'search')}
-            onPress={toggleSearch}
-          />
-          <IconButton
-            icon="washing-machine"
-            label={t('laundry.title')}
-            onPress={() => navigation.navigate('Laundry')}
-          />
-          <ClosetFilters view={view} />
-        </TitleHeader>
-      )}
+      <GridHeader
+        title={t(view.settings.archived ? 'archiveTitle' : 'title')}
+        selection={selection}
+        search={{ label: t('search'), value: view.settings.search, onChange: (search) => view.change({ search }) }}
+      >
+        <IconButton icon="washing-machine" label={t('laundry.title')} onPress={() => navigation.navigate('Laundry')} />
+        <ClosetFilters view={view} />
+      </GridHeader>
       <SyncNotice />
       <CameraNotice />
       <ImportStrip />
-      {searching && (
-        <SearchField
-          autoFocus
-          label={t('search')}
-          value={view.settings.search}
-          onChange={(search) => view.change({ search })}
-        />
-      )}
       <ClosetBrowser
         view={view}
         behaviorOf={({ id }) => ({

@@ -1,14 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AddMenu from '../components/common/AddMenu.tsx';
 import Button from '../components/common/Button.tsx';
 import FloatingBar from '../components/common/FloatingBar.tsx';
-import IconButton from '../components/common/IconButton.tsx';
+import GridHeader from '../components/common/GridHeader.tsx';
 import Screen from '../components/common/Screen.tsx';
-import SearchField from '../components/common/SearchField.tsx';
-import SelectionHeader from '../components/common/SelectionHeader.tsx';
-import TitleHeader from '../components/common/TitleHeader.tsx';
 import OutfitBrowser from '../components/outfit/OutfitBrowser.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useOutfitDeletion } from '../hooks/useOutfitDeletion.ts';
@@ -21,36 +18,16 @@ const OutfitsScreen = (): ReactElement => {
   const view = useOutfitsView();
   const selection = useSelection(view.shown);
   const deleteOutfits = useOutfitDeletion();
-  const [searching, setSearching] = useState(false);
   const openCanvas = (): void => navigation.navigate('Canvas');
-
-  const toggleSearch = (): void => {
-    setSearching(!searching);
-    view.change({ search: '' });
-  };
 
   return (
     <Screen>
-      {selection.active ? (
-        <SelectionHeader selection={selection} />
-      ) : (
-        <TitleHeader title={t('title')}>
-          <IconButton
-            icon={searching ? 'magnify-close' : 'magnify'}
-            label={t(searching ? 'closeSearch' : 'search')}
-            onPress={toggleSearch}
-          />
-        </TitleHeader>
-      )}
+      <GridHeader
+        title={t('title')}
+        selection={selection}
+        search={{ label: t('search'), value: view.filter.search, onChange: (search) => view.change({ search }) }}
+      />
       <SyncNotice />
-      {searching && (
-        <SearchField
-          autoFocus
-          label={t('search')}
-          value={view.filter.search}
-          onChange={(search) => view.change({ search })}
-        />
-      )}
       <OutfitBrowser
         view={view}
         behaviorOf={({ id }) => ({
