@@ -1,22 +1,35 @@
+import { compact } from 'es-toolkit';
 import type { Context } from '@pleat/server/context';
 import { ApiError } from '@pleat/server/http/errors';
 import { recordsWhere } from '@pleat/server/sync/read';
 import { signInWithoutCode } from '../server/testLogin.ts';
+import { seedAuthor } from './community.ts';
 import { fillAccount } from './fillAccount.ts';
 import { testLogins, type SeededLogin } from './logins.ts';
+import { sampleAuthors } from './sampleAuthors.ts';
 
-const seedLogin = async (context: Context, { sample, ...login }: SeededLogin): Promise<void> => {
+const seedLogin = async (context: Context, { sample, ...login }: SeededLogin): Promise<string> => {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const { user } = await signInWithoutCode(context.db, { ...login, timeZone });
   const everHeld = await recordsWhere(context.db, 'piece', user.id, undefined);
   if (sample && everHeld.length === 0) await fillAccount(context, user.id, sample);
+  return user.id;
 };
 
-/** Creates the test logins. One that has ever held a piece, or was suspended to try out moderation, is left as it is. */
+const unlessSuspended = (error: unknown): undefined => {
+  if (!(error instanceof ApiError && error.code === 'suspended')) throw error;
+};
+
+/** Creates the test logins and the feed. An account that is in use, or was suspended to try out moderation, is left as it is. */
 export const seed = async (context: Context): Promise<void> => {
+  const fans: Record<string, string | undefined> = {};
   for (const login of testLogins) {
-    await seedLogin(context, login).catch((error: unknown) => {
-      if (!(error instanceof ApiError && error.code === 'suspended')) throw error;
-    });
+    const id = await seedLogin(context, login).catch(unlessSuspended);
+    if (login.sample) fans[login.sample] = id;
   }
+  await Promise.all(
+    sampleAuthors.map((author) =>
+      seedAuthor(context, author, compact([fans[author.wearPreference]])).catch(unlessSuspended),
+    ),
+  );
 };

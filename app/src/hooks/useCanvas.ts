@@ -1,7 +1,7 @@
 import { arrange } from '@pleat/core/canvas/layouts';
-import type { Outfit, OutfitItem } from '@pleat/core/records/outfit';
+import { outfitDefaults, type Outfit, type OutfitItem } from '@pleat/core/records/outfit';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../stores/overlays.ts';
@@ -12,7 +12,7 @@ import { useLeaveGuard } from './useLeaveGuard.ts';
 import { useLookActions, type ProposedLook } from './useLookActions.ts';
 import { usePieces } from './usePieces.ts';
 
-type Details = Pick<Outfit, 'name' | 'occasion'>;
+type Details = Pick<Outfit, 'name' | 'occasion' | 'visibility' | 'styleTags' | 'wearPreference'>;
 
 export type Canvas = {
   board: Board;
@@ -39,7 +39,11 @@ export const useCanvas = (outfit: Outfit | undefined, look: Partial<ProposedLook
   const [changes, setChanges] = useState<Partial<Details>>({});
   const [savedItems, setSavedItems] = useState<OutfitItem[] | null>(null);
 
-  const given = { name: outfit?.name ?? '', occasion: (outfit ?? look).occasion ?? null };
+  const given = {
+    name: outfit?.name ?? '',
+    occasion: (outfit ?? look).occasion ?? null,
+    ...pick(outfit ?? outfitDefaults, ['visibility', 'styleTags', 'wearPreference']),
+  };
   const details = { ...given, ...changes };
   const allowLeaving = useLeaveGuard(board.edited || !isEqual(details, given));
 

@@ -1,8 +1,17 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { z } from 'zod';
 import { useApi } from './useApi.ts';
 
-export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]> & { loadMore: () => void };
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]> & {
+  loadMore: () => void;
+  /** Starts again from the first page. */
+  refresh: () => Promise<unknown>;
+};
 
 /** One of the server's cursor-paged lists, as a single array. Its query key starts with `path`. */
 export const usePagedQuery = <Item>(
@@ -11,6 +20,7 @@ export const usePagedQuery = <Item>(
   query: Record<string, string | undefined> = {},
 ): PagedQuery<Item> => {
   const api = useApi();
+  const client = useQueryClient();
   const result = useInfiniteQuery({
     queryKey: [path, query],
     queryFn: ({ pageParam, signal }) => api.get(path, page, { query: { ...query, cursor: pageParam }, signal }),
@@ -22,6 +32,13 @@ export const usePagedQuery = <Item>(
     ...result,
     loadMore: () => {
       if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
+    },
+    refresh: () => {
+      client.setQueryData<InfiniteData<unknown>>(
+        [path, query],
+        (data) => data && { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+      );
+      return result.refetch();
     },
   };
 };

@@ -9,13 +9,14 @@ import IconButton from '../components/common/IconButton.tsx';
 import OptionCard from '../components/common/OptionCard.tsx';
 import PillRow from '../components/common/PillRow.tsx';
 import Screen from '../components/common/Screen.tsx';
+import OwnLooks from '../components/explore/OwnLooks.tsx';
 import InsightsPage from '../components/insights/InsightsPage.tsx';
 import ActivityList from '../components/profile/ActivityList.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useProfile } from '../hooks/useRecords.ts';
 import { gutter, space } from '../styles/metrics.ts';
 
-const pages = ['insights', 'activity'] as const;
+const pages = ['insights', 'looks', 'activity'] as const;
 
 const ProfileScreen = (): ReactElement => {
   const { t } = useTranslation('profile');
@@ -45,6 +46,7 @@ const ProfileScreen = (): ReactElement => {
         />
       </View>
       {page === 'insights' && <InsightsPage />}
+      {page === 'looks' && <OwnLooks />}
       {page === 'activity' && <ActivityList />}
     </Screen>
   );

@@ -41,8 +41,10 @@ const CanvasPage = ({ outfit, look }: Props): ReactElement => {
         </ButtonRow>
       </View>
       {sheet === 'tray' && <CanvasTray board={board} onClose={() => setSheet(null)} />}
-      {(sheet === 'save' || savedItems) && <SaveOutfitSheet canvas={canvas} onClose={() => setSheet(null)} />}
-      {savedItems && <LookSnapshot items={savedItems} onDone={canvas.finish} />}
+      {(sheet === 'save' || savedItems) && (
+        <SaveOutfitSheet canvas={canvas} outfit={outfit} onClose={() => setSheet(null)} />
+      )}
+      {savedItems && <LookSnapshot look={{ items: savedItems }} onDone={canvas.finish} />}
     </Screen>
   );
 };

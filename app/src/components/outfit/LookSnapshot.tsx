@@ -13,8 +13,11 @@ import AppText from '../common/AppText.tsx';
 import PlacedPieces from './PlacedPieces.tsx';
 import SnapshotPicture from './SnapshotPicture.tsx';
 
+/** The member's own pieces, or the frozen cover of someone else's look. */
+export type Drawable = { items: OutfitItem[] } | { coverUrl: string };
+
 type Props = {
-  items: OutfitItem[];
+  look: Drawable;
   /** Makes it a card to share. Without one it is a cover: the pieces alone, on nothing. */
   caption?: string;
   /** Called once, with a PNG, or with null if none could be made. */
@@ -22,8 +25,9 @@ type Props = {
 };
 
 /** Render it to get a picture of a look. It draws off screen, at one size for every phone. */
-const LookSnapshot = ({ items, caption, onDone }: Props): ReactElement => {
-  const urls = usePieces(pieceIdsOf({ items })).map(pictureOf);
+const LookSnapshot = ({ look, caption, onDone }: Props): ReactElement => {
+  const pieces = usePieces('items' in look ? pieceIdsOf(look) : []);
+  const urls = 'items' in look ? pieces.map(pictureOf) : [look.coverUrl];
   const [drawn, setDrawn] = useState<string[]>([]);
   const markDrawn = useCallback((url: string) => setDrawn((before) => union(before, [url])), []);
   const view = useCapture(urls.length > 0 && urls.every((url) => drawn.includes(url)), onDone);
@@ -34,10 +38,14 @@ const LookSnapshot = ({ items, caption, onDone }: Props): ReactElement => {
     <View aria-hidden style={styles.offScreen}>
       <View ref={view} collapsable={false} style={!!caption && styles.card}>
         <View style={styles.board}>
-          <PlacedPieces
-            items={items}
-            draw={(piece) => <SnapshotPicture url={pictureOf(piece)} size={size} onLoad={markDrawn} />}
-          />
+          {'items' in look ? (
+            <PlacedPieces
+              items={look.items}
+              draw={(piece) => <SnapshotPicture url={pictureOf(piece)} size={size} onLoad={markDrawn} />}
+            />
+          ) : (
+            <SnapshotPicture url={look.coverUrl} size={size} onLoad={markDrawn} />
+          )}
         </View>
         {!!caption && (
           <AppText variant="cardTitle" centered allowFontScaling={false}>

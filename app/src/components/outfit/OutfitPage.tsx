@@ -26,6 +26,7 @@ import Screen from '../common/Screen.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
 import Section from '../common/Section.tsx';
 import TagEditor from '../common/TagEditor.tsx';
+import VisibilityCard from '../explore/VisibilityCard.tsx';
 import SyncNotice from '../sync/SyncNotice.tsx';
 import IncompleteCard from './IncompleteCard.tsx';
 import OutfitActions from './OutfitActions.tsx';
@@ -80,6 +81,7 @@ const OutfitPage = ({ outfit }: Props): ReactElement => {
             </Section>
           </>
         )}
+        <VisibilityCard outfit={outfit} />
         <Section title={t('details')}>
           <TagEditor
             key={outfit.editedAt?.tags}

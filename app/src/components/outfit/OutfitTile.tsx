@@ -12,13 +12,15 @@ import OutfitCover from './OutfitCover.tsx';
 type Props = TileBehavior & { outfit: Outfit };
 
 const OutfitTile = ({ outfit, style, ...behavior }: Props): ReactElement => {
-  const { t } = useTranslation('outfits');
+  const { t } = useTranslation(['outfits', 'explore']);
   const flag = outfit.incomplete && t('incomplete.badge');
+  const shown = outfit.visibility === 'public' && t('explore:publish.public.title');
   return (
     <View style={[styles.tile, style]}>
-      <SelectableTile label={compact([outfit.name, flag]).join(', ')} {...behavior}>
+      <SelectableTile label={compact([outfit.name, flag, shown]).join(', ')} {...behavior}>
         <OutfitCover look={outfit}>
           {!!flag && <Badge icon="alert-circle-outline" label={flag} style={styles.badge} />}
+          {!!shown && <Badge icon="earth" label={shown} style={styles.public} />}
         </OutfitCover>
       </SelectableTile>
       <AppText variant="chip" numberOfLines={1} aria-hidden>
@@ -31,6 +33,7 @@ const OutfitTile = ({ outfit, style, ...behavior }: Props): ReactElement => {
 const styles = StyleSheet.create({
   tile: { gap: space.xs },
   badge: { position: 'absolute', left: space.sm, bottom: space.sm },
+  public: { position: 'absolute', left: space.sm, top: space.sm },
 });
 
 export default OutfitTile;

@@ -1,12 +1,11 @@
-import type { Outfit } from '@pleat/core/records/outfit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/useDevice.ts';
 import { toast } from '../../stores/overlays.ts';
 import Button from '../common/Button.tsx';
-import LookSnapshot from './LookSnapshot.tsx';
+import LookSnapshot, { type Drawable } from './LookSnapshot.tsx';
 
-type Props = { outfit: Outfit };
+type Props = { outfit: Drawable & { name: string } };
 
 const ShareImageButton = ({ outfit }: Props): ReactElement => {
   const { t } = useTranslation('outfits');
@@ -29,7 +28,7 @@ const ShareImageButton = ({ outfit }: Props): ReactElement => {
         busy={drawing}
         onPress={() => setDrawing(true)}
       />
-      {drawing && <LookSnapshot items={outfit.items} caption={outfit.name} onDone={share} />}
+      {drawing && <LookSnapshot look={outfit} caption={outfit.name} onDone={share} />}
     </>
   );
 };

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import EmptyState from '../common/EmptyState.tsx';
 
-type Props = { missing: MissingCategories; onLeave: () => void };
+type Props = { missing: MissingCategories; onLeave?: () => void };
 
 /** Says what the closet lacks for a look, and leads to where that is put right. */
 const MissingPieces = ({ missing, onLeave }: Props): ReactElement => {
@@ -13,7 +13,7 @@ const MissingPieces = ({ missing, onLeave }: Props): ReactElement => {
   const washable = missing.inLaundry.length > 0;
 
   const fix = (): void => {
-    onLeave();
+    onLeave?.();
     if (washable) navigation.navigate('Laundry');
     else navigation.navigate('AddPiece');
   };

@@ -1,0 +1,13 @@
+import type { PublicLook } from '@pleat/core/api/explore';
+import type { ReactElement } from 'react';
+import BlockOption from './BlockOption.tsx';
+import MoreMenu from './MoreMenu.tsx';
+
+type Props = { look: PublicLook };
+
+/** The options on someone else's look. */
+const LookMenu = ({ look }: Props): ReactElement => (
+  <MoreMenu title={look.name}>{(close) => [<BlockOption key="block" member={look.author} onDone={close} />]}</MoreMenu>
+);
+
+export default LookMenu;

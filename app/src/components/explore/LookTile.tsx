@@ -1,0 +1,36 @@
+import type { PublicLook } from '@pleat/core/api/explore';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenLook } from '../../hooks/useLook.ts';
+import { space } from '../../styles/metrics.ts';
+import Touchable from '../common/Touchable.tsx';
+import FrozenCover from './FrozenCover.tsx';
+import LookCaption from './LookCaption.tsx';
+import SaveLookButton from './SaveLookButton.tsx';
+
+type Props = { look: PublicLook };
+
+const LookTile = ({ look }: Props): ReactElement => {
+  const { t } = useTranslation('explore');
+  const open = useOpenLook();
+  return (
+    <View>
+      <Touchable
+        role="link"
+        aria-label={t('look.by', { name: look.name, author: look.author.displayName })}
+        onPress={() => open(look)}
+      >
+        <FrozenCover url={look.coverUrl} />
+        <LookCaption look={look} />
+      </Touchable>
+      <View style={styles.corner}>
+        <SaveLookButton look={look} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ corner: { position: 'absolute', top: space.xs, right: space.xs } });
+
+export default LookTile;

@@ -1,0 +1,15 @@
+import type { MemberProfile } from '@pleat/core/api/members';
+import type { ReactElement } from 'react';
+import ButtonRow from '../common/ButtonRow.tsx';
+import FollowButton from './FollowButton.tsx';
+
+type Props = { member: MemberProfile };
+
+/** What can be done with another member, side by side. */
+const MemberActions = ({ member }: Props): ReactElement => (
+  <ButtonRow>
+    <FollowButton prominent member={member} />
+  </ButtonRow>
+);
+
+export default MemberActions;
