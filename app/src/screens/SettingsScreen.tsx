@@ -15,6 +15,7 @@ import ScrollPage from '../components/common/ScrollPage.tsx';
 import Section from '../components/common/Section.tsx';
 import AccountSection from '../components/profile/AccountSection.tsx';
 import NameRow from '../components/profile/NameRow.tsx';
+import ReminderRow from '../components/push/ReminderRow.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useEdits } from '../hooks/useEdits.ts';
 import { useProfile } from '../hooks/useRecords.ts';
@@ -61,6 +62,7 @@ const SettingsScreen = (): ReactElement => {
               value={profile.weekStart}
               onChange={(weekStart) => update({ weekStart })}
             />
+            <ReminderRow value={profile.eveningReminder} onChange={(eveningReminder) => update({ eveningReminder })} />
           </View>
         </Section>
         <AccountSection />
