@@ -49,6 +49,14 @@ test('the moderator login is a moderator', async () => {
   expect(user.role).toBe('moderator');
 });
 
+test('a login has conversations, with an unread outfit in the latest', async () => {
+  const member = await server.signIn({ email: 'womenswear@pleat.test' });
+  expect((await member.get('/conversations')).body.items).toMatchObject([
+    { unread: 2, lastMessage: { look: { name: 'Tweed and navy' } } },
+    { unread: 0 },
+  ]);
+});
+
 test('seeding again changes nothing, and a deleted piece stays deleted', async () => {
   const member = await server.signIn({ email: 'menswear@pleat.test' });
   const [piece] = (await member.get('/pieces')).body.items;

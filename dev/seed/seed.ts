@@ -4,6 +4,7 @@ import { ApiError } from '@pleat/server/http/errors';
 import { recordsWhere } from '@pleat/server/sync/read';
 import { signInWithoutCode } from '../server/testLogin.ts';
 import { seedAuthor } from './community.ts';
+import { sampleChats, seedChat } from './conversations.ts';
 import { fillAccount } from './fillAccount.ts';
 import { testLogins, type SeededLogin } from './logins.ts';
 import { sampleAuthors } from './sampleAuthors.ts';
@@ -20,7 +21,10 @@ const unlessSuspended = (error: unknown): undefined => {
   if (!(error instanceof ApiError && error.code === 'suspended')) throw error;
 };
 
-/** Creates the test logins and the feed. An account that is in use, or was suspended to try out moderation, is left as it is. */
+/**
+ * Creates the test logins, the feed and a few chats.
+ * An account that is in use, or was suspended to try out moderation, is left as it is.
+ */
 export const seed = async (context: Context): Promise<void> => {
   const fans: Record<string, string | undefined> = {};
   for (const login of testLogins) {
@@ -32,4 +36,10 @@ export const seed = async (context: Context): Promise<void> => {
       seedAuthor(context, author, compact([fans[author.wearPreference]])).catch(unlessSuspended),
     ),
   );
+  for (const chat of sampleChats) {
+    // A block or a suspension that was made to try it out refuses the conversation.
+    await seedChat(context, chat).catch((error: unknown) => {
+      if (!(error instanceof ApiError)) throw error;
+    });
+  }
 };

@@ -7,7 +7,7 @@ export const socketUrl = (serverUrl: string, token: string): string =>
 
 /** A bare socket that keeps every event it hears. */
 export const chatSocket = async (serverUrl: string, token: string) => {
-  const socket = new WebSocket(socketUrl(serverUrl, token));
+  const socket = new WebSocket(socketUrl(serverUrl, token)).setMaxListeners(0);
   const heard: Record<string, unknown>[] = [];
   socket.on('message', (frame) => heard.push(JSON.parse(String(frame))));
   const closed = new Promise<number>((resolve) => socket.on('close', resolve));

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { memberSeenBy } from '../community/members.ts';
 import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
 import { invalid } from '../http/errors.ts';
 import { type RateLimit, spend } from '../http/rateLimit.ts';
 import { conversationMembers, conversations } from './tables.ts';
@@ -12,19 +13,27 @@ const newConversations: RateLimit = {
   message: 'You can start 60 conversations an hour.',
 };
 
+const inOrder = (one: string, other: string): [string, string] => (one < other ? [one, other] : [other, one]);
+
+export const directConversationId = async (db: Db, one: string, other: string): Promise<string | undefined> => {
+  const [firstId, secondId] = inOrder(one, other);
+  const [found] = await db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(and(eq(conversations.firstId, firstId), eq(conversations.secondId, secondId)));
+  return found?.id;
+};
+
 /** Gives the id of the one conversation that two members have, and makes it if there is none. */
 export const openDirectConversation = async (context: Context, memberId: string, otherId: string): Promise<string> => {
   const { db } = context;
   if (memberId === otherId) throw invalid('memberId', 'You cannot message yourself.');
   await memberSeenBy(db, memberId, otherId);
 
-  const [firstId, secondId] = memberId < otherId ? [memberId, otherId] : [otherId, memberId];
-  const [known] = await db
-    .select({ id: conversations.id })
-    .from(conversations)
-    .where(and(eq(conversations.firstId, firstId), eq(conversations.secondId, secondId)));
-  if (known) return known.id;
+  const known = await directConversationId(db, memberId, otherId);
+  if (known) return known;
 
+  const [firstId, secondId] = inOrder(memberId, otherId);
   await spend(context, newConversations, memberId);
   const id = await db.transaction(async (tx) => {
     const [made] = await tx

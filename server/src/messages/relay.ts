@@ -1,8 +1,10 @@
 import { groupBy } from 'es-toolkit';
 import { heartbeatMs } from '@pleat/core/api/socket';
+import { type BlockEvent, blockTopic } from '../community/blocks.ts';
 import type { Context } from '../context.ts';
 import { batched } from '../db/batched.ts';
 import { resumedTopic } from '../db/events.ts';
+import { directConversationId } from './directChat.ts';
 import { viewsOf } from './history.ts';
 import { type Peer, type Peers, tell } from './peers.ts';
 import { onSignal } from './signals.ts';
@@ -13,7 +15,8 @@ const cutOff = (peers: Peer[]): void => peers.forEach(({ socket }) => socket.ter
 /** Drops the sockets that have not answered since the last beat, and those whose session has run out. */
 const beat = (peers: Peers): void => {
   for (const peer of peers.all()) {
-    if (!peer.answeredPing) peer.socket.terminate();
+    // A paused socket's answer waits behind its backlog.
+    if (!peer.answeredPing && !peer.socket.isPaused) peer.socket.terminate();
     peer.answeredPing = false;
     peer.socket.ping();
     peers.recheck(peer);
@@ -46,6 +49,18 @@ export const relay = ({ db, events, log, stopping }: Context, peers: Peers): voi
     if (event.type === 'recheck') waiting.forEach(peers.recheck);
     else if (event.type === 'message') delivered = deliverMessage(event.messageId, waiting, delivered);
     else delivered = delivered.then(() => waiting.forEach(({ socket }) => tell(socket, event)));
+  });
+
+  // Someone who is blocked is not told until they write. When the block ends, both are.
+  const announceBlock = async ({ blockerId, blockedId, blocked }: BlockEvent): Promise<void> => {
+    const conversationId = await directConversationId(db, blockerId, blockedId);
+    if (!conversationId) return;
+    for (const { socket } of peers.of(blocked ? [blockerId] : [blockerId, blockedId])) {
+      tell(socket, { type: 'conversation.changed', conversationId });
+    }
+  };
+  events.subscribe(blockTopic, (event) => {
+    announceBlock(event as BlockEvent).catch((err: unknown) => log.warn({ err }, 'A block could not be announced'));
   });
   events.subscribe(resumedTopic, () => cutOff(peers.all()));
 

@@ -8,6 +8,7 @@ import { useProfile } from '../../hooks/useRecords.ts';
 import { space } from '../../styles/metrics.ts';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
+import SendLookButton from '../messages/SendLookButton.tsx';
 import ShareImageButton from '../outfit/ShareImageButton.tsx';
 
 type Props = { look: PublicLook };
@@ -20,6 +21,7 @@ const LookActions = ({ look }: Props): ReactElement => {
   const own = useProfile().id === author.id;
 
   const actions = [
+    <SendLookButton key="send" look={{ id, name, coverUrl }} />,
     <ShareImageButton key="share" outfit={{ coverUrl, name: t('look.by', { name, author: author.displayName }) }} />,
   ];
 

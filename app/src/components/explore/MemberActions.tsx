@@ -1,6 +1,7 @@
 import type { MemberProfile } from '@pleat/core/api/members';
 import type { ReactElement } from 'react';
 import ButtonRow from '../common/ButtonRow.tsx';
+import MessageButton from '../messages/MessageButton.tsx';
 import FollowButton from './FollowButton.tsx';
 
 type Props = { member: MemberProfile };
@@ -9,6 +10,7 @@ type Props = { member: MemberProfile };
 const MemberActions = ({ member }: Props): ReactElement => (
   <ButtonRow>
     <FollowButton prominent member={member} />
+    <MessageButton memberId={member.id} />
   </ButtonRow>
 );
 

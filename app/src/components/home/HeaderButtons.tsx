@@ -6,15 +6,19 @@ import { useProfile } from '../../hooks/useRecords.ts';
 import { space } from '../../styles/metrics.ts';
 import Avatar from '../common/Avatar.tsx';
 import Touchable from '../common/Touchable.tsx';
+import InboxButton from '../messages/InboxButton.tsx';
 
 const HeaderButtons = (): ReactElement => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const profile = useProfile();
   return (
-    <Touchable aria-label={t('profile')} onPress={() => navigation.navigate('Profile')} style={styles.avatar}>
-      <Avatar member={profile} size={36} />
-    </Touchable>
+    <>
+      <InboxButton />
+      <Touchable aria-label={t('profile')} onPress={() => navigation.navigate('Profile')} style={styles.avatar}>
+        <Avatar member={profile} size={36} />
+      </Touchable>
+    </>
   );
 };
 

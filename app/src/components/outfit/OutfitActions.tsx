@@ -10,6 +10,7 @@ import { toast } from '../../stores/overlays.ts';
 import { space } from '../../styles/metrics.ts';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
+import SendLookButton from '../messages/SendLookButton.tsx';
 import PlanSheet from '../plan/PlanSheet.tsx';
 import ShareImageButton from './ShareImageButton.tsx';
 
@@ -36,6 +37,7 @@ const OutfitActions = ({ outfit }: Props): ReactElement => {
       label={t('stylist:check.title')}
       onPress={() => navigation.navigate('OutfitCheck', { outfitId: outfit.id })}
     />,
+    <SendLookButton key="send" look={{ id: outfit.id, name: outfit.name }} />,
     <ShareImageButton key="share" outfit={outfit} />,
     <Button key="duplicate" kind="secondary" icon="content-copy" label={t('duplicate')} onPress={duplicate} />,
   ];

@@ -62,7 +62,8 @@ test('a thread catches up on more than a page, and after a restart pages back to
   chat.connect();
   await eventually(() => expect(seqs()).toEqual([1]));
   chat.connect(false);
-  await Promise.all(range(209).map(() => ben.say(id, { text: 'More' })));
+  range(209).forEach(() => ben.emit({ type: 'message.send', conversationId: id, text: 'More' }));
+  await ben.hears({ seq: 210 });
   chat.connect();
   await eventually(() => expect(seqs()).toEqual(range(1, 211)));
 
