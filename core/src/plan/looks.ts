@@ -24,18 +24,19 @@ export type DayLook = {
 const canWearOn = (date: string, piece: Piece | undefined): boolean =>
   !!piece && (isWearable(piece) || (isInCloset(piece) && piece.laundry === 'dirty' && piece.lastWornOn === date));
 
-export const dayLookOf = (entry: PlanEntry, { outfits, pieces }: Closet, today: string): DayLook => {
-  const worn = countsAsWear(entry.status);
-  const saved = outfits.get((worn ? outfitWornId(entry) : entry.outfitId) ?? '');
+export const shownOutfitId = (entry: PlanEntry): string | null =>
+  countsAsWear(entry.status) ? outfitWornId(entry) : entry.outfitId;
+
+/** `saved` is the outfit that `shownOutfitId` names, unless it is deleted. */
+export const lookOf = (entry: PlanEntry, saved: Outfit | undefined): Pick<DayLook, 'pieceIds' | 'outfit'> => {
   const plannedIds = saved ? pieceIdsOf(saved) : entry.pieceIds;
-  const pieceIds = worn ? entry.wornPieceIds : plannedIds;
+  const pieceIds = countsAsWear(entry.status) ? entry.wornPieceIds : plannedIds;
+  return { pieceIds, outfit: saved && holdsExactly(saved, pieceIds) ? saved : undefined };
+};
+
+export const dayLookOf = (entry: PlanEntry, { outfits, pieces }: Closet, today: string): DayLook => {
+  const look = lookOf(entry, outfits.get(shownOutfitId(entry) ?? ''));
   const ahead = entry.status === 'planned' && entry.date >= today;
-  const blockedIds = ahead ? pieceIds.filter((id) => !canWearOn(entry.date, pieces.get(id))) : [];
-  return {
-    entry,
-    pieceIds,
-    outfit: saved && holdsExactly(saved, pieceIds) ? saved : undefined,
-    blockedIds,
-    needsRepair: blockedIds.length > 0 || (ahead && pieceIds.length === 0),
-  };
+  const blockedIds = ahead ? look.pieceIds.filter((id) => !canWearOn(entry.date, pieces.get(id))) : [];
+  return { ...look, entry, blockedIds, needsRepair: blockedIds.length > 0 || (ahead && look.pieceIds.length === 0) };
 };
