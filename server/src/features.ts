@@ -11,6 +11,7 @@ import { pushFeature } from './push/feature.ts';
 import { stylistFeature } from './stylist/feature.ts';
 import { stylistChatFeature } from './stylistChat/feature.ts';
 import { syncFeature } from './sync/feature.ts';
+import { tripsFeature } from './trips/feature.ts';
 import { weatherFeature } from './weather/feature.ts';
 
 export const allFeatures: Feature[] = [
@@ -27,4 +28,5 @@ export const allFeatures: Feature[] = [
   stylistChatFeature,
   messagesFeature,
   pushFeature,
+  tripsFeature,
 ];

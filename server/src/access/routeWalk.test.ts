@@ -4,6 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 import { apiClient } from '../../../test/support/apiClient.ts';
 import { startTestServer, type TestMember } from '../../../test/support/testServer.ts';
+import { lisbon } from '../../../test/support/tripClient.ts';
 import { aiSessions } from '../ai/tables.ts';
 import { users } from '../auth/tables.ts';
 
@@ -42,6 +43,19 @@ const furnish = async (member: TestMember, words: string) => {
   };
   for (const [kind, body] of Object.entries(bodies))
     expect((await member.put(`/${kind}/${ids[kind]}`, body)).status).toBe(200);
+  const trip = randomUUID();
+  const ofTrip = {
+    ...lisbon,
+    name: words,
+    title: words,
+    label: words,
+    date: lisbon.endDate,
+    occasion: 'work',
+    updatedAt,
+  };
+  // One id serves all three, since the walk fills every part of an address with the same one.
+  for (const part of ['', `/events/${trip}`, `/packing/${trip}`])
+    expect((await member.put(`/trips/${trip}${part}`, ofTrip)).status).toBe(200);
   await server.db.insert(aiSessions).values({
     id: ids.ai,
     ownerId: member.user.id,
@@ -53,7 +67,7 @@ const furnish = async (member: TestMember, words: string) => {
     deadline: new Date(),
     countsUntil: new Date(),
   });
-  return { ids: { ...ids, media: imageUrl.split('/').at(-1), member: member.user.id }, bodies, imageUrl };
+  return { ids: { ...ids, trip, media: imageUrl.split('/').at(-1), member: member.user.id }, bodies, imageUrl };
 };
 
 const secret = 'Private words';

@@ -6,6 +6,7 @@ import { publish } from '../db/events.ts';
 import { takeTurn } from '../db/locks.ts';
 import { invalid, notFound } from '../http/errors.ts';
 import { profiles } from '../profile/tables.ts';
+import { partWays } from '../trips/partWays.ts';
 import { publicMember } from './members.ts';
 import { pastCursor, toPage } from '../db/pages.ts';
 import { blocks, follows } from './tables.ts';
@@ -27,6 +28,7 @@ export const block = (db: Db, blockerId: string, blockedId: string): Promise<voi
     await takePairTurn(tx, blockerId, blockedId);
     await tx.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
     await tx.delete(follows).where(and(inArray(follows.followerId, pair), inArray(follows.followeeId, pair)));
+    await partWays(tx, pair);
     await publish(tx, blockTopic, { blockerId, blockedId, blocked: true } satisfies BlockEvent);
   });
 

@@ -14,7 +14,9 @@ export const hostSeenBy = async (db: Queries, memberId: string, tripId: string):
   const [trip] = await db
     .select({ ownerId: trips.ownerId })
     .from(trips)
-    .where(and(eq(trips.id, tripId), isNull(trips.deletedAt), or(eq(trips.ownerId, memberId), accompaniedBy(memberId))));
+    .where(
+      and(eq(trips.id, tripId), isNull(trips.deletedAt), or(eq(trips.ownerId, memberId), accompaniedBy(memberId))),
+    );
   if (!trip) throw notFound();
   return trip.ownerId;
 };

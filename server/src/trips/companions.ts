@@ -12,6 +12,7 @@ import { type RateLimit, spend } from '../http/rateLimit.ts';
 import { addToConversation, removeFromConversation } from '../messages/membership.ts';
 import { openTripConversation, tripConversationId } from '../messages/tripChat.ts';
 import { profiles } from '../profile/tables.ts';
+import { notify } from '../push/notify.ts';
 import { hostSeenBy } from './access.ts';
 import { tripMembers, trips } from './tables.ts';
 
@@ -24,11 +25,16 @@ const invitations: RateLimit = {
   message: 'You have sent 100 invitations today. Try again tomorrow.',
 };
 
-const isSeat = ({ tripId, userId }: Seat): SQL | undefined => and(eq(tripMembers.tripId, tripId), eq(tripMembers.userId, userId));
+const isSeat = ({ tripId, userId }: Seat): SQL | undefined =>
+  and(eq(tripMembers.tripId, tripId), eq(tripMembers.userId, userId));
 
 /** Changes to a trip's party take turns, with each other and with the trip's deletion. */
 const lockTrip = async (tx: Tx, id: string): Promise<typeof trips.$inferSelect> => {
-  const [trip] = await tx.select().from(trips).where(and(eq(trips.id, id), isNull(trips.deletedAt))).for('no key update');
+  const [trip] = await tx
+    .select()
+    .from(trips)
+    .where(and(eq(trips.id, id), isNull(trips.deletedAt)))
+    .for('no key update');
   if (!trip) throw notFound();
   return trip;
 };
@@ -42,12 +48,20 @@ export const invite = async (context: Context, ownerId: string, seat: Seat): Pro
     if (seat.userId === ownerId) throw invalid('userId', 'You are on this trip already.');
     await memberSeenBy(tx, ownerId, seat.userId);
 
-    const { rowCount } = await tx.insert(tripMembers).values({ ...seat, status: 'invited' }).onConflictDoNothing();
+    const { rowCount } = await tx
+      .insert(tripMembers)
+      .values({ ...seat, status: 'invited' })
+      .onConflictDoNothing();
     if (rowCount === 0) return;
     const limit = limits.tripCompanions;
     if ((await tx.$count(tripMembers, eq(tripMembers.tripId, trip.id))) > limit) {
       throw new ApiError(422, 'limit_reached', `A trip can have ${limit} companions.`, { limit });
     }
+    await notify(tx, [seat.userId], {
+      fromId: ownerId,
+      body: `Invites you to ${trip.name}`,
+      path: `/shared-trips/${trip.id}`,
+    });
   });
 };
 
@@ -72,7 +86,10 @@ export const part = (db: Db, memberId: string, seat: Seat): Promise<void> =>
 export const readParty = async (db: Db, viewerId: string, tripId: string): Promise<TripParty> => {
   const ownerId = await hostSeenBy(db, viewerId, tripId);
   // The owner sees everyone, to be able to remove anyone.
-  const shown = ownerId === viewerId ? undefined : and(eq(tripMembers.status, 'joined'), memberVisibleTo(viewerId, tripMembers.userId));
+  const shown =
+    ownerId === viewerId
+      ? undefined
+      : and(eq(tripMembers.status, 'joined'), memberVisibleTo(viewerId, tripMembers.userId));
   const companions = await db
     .select({ ...publicMember, status: tripMembers.status })
     .from(tripMembers)

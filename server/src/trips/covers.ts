@@ -14,7 +14,12 @@ import { findRecord, recordsWhere } from '../sync/read.ts';
 import { accompaniedBy, hostSeenBy } from './access.ts';
 import { tripCovers, tripEvents, trips } from './tables.ts';
 
-export const eventCover = async (context: Context, viewerId: string, tripId: string, eventId: string): Promise<EventCover> => {
+export const eventCover = async (
+  context: Context,
+  viewerId: string,
+  tripId: string,
+  eventId: string,
+): Promise<EventCover> => {
   const { db } = context;
   const ownerId = await hostSeenBy(db, viewerId, tripId);
   const event = await findRecord(db, 'tripEvent', ownerId, eventId);
@@ -33,12 +38,15 @@ export const eventCover = async (context: Context, viewerId: string, tripId: str
   return db.transaction(async (tx) => {
     // Companions who ask at the same moment must get the one cover that stays granted.
     await takeTurn(tx, 'tripCover', eventId);
-  const [held] = await tx.select().from(tripCovers).where(eq(tripCovers.eventId, eventId));
-  if (held?.signature === signature) return held;
+    const [held] = await tx.select().from(tripCovers).where(eq(tripCovers.eventId, eventId));
+    if (held?.signature === signature) return held;
 
-  const { coverUrl } = await freezeCover({ ...context, db: tx }, ownerId, items);
-  await tx.insert(tripCovers).values({ eventId, signature, coverUrl }).onConflictDoUpdate({ target: tripCovers.eventId, set: { signature, coverUrl } });
-  return { coverUrl };
+    const { coverUrl } = await freezeCover({ ...context, db: tx }, ownerId, items);
+    await tx
+      .insert(tripCovers)
+      .values({ eventId, signature, coverUrl })
+      .onConflictDoUpdate({ target: tripCovers.eventId, set: { signature, coverUrl } });
+    return { coverUrl };
   });
 };
 
@@ -48,6 +56,13 @@ export const showsCover = async (db: Db, viewerId: string, url: string): Promise
     .from(tripCovers)
     .innerJoin(tripEvents, eq(tripEvents.id, tripCovers.eventId))
     .innerJoin(trips, eq(trips.id, tripEvents.tripId))
-    .where(and(eq(tripCovers.coverUrl, url), eq(tripEvents.approved, true), isNull(tripEvents.deletedAt), accompaniedBy(viewerId)));
+    .where(
+      and(
+        eq(tripCovers.coverUrl, url),
+        eq(tripEvents.approved, true),
+        isNull(tripEvents.deletedAt),
+        accompaniedBy(viewerId),
+      ),
+    );
   return found.length > 0;
 };

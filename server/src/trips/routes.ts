@@ -15,8 +15,10 @@ const seatChange = { schema: { params: trip.extend({ userId: id }), response: no
 export const tripRoutes = (app: App, context: Context): void => {
   const { db } = context;
 
-  app.get('/trips/:tripId/companions', { schema: { params: trip, response: { 200: tripPartySchema } } }, ({ member, params }) =>
-    readParty(db, member.id, params.tripId),
+  app.get(
+    '/trips/:tripId/companions',
+    { schema: { params: trip, response: { 200: tripPartySchema } } },
+    ({ member, params }) => readParty(db, member.id, params.tripId),
   );
 
   app.put('/trips/:tripId/companions/:userId', seatChange, async ({ member, params }, reply) => {
@@ -34,14 +36,20 @@ export const tripRoutes = (app: App, context: Context): void => {
     nextCursor: null,
   }));
 
-  app.get('/shared-trips/:tripId', { schema: { params: trip, response: { 200: itinerarySchema } } }, ({ member, params }) =>
-    readItinerary(db, member.id, params.tripId),
+  app.get(
+    '/shared-trips/:tripId',
+    { schema: { params: trip, response: { 200: itinerarySchema } } },
+    ({ member, params }) => readItinerary(db, member.id, params.tripId),
   );
 
-  app.post('/shared-trips/:tripId/accept', { schema: { params: trip, response: noContent } }, async ({ member, params }, reply) => {
-    await accept(db, { ...params, userId: member.id });
-    return reply.code(204).send();
-  });
+  app.post(
+    '/shared-trips/:tripId/accept',
+    { schema: { params: trip, response: noContent } },
+    async ({ member, params }, reply) => {
+      await accept(db, { ...params, userId: member.id });
+      return reply.code(204).send();
+    },
+  );
 
   app.get(
     '/shared-trips/:tripId/events/:id/cover',

@@ -12,7 +12,11 @@ import { tripEvents, tripMembers, trips } from './tables.ts';
 /** Other members' trips that this one has joined or is invited to. */
 export const sharedTrips = (db: Db, memberId: string, condition?: SQL): Promise<SharedTrip[]> =>
   db
-    .select({ ...pick(getTableColumns(trips), ['id', ...tripFields.keyof().options]), owner: publicMember, status: tripMembers.status })
+    .select({
+      ...pick(getTableColumns(trips), ['id', ...tripFields.keyof().options]),
+      owner: publicMember,
+      status: tripMembers.status,
+    })
     .from(tripMembers)
     .innerJoin(trips, eq(trips.id, tripMembers.tripId))
     .innerJoin(profiles, eq(profiles.id, trips.ownerId))
