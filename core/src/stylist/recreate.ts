@@ -1,6 +1,7 @@
-import { clamp, memoize, orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit';
 import type { PublicLook, PublicPiece } from '../api/explore.ts';
-import { swatches, type ColorName } from '../vocabulary/terms.ts';
+import { neutralColors } from '../vocabulary/marks.ts';
+import type { ColorName } from '../vocabulary/terms.ts';
 import { isKindOf } from '../vocabulary/wording.ts';
 import { searchFor } from './brief.ts';
 import { garmentOf, idsOf, type Garment } from './garment.ts';
@@ -20,28 +21,38 @@ export type PieceMatch = {
 export type Recreation = { pieceIds: string[]; matches: PieceMatch[] };
 
 /** The same kind in a neighbouring colour, or a kindred one in the same colour. */
-const muchTheSame = 0.8;
+const muchTheSame = 0.87;
 /** Below this, a piece is worn only where the look could not do without one. */
 const worthAdding = 0.45;
 /** Likeness leads, and the stylist's score chooses among pieces that are about as like. */
-const pointsForLikeness = 25;
+const pointsForLikeness = 30;
 
-const channelsOf = memoize((color: ColorName) =>
-  [1, 3, 5].map((at) => parseInt(swatches[color].slice(at, at + 2), 16)),
-);
+/** In each run, a colour can pass for the one beside it. */
+const colorRuns: ColorName[][] = [
+  ['white', 'cream', 'beige', 'tan', 'brown', 'burgundy', 'red', 'orange'],
+  ['silver', 'grey', 'black', 'navy', 'blue', 'teal', 'green', 'olive'],
+  ['yellow', 'gold', 'tan'],
+  ['pink', 'purple', 'burgundy'],
+];
 
 const colorLikeness = (a?: ColorName, b?: ColorName): number => {
   // Any colour will do for a piece whose own is unknown.
-  if (!a || a === b) return 1;
+  if (!a) return 1;
   if (!b) return 0.3;
-  const distance = Math.hypot(...channelsOf(a).map((channel, index) => channel - (channelsOf(b)[index] ?? 0)));
-  return clamp(0.85 - distance / 180, 0, 1);
+  const runs = colorRuns.filter((run) => run.includes(a) && run.includes(b));
+  const steps = Math.min(...runs.map((run) => Math.abs(run.indexOf(a) - run.indexOf(b))));
+  return [1, 0.7, 0.4][steps] ?? (neutralColors.has(a) && neutralColors.has(b) ? 0.2 : 0);
 };
 
+/** "Coat" for a trench coat, "skirt" for a midi skirt. */
+const nounOf = ({ kind }: Garment): string | undefined => kind?.slice(kind.lastIndexOf(' ') + 1);
+
 const kindLikeness = (a: Garment, b: Garment): number => {
-  if (a.kind && b.kind && (isKindOf(a.kind, b.kind) || isKindOf(b.kind, a.kind))) return 1;
+  if (a.kind && b.kind && a.kind === b.kind) return 1;
+  const isKindred = a.kind && b.kind && (nounOf(a) === nounOf(b) || isKindOf(b.kind, a.kind));
   const apart = Math.abs(a.formality - b.formality) + Math.abs(a.warmth - b.warmth);
-  return Math.max(0, (a.spot === b.spot ? 0.55 : 0.3) - 0.15 * apart);
+  if (isKindred) return 0.9 - 0.07 * apart;
+  return Math.max(0, (a.spot === b.spot ? 0.5 : 0.3) - 0.1 * apart);
 };
 
 const isSameSort = (a: Garment, b: Garment): boolean =>
@@ -49,11 +60,11 @@ const isSameSort = (a: Garment, b: Garment): boolean =>
 
 /** From 0 to 1. */
 const likeness = (wanted: Garment, own: Garment): number => {
-  const color = 0.42 * colorLikeness(wanted.colors[0], own.colors[0]);
+  const color = (): number => 0.35 * colorLikeness(wanted.colors[0], own.colors[0]);
   if (isSameSort(wanted, own))
-    return color + 0.38 * kindLikeness(wanted, own) + (wanted.pattern === own.pattern ? 0.2 : -0.01);
+    return color() + 0.5 * kindLikeness(wanted, own) + (wanted.pattern === own.pattern ? 0.15 : 0);
   // Separates in its colour are the next best thing to a dress.
-  return wanted.category === 'dress' && (own.category === 'top' || own.category === 'bottom') ? color : 0;
+  return wanted.category === 'dress' && (own.category === 'top' || own.category === 'bottom') ? color() : 0;
 };
 
 /** Gives each wanted piece one of the look's, the most alike pairs first. */

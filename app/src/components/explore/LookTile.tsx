@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLook } from '../../hooks/useLook.ts';
-import { space } from '../../styles/metrics.ts';
 import Touchable from '../common/Touchable.tsx';
 import FrozenCover from './FrozenCover.tsx';
 import LookCaption from './LookCaption.tsx';
@@ -25,12 +24,12 @@ const LookTile = ({ look }: Props): ReactElement => {
         <LookCaption look={look} />
       </Touchable>
       <View style={styles.corner}>
-        <SaveLookButton look={look} />
+        <SaveLookButton look={look} size={32} />
       </View>
     </View>
   );
 };
 
-const styles = StyleSheet.create({ corner: { position: 'absolute', top: space.xs, right: space.xs } });
+const styles = StyleSheet.create({ corner: { position: 'absolute', top: 0, right: 0 } });
 
 export default LookTile;

@@ -9,6 +9,7 @@ import { useLook } from '../../hooks/useLook.ts';
 import { usePieces } from '../../hooks/usePieces.ts';
 import { useProfile } from '../../hooks/useRecords.ts';
 import { space } from '../../styles/metrics.ts';
+import AppText from '../common/AppText.tsx';
 import Notice from '../common/Notice.tsx';
 import Picture from '../common/Picture.tsx';
 import Section from '../common/Section.tsx';
@@ -47,6 +48,7 @@ const PublishPreview = ({ draft, saved }: Props): ReactElement => {
           <LookCaption look={{ name: draft.name, author }} />
         </View>
         <View style={styles.facts}>
+          <AppText variant="cardTitle">{draft.name}</AppText>
           <LookBadges look={{ ...draft, wearPreference: wearForOthers(draft) }} />
           <LookPieces pieces={frozen?.pieces ?? shown.map(pieceForOthers)} />
         </View>

@@ -73,15 +73,13 @@ const OutfitPage = ({ outfit }: Props): ReactElement => {
           {outfit.name}
         </AppText>
         {outfit.incomplete && <IncompleteCard outfit={outfit} />}
-        {pieces.length > 0 && (
-          <>
-            <OutfitActions outfit={outfit} />
-            <Section title={t('pieces')}>
-              <PieceStrip pieces={pieces} />
-            </Section>
-          </>
-        )}
+        {pieces.length > 0 && <OutfitActions outfit={outfit} />}
         <VisibilityCard outfit={outfit} />
+        {pieces.length > 0 && (
+          <Section title={t('pieces')}>
+            <PieceStrip pieces={pieces} />
+          </Section>
+        )}
         <Section title={t('details')}>
           <TagEditor
             key={outfit.editedAt?.tags}
