@@ -1,6 +1,6 @@
 import { weekOutputSchema, type Look, type WeekOutput } from '@pleat/core/api/stylist';
 import { addDays } from '@pleat/core/dates';
-import { reviseWeek, type ProposedDay } from '@pleat/core/plan/proposedWeek';
+import { reviseWeek, tripEntryIds, type ProposedDay } from '@pleat/core/plan/proposedWeek';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import type { Occasion } from '@pleat/core/vocabulary/terms';
 import dayjs from 'dayjs';
@@ -60,7 +60,8 @@ export const useWeekStyling = (): WeekStyling => {
       setOccasions({ ...occasions, [date]: occasion });
       request.reset();
     },
-    generate: () => request.ask({ days: wishes.filter(({ occasion }) => occasion) }),
+    generate: () =>
+      request.ask({ days: wishes.filter(({ occasion }) => occasion), keptEntryIds: tripEntryIds(stylist, wishes) }),
     redo: (day) => {
       const seen = [...passedOver, day];
       const shown = seen.flatMap(({ date, look }) => (look && date === day.date ? [look.pieceIds] : []));

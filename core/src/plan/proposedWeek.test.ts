@@ -5,7 +5,7 @@ import { planEntryDefaults } from '../records/planEntry.ts';
 import { profileDefaults } from '../records/profile.ts';
 import { createStylist } from '../stylist/stylist.ts';
 import { planWeek } from '../stylist/week.ts';
-import { isApproved, overCapAfter, replaceableBy, reviseWeek, usedUpFor } from './proposedWeek.ts';
+import { isApproved, overCapAfter, replaceableBy, reviseWeek, tripEntryIds, usedUpFor } from './proposedWeek.ts';
 
 const start = '2027-03-08';
 const occasion = 'casual' as const;
@@ -49,6 +49,14 @@ test('keeping an entry that the week meant to replace can pass the cap, which is
   const days = [day(1, look), day(2, look)];
   expect(overCapAfter(stylist, start, days, []).map(({ id }) => id)).toEqual(['top0']);
   expect(overCapAfter(stylist, start, days, stylist.calendar)).toEqual([]);
+});
+
+test('a trip’s looks stay by default, and count toward the cap', () => {
+  const onTrip = (offset) => ({ ...entry(offset, 'planned', ['top0']), tripEventId: `event${offset}` });
+  const stylist = stylistWith([onTrip(0), onTrip(1), entry(2, 'planned', look)]);
+  const days = [day(0, ['top1']), day(1, ['top2']), day(2, ['top3'])];
+  expect(tripEntryIds(stylist, days)).toEqual(['planned0', 'planned1']);
+  expect(usedUpFor(stylist, start, days, addDays(start, 2))).toEqual(['top0']);
 });
 
 test('redoing a day leaves the others, and keeps within the cap', () => {

@@ -21,6 +21,12 @@ export const replaceableBy = ({ calendar }: Stylist, days: ProposedDay[]): Calen
     calendar.filter(({ entry }) => look && entry.date === date && entry.status === 'planned'),
   );
 
+/** A trip's looks stay unless the member says otherwise, so a week is planned around them. */
+export const tripEntryIds = ({ calendar }: Stylist, days: { date: string }[]): string[] =>
+  calendar
+    .filter(({ entry }) => entry.tripEventId && days.some(({ date }) => date === entry.date))
+    .map(({ entry }) => entry.id);
+
 const ledgerWith = (stylist: Stylist, start: string, days: ProposedDay[], replaced: CalendarEntry[]): Ledger =>
   ledgerOf([
     ...stylist.calendar
@@ -32,7 +38,8 @@ const ledgerWith = (stylist: Stylist, start: string, days: ProposedDay[], replac
 /** The pieces that the other days have used up, which a swap on this day may not bring in. */
 export const usedUpFor = (stylist: Stylist, start: string, days: ProposedDay[], date: string): string[] => {
   const others = days.filter((day) => day.date !== date);
-  const ledger = ledgerWith(stylist, start, others, replaceableBy(stylist, days));
+  const replaced = replaceableBy(stylist, days).filter(({ entry }) => !entry.tripEventId);
+  const ledger = ledgerWith(stylist, start, others, replaced);
   return idsOf([...ledger.keys()].filter((garment) => !isWithinCap(ledger, garment, date)));
 };
 
@@ -55,6 +62,7 @@ export const reviseWeek = (
   revised: Pick<WeekInput['days'][number], 'date' | 'keptPieceIds' | 'shown'>,
 ): ProposedDay[] =>
   planWeek(stylist, {
+    keptEntryIds: tripEntryIds(stylist, days),
     days: days.map(({ date, occasion, weather, look }) => ({
       occasion,
       weather,

@@ -1,4 +1,4 @@
-import { overCapAfter, replaceableBy, type ProposedDay } from '@pleat/core/plan/proposedWeek';
+import { overCapAfter, replaceableBy, tripEntryIds, type ProposedDay } from '@pleat/core/plan/proposedWeek';
 import type { CalendarEntry } from '@pleat/core/stylist/calendar';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import { xor } from 'es-toolkit';
@@ -24,7 +24,7 @@ const ApproveWeekSheet = ({ stylist, start, days, onApprove, onClose }: Props): 
   const { t } = useTranslation('stylist');
   const dayLabel = useDayLabel();
   const planned = replaceableBy(stylist, days);
-  const [keptIds, setKeptIds] = useState<string[]>([]);
+  const [keptIds, setKeptIds] = useState(() => tripEntryIds(stylist, days));
   const replaced = planned.filter(({ entry }) => !keptIds.includes(entry.id));
   const overused = overCapAfter(stylist, start, days, replaced).map(({ piece }) => piece.name);
 
