@@ -6,6 +6,7 @@ import { httpFeature } from './http/feature.ts';
 import { lensFeature } from './lens/feature.ts';
 import { mediaFeature } from './media/feature.ts';
 import { messagesFeature } from './messages/feature.ts';
+import { moderationFeature } from './moderation/feature.ts';
 import { placesFeature } from './places/feature.ts';
 import { pushFeature } from './push/feature.ts';
 import { stylistFeature } from './stylist/feature.ts';
@@ -27,6 +28,7 @@ export const allFeatures: Feature[] = [
   lensFeature,
   stylistChatFeature,
   messagesFeature,
+  moderationFeature,
   pushFeature,
   tripsFeature,
 ];

@@ -1,0 +1,9 @@
+import type { Feature } from '../feature.ts';
+import { memberRoutes, moderatorRoutes } from './routes.ts';
+
+export const moderationFeature: Feature = {
+  routes: (app, context) => {
+    memberRoutes(app, context);
+    moderatorRoutes(app, context);
+  },
+};
