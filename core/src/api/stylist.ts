@@ -5,16 +5,16 @@ import { day, id, mediaUrl, text } from '../records/fields.ts';
 import { categories, conditions, occasions } from '../vocabulary/terms.ts';
 import { weatherSchema } from './weather.ts';
 
-const pieceIds = z
+export const pieceIds = z
   .array(id)
   .max(limits.outfitItems)
   .overwrite((list) => [...new Set(list)]);
 const occasion = z.enum(occasions);
 /** A style tag, or a few words such as "smart casual". */
-const style = text(60).nullish();
-const excludedIds = z.array(id).max(limits.pieces).optional();
+export const style = text(60).nullish();
+export const excludedIds = z.array(id).max(limits.pieces).optional();
 /** Looks already offered, which are not offered again while other good ones remain. */
-const shown = z.array(pieceIds).max(300).optional();
+export const shown = z.array(pieceIds).max(300).optional();
 /** Either of these takes the place of the forecast for the member's home city. */
 const weatherByHand = { weather: weatherSchema.nullish(), conditions: z.enum(conditions).nullish() };
 
@@ -68,7 +68,7 @@ export const weekInputSchema = z.object({
     .refine(withinOneWeek, 'Must be different days within one week'),
   style,
   excludedIds,
-  /** Planned entries on these days that will not be replaced. Marked entries always stay. */
+  /** Planned entries on these days that will not be replaced: those of trips, unless given. Marked entries always stay. */
   keptEntryIds: z.array(id).max(100).optional(),
 });
 export type WeekInput = z.infer<typeof weekInputSchema>;

@@ -31,10 +31,12 @@ const whyLeftOut = ({ stylist, climate }: Scorer, asked: Garment[]): string => {
 /** The search that a brief asks for. A wish that the rules do not allow is dropped, with a note that says why. */
 export const searchFor = (stylist: Stylist, brief: Brief): { search: Search; notes: string[] } => {
   const scorer = createScorer(stylist, brief);
-  const pool = poolFor(scorer, brief.excludedIds);
-  const allowed = new Set(pool);
+  const allowed = new Set(poolFor(scorer, brief.excludedIds));
+  const packed = stylist.garments(brief.packedIds ?? []).filter((garment) => allowed.has(garment));
+  const isPacked = packed.length > 0 && bestLook({ scorer, pool: packed, width: 1 }) !== null;
+  const pool = isPacked ? packed : [...allowed];
   const groups: Garment[][] = [];
-  const notes: string[] = [];
+  const notes = brief.packedIds?.length ? [say(isPacked ? 'trip.fromSuitcase' : 'trip.beyondSuitcase')] : [];
   for (const ids of [...(brief.pinnedIds ?? []).map((id) => [id]), ...(brief.oneOf ?? [])]) {
     const asked = stylist.garments(ids);
     const group = asked.filter((garment) => allowed.has(garment));

@@ -1,5 +1,7 @@
+import { clamp } from 'es-toolkit';
 import type { Weather } from '../api/weather.ts';
 import { seasonOn } from '../dates.ts';
+import { dressCodes } from '../vocabulary/dressCodes.ts';
 import type { Conditions, Season } from '../vocabulary/terms.ts';
 import { allowsOuterwear, prefersClosedShoes } from './rules.ts';
 import type { Setting } from './wardrobe.ts';
@@ -9,8 +11,10 @@ export type Climate = {
   /** Only a forecast's figures are quoted to the member; the others are typical ones. */
   source: 'forecast' | 'stated' | 'season';
   weather: Weather;
-  /** The one temperature to dress for. */
+  /** The temperature to dress for outside. */
   feels: number;
+  /** The temperature that the clothes under the coat must suit. */
+  underCoat: number;
   isWet: boolean;
   allowsOuterwear: boolean;
   /** The seasons whose clothes suit the day, which need not be the calendar's. */
@@ -49,6 +53,7 @@ const climateFrom = (source: Climate['source'], weather: Weather): Climate => {
     source,
     weather,
     feels,
+    underCoat: feels,
     isWet: prefersClosedShoes(weather),
     allowsOuterwear: allowsOuterwear(weather),
     seasons: seasonsAt(feels),
@@ -68,5 +73,11 @@ const expectedClimate = ({ weather, conditions, date, lat }: Setting, homeLat: n
 
 export const climateOf = (setting: Setting, homeLat: number | null): Climate | null => {
   const climate = expectedClimate(setting, homeLat);
-  return climate && setting.rain ? { ...climate, isWet: true } : climate;
+  if (!climate) return null;
+  if (setting.occasion === 'home') {
+    const feels = clamp(climate.feels, 13, 26);
+    return { ...climate, feels, underCoat: feels, isWet: false };
+  }
+  const sheltered = Math.min(17, climate.feels + (dressCodes[setting.occasion].shelter ?? 0));
+  return { ...climate, underCoat: Math.max(climate.feels, sheltered), isWet: climate.isWet || !!setting.rain };
 };

@@ -23,8 +23,9 @@ const layerToTake = (scorer: Scorer, look: Garment[], climate: Climate, layers: 
 const coldMorning: Note = (scorer, look, climate) => {
   const { low } = climate.weather;
   // The coldest hour is before dawn, and whatever is taken has to be carried all afternoon.
-  const morning: Climate = { ...climate, feels: low + 6, seasons: ['spring', 'autumn'] };
-  const isNeeded = climate.source === 'forecast' && low <= 13 && warmthSurplus(look, { ...climate, feels: low }) < -7;
+  const morning: Climate = { ...climate, feels: low + 6, underCoat: low + 6, seasons: ['spring', 'autumn'] };
+  const isNeeded =
+    climate.source === 'forecast' && low <= 13 && warmthSurplus(look, { ...climate, feels: low, underCoat: low }) < -7;
   if (!isNeeded || climate.feels < coldBelow || holds(look, 'outerwear')) return undefined;
   const layers = scorer.stylist.wearable.filter(({ category, spot }) => category === 'outerwear' || spot === 'knit');
   const layer = layerToTake(scorer, look, morning, layers);
@@ -37,6 +38,15 @@ const missingCoat: Note = (scorer, look, climate) => {
   const coat = layerToTake(scorer, look, climate, ofCategory(scorer.stylist.wearable, 'outerwear'));
   if (coat) return say('note.takeCoat', { piece: mention(coat) });
   return climate.source === 'season' ? undefined : say('note.noCoat');
+};
+
+const missingJacket: Note = (scorer, look, climate) => {
+  if (climate.allowsOuterwear || !look.some(({ kind }) => kind === 'suit trousers')) return undefined;
+  const jackets = scorer.stylist.wearable.filter(
+    (jacket) => jacket.kind === 'suit jacket' && occasionFit(jacket, scorer.setting.occasion) > 0.5,
+  );
+  const jacket = layerToTake(scorer, look, climate, jackets);
+  return jacket && say('note.takeJacket', { piece: mention(jacket) });
 };
 
 const rain: Note = (scorer, look, climate) => {
@@ -63,7 +73,7 @@ const stretch = ({ setting: { occasion } }: Scorer, look: Garment[]): string[] =
   return [say('note.stretch', { piece: mention(worst), occasion: say(`occasion.${occasion}`) })];
 };
 
-const weatherNotes = [coldMorning, missingCoat, rain, wetFeet, unknownWeather];
+const weatherNotes = [coldMorning, missingCoat, missingJacket, rain, wetFeet, unknownWeather];
 
 export const notesOn = (scorer: Scorer, look: Garment[]): string[] => {
   const { climate, setting } = scorer;

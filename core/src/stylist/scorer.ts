@@ -8,7 +8,7 @@ import { editorsEye, harmony } from './score/harmony.ts';
 import { occasionFit } from './score/occasion.ts';
 import { preferencesOf, profileFit, type Preferences } from './score/profile.ts';
 import { rotationOn } from './score/rotation.ts';
-import { indoors, layeringFit, weatherFit } from './score/weather.ts';
+import { layeringFit, weatherFit } from './score/weather.ts';
 import type { Stylist } from './stylist.ts';
 import type { Setting } from './wardrobe.ts';
 
@@ -73,8 +73,7 @@ const fault = (points: number): number => Math.max(0, -points - 0.3);
 export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
   const { occasion, date, style } = setting;
   const { habits, profile } = stylist;
-  const outside = climateOf(setting, profile.lat);
-  const climate = outside && occasion === 'home' ? indoors(outside) : outside;
+  const climate = climateOf(setting, profile.lat);
   const preferences = preferencesOf(profile, style ?? '');
   const fits = memoize((garment: Garment) => [
     occasionFit(garment, occasion),

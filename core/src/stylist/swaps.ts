@@ -50,7 +50,11 @@ export const rankSwaps = (
   const rest = stylist.garments(pieceIds).filter(({ id, piece }) => id !== pieceId && !piece.deletedAt);
   const unmet = (brief.oneOf ?? []).map((ids) => new Set(ids)).filter((group) => !rest.some(({ id }) => group.has(id)));
   const pool = poolFor(scorer, brief.excludedIds).filter(({ id }) => unmet.every((group) => group.has(id)));
+  const packed = new Set(brief.packedIds);
+  const merit = ({ garment, gain }: { garment: Garment; gain: number }): number =>
+    gain + (packed.has(garment.id) ? 3 : 0);
   return rankAdditions(scorer, rest, standInsFor(stylist.garments([pieceId])[0], rest, pool))
+    .sort((a, b) => merit(b) - merit(a))
     .slice(0, count)
     .map(({ garment }) => ({ pieceId: garment.id, look: explain(scorer, [...rest, garment]) }));
 };

@@ -1,3 +1,4 @@
+import { isDirtiedByWear } from '../wear/pieceWear.ts';
 import type { Garment } from './garment.ts';
 import { PairMap } from './pairMap.ts';
 import { signaturePairs } from './rules.ts';
@@ -19,7 +20,10 @@ export const awayFrom = (search: Search, looks: readonly (readonly Garment[])[],
   const uses = new Map<Garment, number>();
   for (const garment of looks.flat()) uses.set(garment, (uses.get(garment) ?? 0) + 1);
   // Lightly for what finishes a look: the only tie should not vanish from the second suit.
-  const weight = ({ category }: Garment): number => (shareOfLook[category] < 1 ? 0.25 : shareOfLook[category]);
+  const weight = ({ category }: Garment): number => {
+    if (isDirtiedByWear(category)) return shareOfLook[category];
+    return category === 'shoes' ? 0.55 : 0.25;
+  };
   return {
     ...search,
     bias: (garment) =>

@@ -40,4 +40,6 @@ export type Brief = Setting & {
   oneOf?: readonly (readonly string[])[];
   excludedIds?: readonly string[];
   shown?: readonly (readonly string[])[];
+  /** The suitcase. Looks come from it alone while it can make one, and swaps from it come first. */
+  packedIds?: readonly string[];
 };

@@ -15,13 +15,19 @@ import { isDirtyAfter, isWithinCap, ledgerOf, type Ledger, type Wearing } from '
 import { solveWeek, type OpenDay } from './weekSolver.ts';
 
 /** What the calendar already holds in this week and will still hold once the new looks are approved. */
-const staying = (stylist: Stylist, { days, keptEntryIds = [] }: WeekInput): Wearing[] => {
+const staying = (stylist: Stylist, { days, keptEntryIds }: WeekInput): Wearing[] => {
   const dates = days.map(({ date }) => date).sort();
   const [first = ''] = dates;
   const last = addDays(first, 6);
   return stylist.calendar
     .filter(({ entry }) => entry.date >= first && entry.date <= last)
-    .filter(({ entry }) => entry.status !== 'planned' || !dates.includes(entry.date) || keptEntryIds.includes(entry.id))
+    .filter(
+      ({ entry }) =>
+        entry.status !== 'planned' ||
+        (!keptEntryIds && !!entry.tripEventId) ||
+        !dates.includes(entry.date) ||
+        keptEntryIds?.includes(entry.id),
+    )
     .map(({ entry, usedIds }) => ({ date: entry.date, look: stylist.garments(usedIds) }));
 };
 

@@ -7,6 +7,8 @@ export type DressCode = {
   /** Further opinions that hold for one category only: white is wrong for a wedding guest's dress, not for a shirt. */
   within?: Partial<Record<Category, Opinions>>;
   categories?: Partial<Record<Category, number>>;
+  /** Degrees by which a cold day feels warmer under the coat, because the time is spent indoors or on the move. */
+  shelter?: number;
   /** Tags by which members say that a piece is for this occasion. */
   tags: string[];
 };
@@ -14,14 +16,15 @@ export type DressCode = {
 /** Pieces made for one purpose, which are out of place wherever a dress code does not ask for them. */
 const specialist: Opinions = {
   ...rate(-5, 'slippers', 'swim shorts', 'swimwear', 'sleepwear', 'bridal'),
-  ...rate(-2, 'gown', 'tie', 'briefcase', 'duffel bag', 'clutch', 'sports top', 'sports shorts'),
-  ...rate(-1, 'flip-flops', 'hiking boots', 'sequin', 'sun hat', 'suit jacket', 'cocktail dress'),
+  ...rate(-3, 'briefcase', 'duffel bag', 'sun hat'),
+  ...rate(-2, 'gown', 'tie', 'clutch', 'sports top', 'sports shorts', 'sunglasses'),
+  ...rate(-1, 'flip-flops', 'hiking boots', 'sequin', 'suit jacket', 'cocktail dress'),
   ...rate(-0.5, 'running shoes', 'sparkling', 'cap'),
 };
 
 const sober: Opinions = {
   ...specialist,
-  ...rate(-2, 'shorts', 'revealing', 'distressed', 'sequin', 'cap', 'sun hat'),
+  ...rate(-2, 'shorts', 'revealing', 'distressed', 'sequin', 'cap'),
   ...rate(-1, 'mini skirt', 'tank top', 'camisole', 'sundress', 'graphic', 'sandals', 'resort'),
 };
 
@@ -34,13 +37,20 @@ export const dressCodes: Record<Occasion, DressCode> = {
     opinions: {
       ...specialist,
       ...rate(0.3, 'jeans', 'sneakers', 'denim jacket'),
+      sunglasses: 0,
+      'sun hat': -1,
       ...rate(-0.7, 'heels', 'sheath dress', 'pencil skirt'),
     },
     tags: ['casual', 'weekend', 'everyday'],
   },
   work: {
     formality: { min: 3, ideal: 3.8, max: 5 },
-    opinions: { ...sober, ...rate(0.4, 'blazer', 'loafers', 'briefcase', 'watch'), ...rate(0, 'tie', 'suit jacket') },
+    opinions: {
+      ...sober,
+      ...rate(0.4, 'blazer', 'loafers', 'briefcase', 'watch'),
+      ...rate(0, 'tie', 'suit jacket'),
+      beanie: -0.5,
+    },
     tags: ['work', 'office', 'business'],
   },
   interview: {
@@ -49,9 +59,10 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...sober,
       ...suited,
       ...rate(0.5, 'sheath dress', 'briefcase', 'shirt', 'blouse'),
-      ...rate(-0.6, ...bright, 'animal', 'floral', 'sunglasses', 'beanie'),
+      ...rate(-0.6, ...bright, 'animal', 'floral', 'beanie'),
       blazer: 0.8,
     },
+    shelter: 6,
     tags: ['interview', 'office', 'business'],
   },
   date: {
@@ -71,8 +82,10 @@ export const dressCodes: Record<Occasion, DressCode> = {
         'jeans',
       ),
       ...rate(0, 'clutch', 'cocktail dress', 'sparkling'),
-      ...rate(-0.7, 'backpack', 'cargo trousers', 'shorts'),
+      ...rate(-0.7, 'backpack', 'cargo trousers', 'shorts', 'beanie'),
+      'rain boots': -1.2,
     },
+    shelter: 4,
     tags: ['date', 'dinner', 'evening'],
   },
   party: {
@@ -81,9 +94,11 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...specialist,
       ...rate(0.7, 'cocktail dress', 'sequin', 'sparkling', 'clutch', 'camisole'),
       ...rate(0.4, 'heels', 'heeled sandals', 'mini skirt', 'satin', 'silk', 'velvet', 'metallic', 'earrings', 'jeans'),
-      ...rate(-0.8, 'backpack', 'tote', 'cargo trousers', 'shorts', 'gown'),
-      ...rate(-0.4, 'pencil skirt', 'cardigan', 'suit jacket', 'suit trousers', 'sunglasses'),
+      ...rate(-0.8, 'backpack', 'tote', 'cargo trousers', 'shorts', 'gown', 'beanie'),
+      'rain boots': -1.2,
+      ...rate(-0.4, 'pencil skirt', 'cardigan', 'suit jacket', 'suit trousers', 'sweater', 'sandals'),
     },
+    shelter: 9,
     tags: ['party', 'evening', 'going out'],
   },
   wedding: {
@@ -92,12 +107,14 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...sober,
       ...suited,
       ...rate(0.9, 'cocktail dress', 'midi dress', 'maxi dress', 'ceremonial', 'clutch'),
-      ...rate(0.3, 'heels', 'heeled sandals', 'floral', 'earrings', 'necklace', 'gown', 'sparkling'),
-      ...rate(-0.3, 'revealing', 'sequin', 'camisole'),
-      ...rate(-1.5, 'backpack', 'tote', 'beanie'),
+      ...rate(0.3, 'heels', 'heeled sandals', 'floral', 'earrings', 'necklace', 'gown', 'sparkling', 'shirt'),
+      ...rate(-0.3, 'revealing', 'sequin', 'camisole', 'turtleneck'),
+      ...rate(-1.5, 'backpack', 'tote', 'beanie', 'sweater'),
+      'sweater dress': -0.6,
     },
-    within: { dress: { ...rate(-5, 'white', 'cream'), black: -0.5 } },
+    within: { dress: { ...rate(-5, 'white', 'cream'), black: -0.5 }, bottom: rate(-2.5, 'white', 'cream') },
     categories: { dress: 0.4 },
+    shelter: 10,
     tags: ['wedding'],
   },
   formal: {
@@ -107,12 +124,13 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...suited,
       ...rate(1, 'gown', 'clutch', 'ceremonial'),
       ...rate(0.3, 'cocktail dress', 'heels', 'heeled sandals', 'earrings', 'necklace', 'sparkling', 'sequin', 'black'),
-      ...rate(-0.6, 'check', 'stripe', 'sunglasses'),
-      ...rate(-1.5, 'backpack', 'tote', 'beanie'),
+      ...rate(-0.6, 'check', 'stripe', 'tan', 'pencil skirt'),
+      ...rate(-1.5, 'backpack', 'tote', 'beanie', 'sweater'),
       revealing: 0,
     },
     within: { top: { white: 0.4 } },
     categories: { dress: 0.4 },
+    shelter: 10,
     tags: ['formal', 'evening', 'black tie'],
   },
   funeral: {
@@ -126,7 +144,11 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...rate(-1.2, 'green', 'teal', 'purple', 'blue', 'white', 'cream', 'floral', 'print', 'sparkling'),
       ...rate(-0.6, 'beige', 'tan', 'olive', 'gold', 'burgundy', 'check', 'dot', 'stripe', 'beanie', 'clutch'),
     },
-    within: { top: { white: 1.5, cream: 0.9, blue: 0.6 } },
+    within: {
+      top: { white: 1.4, cream: 0.5, blue: 0.3, shirt: 0.4, blouse: 0.4 },
+      accessory: { dot: 0.6, stripe: 0.6 },
+    },
+    shelter: 5,
     tags: ['funeral'],
   },
   sport: {
@@ -165,6 +187,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
     },
     within: { accessory: { leather: -1 } },
     categories: { dress: -2 },
+    shelter: 6,
     tags: ['sport', 'gym', 'running', 'yoga'],
   },
   outdoors: {
@@ -172,7 +195,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
     opinions: {
       ...specialist,
       ...rate(0.9, 'hiking boots', 'backpack', 'cargo trousers', 'fleece jacket'),
-      ...rate(0.3, 'parka', 'puffer coat', 'raincoat', 'running shoes', 'cap', 'sun hat', 'leggings'),
+      ...rate(0.3, 'parka', 'puffer coat', 'raincoat', 'running shoes', 'cap', 'sun hat', 'sunglasses', 'leggings'),
       ...rate(0, 'sports top', 'sports shorts'),
       ...rate(
         -1.2,
@@ -200,7 +223,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...rate(1, 'swim shorts', 'sundress', 'sun hat', 'flip-flops', 'resort'),
       ...rate(0.6, 'swimwear', 'sandals', 'espadrilles', 'shorts', 'linen', 'straw', 'tote', 'sunglasses'),
       ...rate(-0.3, 'sports top', 'sports shorts'),
-      ...rate(-0.8, 'ankle boots', 'boots', 'suede', 'silk', 'belt'),
+      ...rate(-0.8, 'ankle boots', 'boots', 'suede', 'silk', 'belt', 'blazer'),
       ...rate(-3, 'heels', 'heeled sandals'),
       cap: 0.2,
     },
@@ -212,8 +235,8 @@ export const dressCodes: Record<Occasion, DressCode> = {
       ...specialist,
       ...rate(0.5, 'sneakers', 'backpack', 'crossbody bag', 'tote', 'duffel bag'),
       ...rate(0.25, 'cardigan', 'chinos', 'jersey', 'loose'),
-      ...rate(0, 'running shoes', 'cap'),
-      ...rate(-1, 'heels', 'heeled sandals', 'pencil skirt', 'mini skirt', 'sheath dress', 'silk'),
+      ...rate(0, 'running shoes', 'cap', 'sunglasses'),
+      ...rate(-1, 'heels', 'heeled sandals', 'pencil skirt', 'mini skirt', 'sheath dress', 'silk', 'rain boots'),
     },
     tags: ['travel'],
   },

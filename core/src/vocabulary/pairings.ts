@@ -25,7 +25,9 @@ const conventions: [Subcategory[], Subcategory[], number][] = [
   [['sweater', ...sweats], [...dresses, 'tunic', 'camisole', 'turtleneck'], -2],
   [sweats, ['blouse', 'shirt', 'polo', 'blazer'], -0.8],
   [['cardigan'], ['gown', 'sweater dress', 'turtleneck', 'blazer', 'suit jacket'], -1.2],
-  [['sweater'], ['suit jacket', 'blazer'], -0.5],
+  [['sweater'], ['suit jacket', 'blazer', 'clutch'], -0.5],
+  [['gown', 'cocktail dress'], ['loafers', 'oxfords', 'boots', 'ankle boots', 'tote'], -1.2],
+  [['tie'], ['chinos'], -0.4],
   [['sweater', 'cardigan'], ['shirt'], 0.35],
   [['cardigan', ...sweats], ['t-shirt', 'long-sleeve t-shirt'], 0.2],
 ];

@@ -93,7 +93,7 @@ export const habitsOf = (signals: Signal[], closet: Garment[], garments: (ids: s
 };
 
 export const pieceHabit = (habits: Habits, { id, marks }: Garment): number =>
-  0.5 * Math.tanh(habits.pieces.get(id) ?? 0) + opinionOf(habits.marks, marks);
+  0.5 * Math.tanh(habits.pieces.get(id) ?? 0) + 0.4 * Math.tanh(2.5 * opinionOf(habits.marks, marks));
 
 export const pairHabit = (habits: Habits, a: Garment, b: Garment): number =>
   0.25 * Math.tanh(habits.pairs.get(a.id, b.id)) - (habits.rejected.has(a.id, b.id) ? 3 : 0);

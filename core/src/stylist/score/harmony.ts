@@ -38,8 +38,8 @@ export const clashes = {
   },
   pattern: (a, b) => (a.pattern && b.pattern ? 0.5 + prominence(a, b) : 0),
   color: (a, b) => {
-    if (!a.accent || !b.accent) return 0;
-    if (a.accent !== b.accent) return 0.2 + 0.8 * prominence(a, b);
+    if (a.colors[0] !== b.colors[0]) return a.accent && b.accent ? 0.2 + 0.8 * prominence(a, b) : 0;
+    if (!a.accent && a.colors[0] !== 'olive') return 0;
     // A bag or shoes may echo a strong colour; head to toe it is a costume.
     return isFinishing(a) || isFinishing(b) || a.category === 'shoes' || b.category === 'shoes' ? 0 : 0.7;
   },

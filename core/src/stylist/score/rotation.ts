@@ -1,6 +1,7 @@
 import { clamp, groupBy, memoize, sumBy } from 'es-toolkit';
+import type { Category } from '../../vocabulary/terms.ts';
 import { isDirtiedByWear } from '../../wear/pieceWear.ts';
-import type { Garment } from '../garment.ts';
+import { ofCategory, type Garment } from '../garment.ts';
 import { PairMap } from '../pairMap.ts';
 import { signaturePairs } from '../rules.ts';
 import type { Stylist } from '../stylist.ts';
@@ -49,7 +50,11 @@ export const rotationOn = (stylist: Stylist, date: string, fit: (garment: Garmen
     const seen = exposure.get(id) ?? (piece.lastWornOn ? nearness(piece.lastWornOn) : 0);
     return Math.min(0.9, 3 * seen) + Math.min(2, 0.5 * seen) + Math.min(0.2, (piece.wearCount ?? 0) / 50);
   };
-  const eligibility = (garment: Garment): number => clamp(2 + 2 * fit(garment), 0.01, 1);
+  // Where the closet has just the thing, such as running shoes for a run, merely passable pieces get no turn.
+  const bar = memoize((category: Category) =>
+    ofCategory(stylist.wearable, category).reduce((highest, garment) => Math.max(highest, fit(garment) - 1), 0),
+  );
+  const eligibility = (garment: Garment): number => clamp(2 + 2 * (fit(garment) - bar(garment.category)), 0.01, 1);
   const rivals = groupBy(stylist.wearable, rivalry);
   const fatigueAmong = memoize((group: string) => {
     const garments = rivals[group] ?? [];

@@ -12,6 +12,13 @@ export type TasteWeights = {
 
 export type PairScore = (a: Garment, b: Garment) => number;
 
+/** Words for cuts and details, which say something of a piece's character. Brands are left out: they date, and differ by country. */
+const cutWords = new Set(
+  `mini midi maxi long short high low flat platform wedge block stiletto strappy strap chain quilted vintage retro casual
+  classic statement skater flared straight cropped collar cuff stud drop flower star zip waisted knee ankle small large
+  round elegant ribbed asymmetric`.split(/\s+/),
+);
+
 const families = Object.entries(narrowerKinds);
 
 /** What the learned taste knows about a piece. */
@@ -22,6 +29,7 @@ export const tasteTokens = ({
   colors,
   accent,
   pattern,
+  ownWords,
   formality,
   warmth,
 }: Garment): string[] => [
@@ -29,6 +37,7 @@ export const tasteTokens = ({
     `any ${category}`,
     ...marks,
     ...colors,
+    ...ownWords.filter((word) => cutWords.has(word)),
     ...(colors.length > 0 ? [accent ? 'any accent' : 'any neutral'] : []),
     ...(pattern ? ['any pattern'] : []),
     ...families.filter(([, kinds]) => kind && kinds.includes(kind)).map(([family]) => family),

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import { opinionOf, rate, type Opinions } from '../../vocabulary/marks.ts';
 import type { Category } from '../../vocabulary/terms.ts';
 import { coldBelow, hotFrom, type Climate } from '../climate.ts';
-import type { Garment } from '../garment.ts';
+import { holds, type Garment } from '../garment.ts';
 
 const any = Infinity;
 
@@ -57,7 +57,7 @@ const inRain: Partial<Record<Category, Opinions>> = {
   shoes: {
     ...rate(1.3, 'rubber', 'waterproof'),
     ...rate(0.4, 'boots', 'ankle boots', 'hiking boots'),
-    ...rate(-1.4, 'suede', 'satin', 'velvet', 'espadrilles'),
+    ...rate(-2, 'suede', 'satin', 'velvet', 'espadrilles'),
     ...rate(-0.5, 'canvas', 'mesh', 'flats', 'fur'),
   },
   outerwear: { waterproof: 1.3, ...rate(0.9, 'trench coat', 'parka'), ...rate(-1, 'suede', 'fur'), denim: -0.4 },
@@ -75,13 +75,17 @@ const dryFit = ({ kind, category, marks }: Garment): number => {
   return kind === 'rain boots' || (category === 'accessory' && marks.includes('waterproof')) ? -1.6 : 0;
 };
 
+const feltBy = ({ category }: Garment, climate: Climate): number =>
+  category === 'outerwear' || category === 'accessory' ? climate.feels : climate.underCoat;
+
 /** Degrees by which the day is too warm (positive) or too cold (negative) for a piece. */
-export const discomfort = (garment: Garment, { feels }: Climate): number => {
+export const discomfort = (garment: Garment, climate: Climate): number => {
+  const feels = feltBy(garment, climate);
   const [from, to] = comfort[garment.category][garment.warmth - 1] ?? [-any, any];
   return feels - clamp(feels, from, to);
 };
 
-const isMadeFor = ({ warmth }: Garment, { feels }: Climate): boolean =>
+const isMadeFor = ({ warmth }: Garment, feels: number): boolean =>
   (feels < 8 && warmth >= 4) || (feels >= hotFrom && warmth === 1);
 
 export const weatherFit = (garment: Garment, climate: Climate): number => {
@@ -89,7 +93,7 @@ export const weatherFit = (garment: Garment, climate: Climate): number => {
   const isOutOfSeason = seasons.length > 0 && !seasons.some((season) => climate.seasons.includes(season));
   const welcome = garment.category === 'accessory' ? 1 : 0.25;
   return (
-    (isMadeFor(garment, climate) ? welcome : 0) -
+    (isMadeFor(garment, feltBy(garment, climate)) ? welcome : 0) -
     Math.min(4, 0.2 * Math.abs(discomfort(garment, climate))) -
     (isOutOfSeason ? 0.7 : 0) +
     (climate.isWet ? rainFit(garment) : dryFit(garment))
@@ -101,25 +105,20 @@ const indoorLayer = [2, 4, 7, 9, 11];
 const outdoorLayer = [2, 4, 6, 10, 15];
 
 /** Degrees by which a look's layers together are too warm (positive) or too thin (negative). */
-export const warmthSurplus = (look: readonly Garment[], { feels }: Climate): number => {
+export const warmthSurplus = (look: readonly Garment[], { feels, underCoat }: Climate): number => {
   let degrees = 0;
   for (const { category, warmth } of look) {
     if (category === 'outerwear') degrees += outdoorLayer[warmth - 1] ?? 0;
     else if (category === 'top' || category === 'dress') degrees += indoorLayer[warmth - 1] ?? 0;
   }
-  return degrees - clamp(25 - feels, 2, 27);
+  return degrees - clamp(25 - (2 * feels + underCoat) / 3, 2, 27);
 };
 
 export const layeringFit = (look: readonly Garment[], climate: Climate): number => {
   const surplus = warmthSurplus(look, climate);
   const points = -0.22 * Math.max(0, -surplus - 2) - 0.18 * Math.max(0, surplus - 3);
-  if (!climate.allowsOuterwear || look.some(({ category }) => category === 'outerwear')) return points;
-  return points - (climate.feels < coldBelow ? 4 : 0) - (climate.isWet ? 0.8 : 0);
+  if (!climate.allowsOuterwear || look.some(({ spot }) => spot === 'outerwear')) return points;
+  // A blazer is outerwear enough for a cool day, and not for a freezing or a wet one.
+  const isCovered = holds(look, 'outerwear') && climate.feels >= 7;
+  return points - (climate.feels < coldBelow && !isCovered ? 4 : 0) - (climate.isWet ? 0.8 : 0);
 };
-
-/** At home it is never wet, and never as cold or as hot as outside. */
-export const indoors = (climate: Climate): Climate => ({
-  ...climate,
-  feels: clamp(climate.feels, 16, 26),
-  isWet: false,
-});
