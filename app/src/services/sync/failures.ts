@@ -7,7 +7,7 @@ export const needsSession = (error: unknown): boolean =>
 export const isNetworkFailure = (error: unknown): boolean => error instanceof ApiError && error.kind === 'network';
 
 /** Sending the same thing again would get the same answer. */
-export const isRefusal = (error: unknown): error is ApiError =>
+export const isRefusal = (error: unknown): error is ApiError & { kind: 'refused' } =>
   error instanceof ApiError && error.kind === 'refused' && !needsSession(error) && ![408, 429].includes(error.status);
 
 /** What may be told to the crash reporter. An error's own message and details can quote what the member typed. */
