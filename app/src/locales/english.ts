@@ -13,11 +13,29 @@ import messages from './en/messages.json';
 import moderation from './en/moderation.json';
 import outfits from './en/outfits.json';
 import profile from './en/profile.json';
-import shop from './en/shop.json';
 import stylist from './en/stylist.json';
 import sync from './en/sync.json';
 import terms from './en/terms.json';
 import trips from './en/trips.json';
-import tryOn from './en/tryOn.json';
 
-export const english = { ai, auth, calendar, canvas, chat, closet, common, errors, explore, home, lens, messages, moderation, outfits, profile, shop, stylist, sync, terms, trips, tryOn };
+export const english = {
+  ai,
+  auth,
+  calendar,
+  canvas,
+  chat,
+  closet,
+  common,
+  errors,
+  explore,
+  home,
+  lens,
+  messages,
+  moderation,
+  outfits,
+  profile,
+  stylist,
+  sync,
+  terms,
+  trips,
+};

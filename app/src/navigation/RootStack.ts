@@ -12,9 +12,7 @@ import { syncRoutes } from './routes/sync.ts';
 import { exploreRoutes } from './routes/explore.ts';
 import { messagesRoutes } from './routes/messages.ts';
 import { moderationRoutes } from './routes/moderation.ts';
-import { shopRoutes } from './routes/shop.ts';
 import { tripsRoutes } from './routes/trips.ts';
-import { tryOnRoutes } from './routes/tryOn.ts';
 import { Tabs } from './Tabs.tsx';
 
 export const RootStack = createNativeStackNavigator({
@@ -34,9 +32,7 @@ export const RootStack = createNativeStackNavigator({
     ...exploreRoutes,
     ...messagesRoutes,
     ...moderationRoutes,
-    ...shopRoutes,
     ...tripsRoutes,
-    ...tryOnRoutes,
     ...syncRoutes,
   },
 });
