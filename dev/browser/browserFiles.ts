@@ -32,6 +32,8 @@ const prefetch = async (image: ImageSource): Promise<void> => {
 
 /** Images on screen are drawn from the store too, so they stay in it until the next visit. */
 const shown = new Set<string>();
+/** Waited for, so that an image is not found in the store just before it goes. */
+let removals: Promise<unknown> = Promise.resolve();
 
 export const browserImages: ImageCache = {
   peek: (image) => {
@@ -40,13 +42,15 @@ export const browserImages: ImageCache = {
   },
   load: async (image) => {
     shown.add(image.uri);
+    await removals;
     await prefetch(image);
     return { uri: await images.uriOf(image.uri) };
   },
   prefetch,
   keepOnly: async (wanted) => {
     const unwanted = difference(await images.keys(), [...shown, ...wanted.map(({ uri }) => uri)]);
-    await Promise.all(unwanted.map(images.remove));
+    removals = Promise.allSettled(unwanted.map(images.remove));
+    await removals;
   },
   clear: images.clear,
 };
