@@ -7,6 +7,7 @@ import { seedAuthor } from './community.ts';
 import { sampleChats, seedChat } from './conversations.ts';
 import { fillAccount } from './fillAccount.ts';
 import { testLogins, type SeededLogin } from './logins.ts';
+import { seedReports } from './reports.ts';
 import { sampleAuthors } from './sampleAuthors.ts';
 
 const seedLogin = async (context: Context, { sample, ...login }: SeededLogin): Promise<string> => {
@@ -21,8 +22,13 @@ const unlessSuspended = (error: unknown): undefined => {
   if (!(error instanceof ApiError && error.code === 'suspended')) throw error;
 };
 
+/** A block or a suspension that was made to try it out refuses a conversation or a report. */
+const unlessRefused = (error: unknown): void => {
+  if (!(error instanceof ApiError)) throw error;
+};
+
 /**
- * Creates the test logins, the feed and a few chats.
+ * Creates the test logins, the feed, a few chats and a few reports.
  * An account that is in use, or was suspended to try out moderation, is left as it is.
  */
 export const seed = async (context: Context): Promise<void> => {
@@ -36,10 +42,6 @@ export const seed = async (context: Context): Promise<void> => {
       seedAuthor(context, author, compact([fans[author.wearPreference]])).catch(unlessSuspended),
     ),
   );
-  for (const chat of sampleChats) {
-    // A block or a suspension that was made to try it out refuses the conversation.
-    await seedChat(context, chat).catch((error: unknown) => {
-      if (!(error instanceof ApiError)) throw error;
-    });
-  }
+  for (const chat of sampleChats) await seedChat(context, chat).catch(unlessRefused);
+  if (fans.menswear) await seedReports(context, fans.menswear).catch(unlessRefused);
 };

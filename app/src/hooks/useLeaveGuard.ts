@@ -1,11 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirm } from '../stores/overlays.ts';
+import { useConfirmDiscard } from './useConfirmDiscard.ts';
 
 /** Asks before any way of leaving drops unsaved changes. Call the result once they are saved, to leave unasked. */
 export const useLeaveGuard = (unsaved: boolean): (() => void) => {
-  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
   const navigation = useNavigation();
   const released = useRef(false);
 
@@ -15,14 +14,7 @@ export const useLeaveGuard = (unsaved: boolean): (() => void) => {
       leave();
       return;
     }
-    const question = {
-      title: t('unsaved.title'),
-      message: t('unsaved.message'),
-      confirmLabel: t('unsaved.discard'),
-      cancelLabel: t('unsaved.stay'),
-      danger: true,
-    };
-    void confirm(question).then((discard) => {
+    void confirmDiscard().then((discard) => {
       if (discard) leave();
     });
   });

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import NoticeBar from '../components/moderation/NoticeBar.tsx';
 import PushListener from '../components/push/PushListener.tsx';
 import TabBar from './TabBar.tsx';
 import { calendarTab } from './routes/calendar.ts';
@@ -9,7 +10,12 @@ import { outfitsTab } from './routes/outfits.ts';
 
 export const Tabs = createBottomTabNavigator({
   layout: ({ children }) => <PushListener>{children}</PushListener>,
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <>
+      <NoticeBar />
+      <TabBar {...props} />
+    </>
+  ),
   screenOptions: { headerShown: false, freezeOnBlur: true },
   screens: { ...homeTab, ...closetTab, ...outfitsTab, ...calendarTab, ...exploreTab },
 });

@@ -11,6 +11,7 @@ import PillRow from '../components/common/PillRow.tsx';
 import Screen from '../components/common/Screen.tsx';
 import OwnLooks from '../components/explore/OwnLooks.tsx';
 import InsightsPage from '../components/insights/InsightsPage.tsx';
+import QueueLink from '../components/moderation/QueueLink.tsx';
 import ActivityList from '../components/profile/ActivityList.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useProfile } from '../hooks/useRecords.ts';
@@ -38,6 +39,7 @@ const ProfileScreen = (): ReactElement => {
           trailing={<Icon name="chevron-right" />}
           onPress={() => navigation.navigate('StyleProfile')}
         />
+        <QueueLink />
         <PillRow
           bleed
           options={pages.map((value) => ({ value, label: t(`pages.${value}`) }))}

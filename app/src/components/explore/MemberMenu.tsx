@@ -1,5 +1,6 @@
 import type { PublicMember } from '@pleat/core/api/members';
 import type { ReactElement } from 'react';
+import ReportOption from '../moderation/ReportOption.tsx';
 import BlockOption from './BlockOption.tsx';
 import MoreMenu from './MoreMenu.tsx';
 
@@ -8,7 +9,10 @@ type Props = { member: PublicMember };
 /** The options on another member's profile. */
 const MemberMenu = ({ member }: Props): ReactElement => (
   <MoreMenu title={member.displayName}>
-    {(close) => [<BlockOption key="block" member={member} onDone={close} />]}
+    {(close) => [
+      <ReportOption key="report" targetType="user" targetId={member.id} onDone={close} />,
+      <BlockOption key="block" member={member} onDone={close} />,
+    ]}
   </MoreMenu>
 );
 

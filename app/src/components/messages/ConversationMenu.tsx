@@ -6,12 +6,13 @@ import Avatar from '../common/Avatar.tsx';
 import OptionCard from '../common/OptionCard.tsx';
 import BlockOption from '../explore/BlockOption.tsx';
 import MoreMenu from '../explore/MoreMenu.tsx';
+import ReportOption from '../moderation/ReportOption.tsx';
 
 type Props = { conversation: Conversation };
 
 /** Who is in the conversation, and what can be done about them. */
 const ConversationMenu = ({ conversation: { kind, title, others, closed } }: Props): ReactElement => {
-  const { t } = useTranslation('messages');
+  const { t } = useTranslation(['messages', 'moderation']);
   const navigation = useNavigation();
   const partner = kind === 'direct' ? others[0] : undefined;
   return (
@@ -31,6 +32,14 @@ const ConversationMenu = ({ conversation: { kind, title, others, closed } }: Pro
                 }}
               />
             ))}
+          {partner && (
+            <ReportOption
+              targetType="user"
+              targetId={partner.id}
+              hint={t('moderation:report.chatHint')}
+              onDone={close}
+            />
+          )}
           {partner && <BlockOption member={partner} onDone={close} />}
         </>
       )}

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDayLabel } from '../../hooks/useDayLabel.ts';
@@ -7,6 +7,7 @@ import type { SentRow } from '../../services/messages/rows.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
+import ReportMessageButton from '../moderation/ReportMessageButton.tsx';
 import MessageContent from './MessageContent.tsx';
 
 type Props = Omit<SentRow, 'key'> & {
@@ -35,6 +36,9 @@ const SentMessage = ({ message, day, startsRun, endsRun, own, named, receipt }: 
   const { text, imageUrl, outfitId, look, sender, createdAt } = message;
   const missing = missingPart(message);
   const time = dayjs(createdAt).format(t('timeFormat'));
+  // An id, since the list reuses this row for other messages.
+  const [heldId, hold] = useState<string>();
+  const held = heldId === message.id;
 
   return (
     <View style={[styles.message, own && styles.own, startsRun && styles.apart]}>
@@ -58,7 +62,9 @@ const SentMessage = ({ message, day, startsRun, endsRun, own, named, receipt }: 
         text={text}
         photo={imageUrl}
         look={outfitId && look ? { ...look, id: outfitId } : undefined}
+        onLongPress={own || message.hidden ? undefined : () => hold(held ? undefined : message.id)}
       />
+      {held && <ReportMessageButton messageId={message.id} onDone={() => hold(undefined)} />}
       {(endsRun || !!receipt) && (
         <AppText variant="caption" tone="muted">
           {receipt ? `${time} · ${receipt}` : time}
