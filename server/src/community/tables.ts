@@ -24,7 +24,14 @@ export const publications = pgTable(
   },
   (table) => [
     index().on(table.coverUrl),
-    index().on(table.ownerId, table.publishedAt, table.outfitId),
+    // It carries the filters, so that an author's looks are sifted without reading their scattered rows.
+    index('publications_by_author_index').on(
+      table.ownerId,
+      table.publishedAt,
+      table.outfitId,
+      table.wearPreference,
+      table.styleTags,
+    ),
     index().on(table.wearPreference, table.publishedAt, table.outfitId),
     // With an index of its own, a page of a rare style costs no more than a page of a common one.
     ...styleTags.map((style) =>

@@ -8,7 +8,13 @@ export type Tx = Parameters<Parameters<Db['transaction']>[0]>[0];
 export type Queries = Db | Tx;
 
 export const openPool = (url: string, log: Logger, size: number): pg.Pool => {
-  const pool = new pg.Pool({ connectionString: url, max: size, connectionTimeoutMillis: 10_000 });
+  // Every query here is short, so compiling one that the planner overrates takes far longer than running it.
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    options: '-c jit=off',
+  });
   // Unheard, the error of a dropped connection would end the process. The pool replaces it by itself.
   const report = (err: Error): void => log.warn({ err }, 'A database connection was lost');
   return pool.on('error', report).on('connect', (client) => client.on('error', report));

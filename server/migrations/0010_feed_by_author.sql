@@ -1,0 +1,2 @@
+DROP INDEX "publications_owner_id_published_at_outfit_id_index";--> statement-breakpoint
+CREATE INDEX "publications_by_author_index" ON "publications" USING btree ("owner_id","published_at","outfit_id","wear_preference","style_tags");
