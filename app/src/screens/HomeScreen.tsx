@@ -19,11 +19,15 @@ import { useCalendar } from '../hooks/useCalendar.ts';
 import { useChecklist } from '../hooks/useChecklist.ts';
 import { useFirstPullDone } from '../hooks/useSyncStatus.ts';
 import { useToday } from '../hooks/useToday.ts';
+import TripDayCard from '../components/trips/TripDayCard.tsx';
+import WeatherLine from '../components/weather/WeatherLine.tsx';
+import { useTripOn } from '../hooks/useTripOn.ts';
 
 const HomeScreen = (): ReactElement => {
   const { t } = useTranslation('home');
   const today = useToday();
   const looks = useCalendar()(today);
+  const trip = useTripOn()(today);
   const checklist = useChecklist();
   const loaded = useFirstPullDone();
   const [openDay, setOpenDay] = useState<string>();
@@ -41,7 +45,8 @@ const HomeScreen = (): ReactElement => {
         <ChecklistPage checklist={checklist} onDismiss={checklist.dismiss} />
       ) : (
         <ScrollPage>
-          <HomeWeather date={today} />
+          {trip ? <WeatherLine place={trip} name={trip.destination} date={today} /> : <HomeWeather date={today} />}
+          {trip && <TripDayCard trip={trip} day={today} />}
           {looks.map((look) => (
             <TodayLook key={look.entry.id} look={look} onOpen={() => setOpenDay(today)} />
           ))}

@@ -5,17 +5,28 @@ import { useDaySummary } from '../../hooks/useDaySummary.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
+import Icon from '../common/Icon.tsx';
 import Touchable from '../common/Touchable.tsx';
 import DayThumbnail from './DayThumbnail.tsx';
+import { useTripOn } from '../../hooks/useTripOn.ts';
 
 type Props = { day: string; heading: string; looks: DayLook[]; isToday?: boolean; onOpen: (day: string) => void };
 
 /** One column's worth of a day: its date over its thumbnail. */
 const DayCell = ({ day, heading, looks, isToday, onOpen }: Props): ReactElement => {
   const summaryOf = useDaySummary();
+  const trip = useTripOn()(day);
   return (
     <Touchable aria-label={summaryOf(day, looks)} onPress={() => onOpen(day)} style={styles.cell}>
-      <View style={styles.heading}>
+      <View
+        style={[
+          styles.heading,
+          trip && styles.band,
+          day === trip?.startDate && styles.bandStart,
+          day === trip?.endDate && styles.bandEnd,
+        ]}
+      >
+        {day === trip?.startDate && <Icon name="bag-suitcase" size={12} />}
         <AppText
           variant="caption"
           tone={isToday ? 'ink' : 'secondary'}
@@ -34,7 +45,10 @@ const DayCell = ({ day, heading, looks, isToday, onOpen }: Props): ReactElement 
 
 const styles = StyleSheet.create({
   cell: { paddingBottom: space.xs },
-  heading: { alignItems: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  band: { backgroundColor: colors.accentSoft },
+  bandStart: { borderTopLeftRadius: radius.control, borderBottomLeftRadius: radius.control },
+  bandEnd: { borderTopRightRadius: radius.control, borderBottomRightRadius: radius.control },
   today: {
     overflow: 'hidden',
     paddingHorizontal: space.sm,

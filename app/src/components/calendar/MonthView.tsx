@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useCalendar } from '../../hooks/useCalendar.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import MonthGrid from '../common/MonthGrid.tsx';
@@ -29,4 +29,5 @@ const MonthView = ({ onOpen }: Props): ReactElement => {
   );
 };
 
-export default MonthView;
+// Opening a day must not draw the month's pictures again.
+export default memo(MonthView);

@@ -11,6 +11,9 @@ import AppText from '../common/AppText.tsx';
 import Touchable from '../common/Touchable.tsx';
 import { statusOf } from '../plan/lookStatus.ts';
 import DayThumbnail from './DayThumbnail.tsx';
+import { useRecordMap } from '../../hooks/useRecords.ts';
+import { useTripOn } from '../../hooks/useTripOn.ts';
+import Badge from '../common/Badge.tsx';
 
 type Props = { day: string; today: string; looks: DayLook[]; onOpen: (day: string) => void };
 
@@ -18,6 +21,9 @@ const WeekRow = ({ day, today, looks, onOpen }: Props): ReactElement => {
   const { t } = useTranslation(['calendar', 'terms']);
   const summaryOf = useDaySummary();
   const nameOf = useLookName();
+  const trip = useTripOn()(day);
+  const events = useRecordMap('tripEvent');
+  const undressed = [...events.values()].filter(({ date, approved }) => date === day && !approved);
 
   return (
     <Touchable aria-label={summaryOf(day, looks)} onPress={() => onOpen(day)} style={[styles.line, styles.row]}>
@@ -28,6 +34,13 @@ const WeekRow = ({ day, today, looks, onOpen }: Props): ReactElement => {
         <AppText variant="section">{dayjs(day).date()}</AppText>
       </View>
       <View style={styles.looks}>
+        {trip && (
+          <Badge
+            icon="bag-suitcase"
+            label={[trip.name, ...undressed.map(({ title }) => title)].join(' · ')}
+            style={styles.trip}
+          />
+        )}
         {looks.map((look) => (
           <View key={look.entry.id} style={styles.line}>
             <View style={styles.thumbnail}>
@@ -38,12 +51,13 @@ const WeekRow = ({ day, today, looks, onOpen }: Props): ReactElement => {
                 {nameOf(look)}
               </AppText>
               <AppText variant="detail" tone={look.needsRepair ? 'danger' : 'secondary'}>
-                {t(`terms:occasion.${look.entry.occasion}`)} · {t(`status.${statusOf(look)}`)}
+                {events.get(look.entry.id)?.title ?? t(`terms:occasion.${look.entry.occasion}`)} ·{' '}
+                {t(`status.${statusOf(look)}`)}
               </AppText>
             </View>
           </View>
         ))}
-        {looks.length === 0 && (
+        {looks.length === 0 && !trip && (
           <AppText variant="detail" tone="muted">
             {t(day < today ? 'day.unlogged' : 'day.free')}
           </AppText>
@@ -59,6 +73,7 @@ const styles = StyleSheet.create({
   date: { minWidth: touchTarget, alignItems: 'center', paddingVertical: space.xs, borderRadius: radius.tile },
   today: { backgroundColor: colors.accent },
   looks: { flex: 1, gap: space.sm },
+  trip: { alignSelf: 'flex-start', maxWidth: '100%', overflow: 'hidden' },
   thumbnail: { width: 48 },
   words: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,5 @@
 import { addDays, startOfWeek } from '@pleat/core/dates';
 import { range } from 'es-toolkit';
-import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,12 +9,14 @@ import { useToday } from '../../hooks/useToday.ts';
 import Pager from '../common/Pager.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
 import WeekRow from './WeekRow.tsx';
+import { useDateRange } from '../../hooks/useDateRange.ts';
 
 type Props = { onOpen: (day: string) => void };
 
 const WeekView = ({ onOpen }: Props): ReactElement => {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation('calendar');
   const today = useToday();
+  const dateRange = useDateRange();
   const looksOn = useCalendar();
   const [dayShown, setDayShown] = useState(today);
   const first = startOfWeek(dayShown, useProfile().weekStart);
@@ -25,10 +26,7 @@ const WeekView = ({ onOpen }: Props): ReactElement => {
     <ScrollPage>
       <View>
         <Pager
-          title={t('week.range', {
-            from: dayjs(first).format(t('week.from')),
-            to: dayjs(days.at(-1)).format(t('common:day.formatWithYear')),
-          })}
+          title={dateRange({ startDate: first, endDate: addDays(first, 6) })}
           previousLabel={t('week.previous')}
           nextLabel={t('week.next')}
           onStep={(by) => setDayShown(addDays(dayShown, 7 * by))}

@@ -14,6 +14,8 @@ import Sheet from '../common/Sheet.tsx';
 import WeatherLine from '../weather/WeatherLine.tsx';
 import DayEntry from './DayEntry.tsx';
 import LookPicker from './LookPicker.tsx';
+import { useTripOn } from '../../hooks/useTripOn.ts';
+import TripDayCard from '../trips/TripDayCard.tsx';
 
 type Props = { day: string; onClose: () => void };
 
@@ -26,6 +28,8 @@ const DaySheet = ({ day, onClose }: Props): ReactElement => {
   const looks = useCalendar()(day);
   const { add } = usePlanActions();
   const [adding, setAdding] = useState<'planned' | 'worn'>();
+  const trip = useTripOn()(day);
+  const placeName = trip?.destination ?? profile.homeCity;
   const ahead = day >= today;
 
   const suggest = (): void => {
@@ -35,7 +39,8 @@ const DaySheet = ({ day, onClose }: Props): ReactElement => {
 
   return (
     <Sheet title={dayjs(day).format(t('day.title'))} onClose={onClose}>
-      {ahead && !!profile.homeCity && <WeatherLine place={profile} name={profile.homeCity} date={day} />}
+      {trip && <TripDayCard trip={trip} day={day} onLeave={onClose} />}
+      {ahead && !!placeName && <WeatherLine place={trip ?? profile} name={placeName} date={day} />}
       {looks.map((look) => (
         <DayEntry key={look.entry.id} look={look} onLeave={onClose} />
       ))}

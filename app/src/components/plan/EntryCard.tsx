@@ -6,6 +6,7 @@ import { useLookName } from '../../hooks/useLookName.ts';
 import { space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
 import LookCover from './LookCover.tsx';
+import { useRecord } from '../../hooks/useRecords.ts';
 
 type Props = { look: DayLook; coverWidth: number | `${number}%`; trailing?: ReactNode; children?: ReactNode };
 
@@ -13,6 +14,7 @@ type Props = { look: DayLook; coverWidth: number | `${number}%`; trailing?: Reac
 const EntryCard = ({ look, coverWidth, trailing, children }: Props): ReactElement => {
   const { t } = useTranslation('terms');
   const nameOf = useLookName();
+  const event = useRecord('tripEvent', look.entry.tripEventId);
   return (
     <View style={styles.card}>
       <View style={{ width: coverWidth }}>
@@ -22,7 +24,7 @@ const EntryCard = ({ look, coverWidth, trailing, children }: Props): ReactElemen
         <View style={styles.heading}>
           <View style={styles.words}>
             <AppText variant="chip" tone="secondary">
-              {t(`occasion.${look.entry.occasion}`)}
+              {event?.title ?? t(`occasion.${look.entry.occasion}`)}
             </AppText>
             <AppText variant="cardTitle" numberOfLines={3}>
               {nameOf(look)}

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useEdits } from '../../hooks/useEdits.ts';
 import { useLookName } from '../../hooks/useLookName.ts';
 import { usePlanActions } from '../../hooks/usePlanActions.ts';
-import { useRecordMap } from '../../hooks/useRecords.ts';
+import { useRecord, useRecordMap } from '../../hooks/useRecords.ts';
 import { useTerms } from '../../hooks/useTerms.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import PieceStrip from '../closet/PieceStrip.tsx';
@@ -35,9 +35,10 @@ const EntrySheet = ({ look, onClose, onLeave }: Props): ReactElement => {
   const { move, remove, replan } = usePlanActions();
   const [replacing, setReplacing] = useState(false);
   const { entry, pieceIds, outfit } = look;
+  const event = useRecord('tripEvent', entry.tripEventId);
   const unmarked = entry.status === 'planned';
 
-  const open = (screen: 'Piece' | 'Outfit', id: string): void => {
+  const open = (screen: 'Piece' | 'Outfit' | 'Trip', id: string): void => {
     onLeave();
     navigation.navigate(screen, { id });
   };
@@ -46,18 +47,24 @@ const EntrySheet = ({ look, onClose, onLeave }: Props): ReactElement => {
     <Sheet title={nameOf(look)} onClose={onClose}>
       <PieceStrip pieces={compact(pieceIds.map((id) => closet.get(id)))} onPress={({ id }) => open('Piece', id)} />
       <View>
-        <ChoiceRow
-          label={t('entry.occasion')}
-          options={occasions}
-          value={entry.occasion}
-          onChange={(occasion) => update('plan', entry.id, { occasion })}
-        />
-        <DateRow
-          label={t('entry.date')}
-          value={entry.date}
-          max={unmarked ? undefined : today}
-          onChange={(day) => move(entry, day)}
-        />
+        {event ? (
+          <DetailRow label={t('entry.trip')} value={event.title} onPress={() => open('Trip', event.tripId)} />
+        ) : (
+          <>
+            <ChoiceRow
+              label={t('entry.occasion')}
+              options={occasions}
+              value={entry.occasion}
+              onChange={(occasion) => update('plan', entry.id, { occasion })}
+            />
+            <DateRow
+              label={t('entry.date')}
+              value={entry.date}
+              max={unmarked ? undefined : today}
+              onChange={(day) => move(entry, day)}
+            />
+          </>
+        )}
         {unmarked && <DetailRow label={t('entry.replace')} onPress={() => setReplacing(true)} />}
         {outfit && <DetailRow label={t('entry.open')} onPress={() => open('Outfit', outfit.id)} />}
         <DetailRow danger label={t('entry.remove')} onPress={() => remove(entry)} />
