@@ -55,7 +55,12 @@ test('a trip is planned and packed offline, and the calendar follows its dates',
   await expect.poll(() => storedPlan(member)).toEqual([]);
 });
 
-test('Acceptance 12: a companion sees the trip chat and outfits, and cannot edit pieces', async ({ page, phone, server, openPhone }) => {
+test('Acceptance 12: a companion sees the trip chat and outfits, and cannot edit pieces', async ({
+  page,
+  phone,
+  server,
+  openPhone,
+}) => {
   const [owner, companion] = [await tripClient(server), await server.signIn()];
   const displayName = `Ben ${randomUUID().slice(0, 8)}`;
   await companion.put(`/profile/${companion.user.id}`, { displayName, updatedAt: new Date().toISOString() });
