@@ -18,5 +18,8 @@ type Reading = { ownerId: string; imageUrl: string; signal: AbortSignal } & Part
 /** The items and the person in one of a member's images. It stores nothing. */
 export const readPhoto = async (context: Context, reading: Reading): Promise<Sighting> => {
   const { ownerId, imageUrl, signal, pictures = false, only } = reading;
-  return context.vision.call({ photo: await readImage(context, ownerId, imageUrl), pictures, only }, signal);
+  const photo = await readImage(context, ownerId, imageUrl);
+  const sighting = await context.vision.call({ photo, pictures, only }, signal);
+  context.log.debug({ items: sighting.items.length, ...sighting.usage }, 'The lens read a photo');
+  return sighting;
 };

@@ -33,7 +33,7 @@ export const see = async (networks: Networks, { photo: file, pictures, only }: V
   const glance = await networks.siglip(photo);
   const view = await viewOf(networks, photo, wholeBox);
 
-  const person = showsPerson(glance) ? await findPerson(networks, view) : undefined;
+  const person = (await showsPerson(networks, view, glance)) ? await findPerson(networks, view) : undefined;
   const found = person ? await findWorn(networks, photo, person) : await findLaidOut(networks, photo, view, glance);
   const wanted = only ? [...found.filter(({ kind }) => kind.category === only), ...found].slice(0, 1) : found;
 

@@ -24,4 +24,9 @@ export type SeenItem = Description &
   };
 
 /** What one photo shows: its items, the main one first, and the outline of whoever wears them. */
-export type Sighting = { items: SeenItem[]; person: Shape | null };
+export type Sighting = {
+  items: SeenItem[];
+  person: Shape | null;
+  /** The child process's time in the networks and its peak memory, since it started. */
+  usage?: { modelMs: number; peakKilobytes: number };
+};

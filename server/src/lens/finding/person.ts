@@ -1,19 +1,36 @@
 import { maxBy } from 'es-toolkit';
+import { likeliest } from '../naming/chances.ts';
 import { sceneScores } from '../naming/phrases.ts';
 import type { Networks } from '../networks/networks.ts';
 import { samGrid } from '../networks/sam.ts';
 import type { Glance } from '../networks/siglip.ts';
-import { boxOf, innerPoints, largestIsland, overlap, resampled, shareInside, union } from '../pixels/mask.ts';
+import {
+  boxOf,
+  innerPoints,
+  largestIsland,
+  maskOfCells,
+  overlap,
+  resampled,
+  shareInside,
+  union,
+} from '../pixels/mask.ts';
 import { maskIn, padded, type Shape } from '../pixels/shape.ts';
 import { outlineOf, tidied } from './outline.ts';
+import { partsOf } from './roles.ts';
 import { type View, viewOf } from './view.ts';
 
 /** Whoever the photo is of, and a closer view of them. */
 export type Person = { shape: Shape; view: View };
 
-export const showsPerson = ({ meaning }: Glance): boolean => {
-  const { worn, laidOut } = sceneScores(meaning);
-  return worn > laidOut + 1;
+/** A cap in a hand or a printed face can look a little like a person, so in doubt it takes a head that is not cloth. */
+export const showsPerson = async (networks: Networks, view: View, glance: Glance): Promise<boolean> => {
+  const { worn, laidOut } = sceneScores(glance.meaning);
+  if (worn < laidOut || worn > laidOut + 5) return worn > laidOut;
+  const parts = await partsOf(networks, view, glance);
+  const cells = parts.flatMap((part) => (likeliest(part.scores)[0] === 'head' ? part.cells : []));
+  const head = maskOfCells(view.patches, cells);
+  const seesFace = parts.some(({ scores, face }) => likeliest(scores)[0] === 'head' && face > scores.head - 3);
+  return seesFace && shareInside(head, view.marks.clothing) < 0.75;
 };
 
 export const findPerson = async (networks: Networks, whole: View): Promise<Person | undefined> => {

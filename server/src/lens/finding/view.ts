@@ -17,7 +17,13 @@ export type Found = { shape: Shape; kind: Kind; meaning: Vector; texture: Vector
 export const viewOf = async (networks: Networks, photo: Raster, frame: Box, patchCount?: number): Promise<View> => {
   const picture = cropped(photo, frame);
   const patches = await networks.dino(picture, patchCount);
-  return { frame, picture, patches, marks: await markPatches(picture, patches), outliner: await networks.sam(picture) };
+  return {
+    frame,
+    picture,
+    patches,
+    marks: await markPatches(networks, picture, patches),
+    outliner: await networks.sam(picture),
+  };
 };
 
 export const textureOf = ({ patches }: View, mask: Mask): Vector =>
@@ -26,13 +32,13 @@ export const textureOf = ({ patches }: View, mask: Mask): Vector =>
     averaged(mask, patches).data.map((cover) => cover ** 4),
   );
 
-/** The shape alone on a white square, as a shop would show it. `context` is how much of its surroundings shows through. */
-export const isolated = async (photo: Raster, shape: Shape, context = 0): Promise<Raster> => {
+/** The shape alone on a white square, as a shop would show it. */
+export const isolated = async (photo: Raster, shape: Shape): Promise<Raster> => {
   const box = padded(boundsOf(shape), 0.06, photo);
   const crop = cropped(photo, box);
   const scale = 224 / Math.max(crop.width, crop.height);
   const small = await resized(crop, { width: Math.ceil(crop.width * scale), height: Math.ceil(crop.height * scale) });
   const cover = maskIn(shape, box, small).data;
-  const data = small.data.map((byte, i) => 255 - (255 - byte) * Math.max(context, cover[Math.floor(i / 3)] ?? 0));
+  const data = small.data.map((byte, i) => 255 - (255 - byte) * (cover[Math.floor(i / 3)] ?? 0));
   return toRaster(fromRaster({ ...small, data }).resize(224, 224, { fit: 'contain', background: 'white' }));
 };

@@ -12,11 +12,11 @@ const shades: Record<ColorName, string[]> = {
   grey: ['#505053', '#6E6D6C', '#B4B4B4'],
   white: ['#DEDEE0', '#CBCDD3'],
   cream: ['#E3DBC6'],
-  beige: ['#BFAE96', '#A39480'],
+  beige: ['#BFAE96', '#A39480', '#8E7F6E'],
   tan: ['#A8703C', '#A58660'],
   brown: ['#3F2A20', '#87532F', '#66564A'],
   navy: ['#1A2034', '#30394F'],
-  blue: ['#A9C6E6', '#1F48A8', '#465F80', '#8298B2', '#2CA2DC'],
+  blue: ['#A9C6E6', '#1F48A8', '#465F80', '#8298B2', '#2CA2DC', '#77838F'],
   teal: ['#174C54', '#3DB9B6'],
   green: ['#1F4030', '#A5D6B8', '#7FBA4A', '#18A874', '#8DA088'],
   olive: ['#484830', '#84805A'],
@@ -34,6 +34,8 @@ const references = mapValues(shades, (more, name) => [swatches[name], ...more].f
 const difference = differenceCiede2000(1.4);
 const metals: ColorName[] = ['gold', 'silver'];
 
+const shadowOf: Partial<Record<ColorName, ColorName>> = { white: 'grey', cream: 'beige', navy: 'black' };
+
 const nameChances = (color: Lab): Scores<ColorName> =>
   chancesOf(mapValues(references, (known) => -Math.min(...known.map((shade) => difference(color, shade))) / 2));
 
@@ -43,20 +45,29 @@ export const colorShares = (palette: Swatch[]): Scores<ColorName> => {
   return mapValues(shades, (_, name) => sumBy(named, ({ share, chances }) => share * chances[name]));
 };
 
+type Surface = { isPlain: boolean; isCloth: boolean };
+
 /**
  * The main colour first. Pixels say which names are possible; SigLIP, which sees the room's light and the sheen of
  * metal, chooses among them: navy or black, cream or beige, silver or grey.
  */
-export const colorsOf = (palette: Swatch[], meaning: Vector, isPlain: boolean): ColorName[] => {
+export const colorsOf = (palette: Swatch[], meaning: Vector, { isPlain, isCloth }: Surface): ColorName[] => {
   const seen = colorScores(meaning);
-  const scores = mapValues(colorShares(palette), (share, name) => Math.log(share + 0.004) + 0.9 * seen[name]);
+  const scores = mapValues(
+    colorShares(palette),
+    (share, name) => Math.log(share + 0.004) + 0.9 * seen[name] - (isCloth && metals.includes(name) ? 3 : 0),
+  );
   const [main, chance] = likeliest(chancesOf(scores));
   const anchor = maxBy(palette, ({ color, share }) => share * nameChances(color)[main]);
   if (!anchor || chance < 0.25) return [];
 
   const rest = colorShares(palette.filter(({ color }) => colorGap(color, anchor.color) > (isPlain ? 30 : 20)));
+  // Narrow white stripes and dots take on some of the colour beside them.
+  rest.white += rest.silver + (isPlain || anchor.color.l > 50 ? 0 : rest.grey / 2);
   const others = colorNames
     .filter((name) => name !== main && !metals.includes(name) && rest[name] > (isPlain ? 0.16 : 0.08))
     .sort((a, b) => rest[b] - rest[a]);
-  return [main, ...others.slice(0, 2)];
+  // Grey beside white is its shadow, and black beside navy is too.
+  const isShade = (name: ColorName): boolean => [main, ...others].some((other) => shadowOf[other] === name);
+  return [main, ...others.filter((name) => !isShade(name)).slice(0, 2)];
 };

@@ -50,6 +50,7 @@ const patternOf = (meaning: Vector): Pattern | null => {
 
 export const describe = (kind: Kind, meaning: Vector, palette: Swatch[]): Description => {
   const pattern = patternOf(meaning);
-  const colors = colorsOf(palette, meaning, (pattern ?? 'solid') === 'solid');
+  const isCloth = !['shoes', 'bag', 'accessory'].includes(kind.category ?? '');
+  const colors = colorsOf(palette, meaning, { isPlain: (pattern ?? 'solid') === 'solid', isCloth });
   return { ...kind, name: nameOf(kind, colors, pattern), colors, pattern, seasons: seasonsOf(kind) };
 };

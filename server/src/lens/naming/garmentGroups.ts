@@ -11,6 +11,8 @@ export const labelledKinds: Record<string, Subcategory[]> = {
   Hoodie: ['hoodie'],
   Longsleeve: ['long-sleeve t-shirt', 'sweater', 'turtleneck', 'cardigan', 'sweatshirt'],
   Undershirt: ['tank top', 'camisole', 'sports top'],
+  Blouse: ['blouse', 'tunic', 'top'],
+  Top: ['top', 'blouse', 'tank top', 'camisole', 'sports top'],
   Pants: ['jeans', 'trousers', 'chinos', 'suit trousers', 'cargo trousers', 'leggings', 'joggers'],
   Shorts: ['shorts', 'sports shorts', 'swim shorts'],
   Skirt: ['skirt', 'mini skirt', 'maxi skirt', 'pencil skirt'],

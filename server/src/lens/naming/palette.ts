@@ -1,7 +1,7 @@
 import { converter } from 'culori';
 import { maxBy, mean, minBy, range, sortBy } from 'es-toolkit';
-import { centreOf, islandsOf, type Mask, shrunk, inverse } from '../pixels/mask.ts';
-import { type Box, type Raster, wholeBox } from '../pixels/raster.ts';
+import { centreOf, islandsOf, type Mask, maskOf, shrunk, inverse } from '../pixels/mask.ts';
+import { type Box, type Raster, resized, type Size, wholeBox } from '../pixels/raster.ts';
 import { maskIn, type Shape } from '../pixels/shape.ts';
 
 export type Lab = { mode: 'lab65'; l: number; a: number; b: number };
@@ -66,4 +66,14 @@ export const paletteOf = (photo: Raster, shape: Shape): Swatch[] => {
   }
   const swatches = clusters.map((cluster) => ({ color: meanColor(cluster), share: cluster.length / colors.length }));
   return sortBy(swatches, [({ share }) => -share]);
+};
+
+/** The cells whose colour could be skin of any tone. Camel and tan cloth pass too, so it is only a hint. */
+export const skinToned = async (picture: Raster, grid: Size): Promise<Mask> => {
+  const { data } = await resized(picture, grid);
+  return maskOf(grid, (cell) => {
+    const [red = 0, green = 0, blue = 0] = data.subarray(cell * 3, cell * 3 + 3);
+    const { a, b } = toLab({ mode: 'rgb', r: red / 255, g: green / 255, b: blue / 255 });
+    return a > 4 && b > a * 0.3 && b < a * 2.6 && Math.hypot(a, b) < 48;
+  });
 };

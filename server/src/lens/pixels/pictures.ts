@@ -5,8 +5,8 @@ import { matted } from './matte.ts';
 import { cropped, fromRaster, type Raster, regionOf, type Size, toRaster } from './raster.ts';
 import { boundsOf, padded, type Shape } from './shape.ts';
 
-/** `alpha` is there when the photo is a cutout already. */
-export type Photo = Raster & { alpha?: Uint8Array };
+/** On white. If it is a cutout already, it also has its `alpha` and its colours before that `unblended`. */
+export type Photo = Raster & { alpha?: Uint8Array; unblended?: Raster };
 
 const margin = 0.03;
 
@@ -15,10 +15,12 @@ export const decodePhoto = async (file: Buffer): Promise<Photo> => {
   const image = sharp(file, { autoOrient: true }).resize(mediaPixels.full, mediaPixels.full, fit);
   const raster = await toRaster(image.clone());
   if (!(await image.metadata()).hasAlpha) return raster;
-  const alpha = await image.extractChannel('alpha').raw().toBuffer();
+  const alpha = await image.clone().extractChannel('alpha').raw().toBuffer();
   // A screenshot's rounded corners don't make it a cutout.
   const clear = alpha.reduce((count, byte) => count + Number(byte < 16), 0);
-  return clear > alpha.length * 0.05 ? { ...raster, alpha } : raster;
+  if (clear < alpha.length * 0.05) return raster;
+  const data = await image.removeAlpha().toColourspace('srgb').raw().toBuffer();
+  return { ...raster, alpha, unblended: { ...raster, data } };
 };
 
 const plane = (data: Uint8Array | Uint8ClampedArray, { width, height }: Size): Sharp =>
@@ -69,7 +71,7 @@ const toFile = (image: Sharp): Promise<Buffer> => image.png({ compressionLevel: 
 export const cropOf = (photo: Photo, shape: Shape): Promise<Buffer> => {
   const box = padded(boundsOf(shape), 0.08, photo);
   if (!photo.alpha) return toFile(fromRaster(cropped(photo, box)));
-  return toFile(withAlpha(photo, photo.alpha).extract(regionOf(box, photo)));
+  return toFile(withAlpha(photo.unblended ?? photo, photo.alpha).extract(regionOf(box, photo)));
 };
 
 /** Hidden pixels are blanked, or the file would still hold the face and the room that were cut away. */
@@ -89,7 +91,7 @@ export const cutoutOf = async (photo: Photo, shape: Shape, isWorn: boolean): Pro
   const region = regionOf(boxOf(alpha, 0), alpha);
   const gap = Math.ceil(margin * Math.max(region.width, region.height));
   return toFile(
-    withAlpha(cropped(photo, shape.frame), alpha.data)
+    withAlpha(cropped(photo.unblended ?? photo, shape.frame), alpha.data)
       .extract(region)
       .extend({ top: gap, bottom: gap, left: gap, right: gap, background: '#0000' }),
   );
