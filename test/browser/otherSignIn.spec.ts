@@ -52,6 +52,7 @@ test('turning the reminder on registers the phone, a tap opens its screen, and s
 }) => {
   await page.goto('/settings');
   await page.getByRole('switch', { name: 'Evening reminder' }).click();
+  await expect(page.getByRole('switch', { name: 'Evening reminder' })).toBeChecked();
   await expect.poll(() => server.db.$count(devices)).toBe(1);
 
   await notify(server.db, [member.user.id], { title: 'Pleat', body: 'Wash day', path: '/laundry' });
