@@ -105,3 +105,20 @@ export const randomDay = (random: Random, date = monday) => {
 };
 
 export const randomWeek = (random: Random) => range(7).map((day) => randomDay(random, addDays(monday, day)));
+
+const tripOccasions = ['casual', 'casual', 'casual', 'casual', 'date', 'date', 'party', 'work', 'outdoors'] as const;
+
+/** Two journeys and a mix of outings between them, three to every two days, in one climate. */
+export const randomItinerary = (random: Random, count: number) => {
+  const usualHigh = random.between(4, 30);
+  const days = range(count).map(() => {
+    const high = usualHigh + random.between(-3, 3);
+    return { high, low: high - 8, rainChance: random.chance(0.2) ? 80 : 10 };
+  });
+  const events = range(count).map((index) => {
+    const day = Math.floor(index / 1.5);
+    const occasion = index === 0 || index === count - 1 ? ('travel' as const) : random.pick(tripOccasions);
+    return { id: random.uuid(), date: addDays(monday, day), occasion, weather: days[day] ?? null };
+  });
+  return { lat: 40, events };
+};

@@ -39,6 +39,8 @@ export const outfitInputSchema = z.object({
   style,
   ...weatherByHand,
   pinnedIds: pieceIds.optional(),
+  /** During a trip, looks come from the suitcase unless this is set. */
+  wholeCloset: z.boolean().optional(),
   excludedIds,
   shown,
 });

@@ -15,6 +15,12 @@ export const prefersClosedShoes = (weather: Weather | null): boolean => !!weathe
 /** On how many days of a week one piece may be worn. */
 export const weeklyCap = (category: Category): number => (category === 'shoes' || category === 'bag' ? Infinity : 2);
 
+/** How often a piece may be worn on a trip between washes. */
+export const tripCap = (category: Category): number => {
+  if (category === 'bottom') return 3;
+  return category === 'top' || category === 'dress' ? 2 : Infinity;
+};
+
 export const isClothed = (look: readonly Garment[]): boolean =>
   holds(look, 'dress') || (holds(look, 'top') && holds(look, 'bottom'));
 

@@ -81,7 +81,7 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
     profileFit(garment, preferences),
   ]);
   const fit = (garment: Garment): number => sum(fits(garment));
-  const rotation = date ? rotationOn(stylist, date, fit) : null;
+  const rotation = date && !setting.ignoresRotation ? rotationOn(stylist, date, fit) : null;
   const rotationWeight = preferences.aims.includes('variety') ? 1.8 : 1;
 
   const piece = memoize((garment: Garment) => {

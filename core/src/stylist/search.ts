@@ -52,8 +52,8 @@ const leaders = (drafts: Draft[], width: number): Draft[] => {
   return kept;
 };
 
-/** The look with the highest score, by beam search. Null only if the rules allow no look at all. */
-export const bestLook = (search: Search): Garment[] | null => {
+/** Beam search. Gives the leading looks, best first, once they are complete and again after each of the extras. */
+export const leadingLooks = (search: Search): Garment[][][] => {
   const { scorer, pool, groups = [], from = [], extras = allExtras, bias, forbids, width = 64 } = search;
   const worth = memoize((garment: Garment) => scorer.piece(garment) + (bias?.(garment) ?? 0));
   const linksOf = memoize((a: Garment) => {
@@ -127,10 +127,18 @@ export const bestLook = (search: Search): Garment[] | null => {
     );
   if (beam.length === 0) beam = anyEnding(start);
 
-  beam = beam.map((draft) => ({ ...draft, rank: draft.points + scorer.whole(draft.look) }));
+  beam = leaders(
+    beam.map((draft) => ({ ...draft, rank: draft.points + scorer.whole(draft.look) })),
+    width,
+  );
+  const stages = [beam];
   for (const category of extras) {
     const floor = beam.length < width ? -Infinity : Math.min(...beam.map(({ rank }) => rank));
     beam = leaders([...beam, ...beam.flatMap((draft) => extend(draft, rails[category], optionsPerStep, floor))], width);
+    stages.push(beam);
   }
-  return beam[0]?.look ?? null;
+  return stages.map((drafts) => drafts.map(({ look }) => look));
 };
+
+/** The look with the highest score. Null only if the rules allow no look at all. */
+export const bestLook = (search: Search): Garment[] | null => leadingLooks(search).at(-1)?.[0] ?? null;

@@ -31,6 +31,8 @@ export type Setting = {
   /** Decides the season when the weather is unknown. The home city's by default. */
   lat?: number | null;
   style?: string | null;
+  /** Leaves out of the score what was worn lately. */
+  ignoresRotation?: boolean;
 };
 
 /** A request for looks. */

@@ -6,7 +6,8 @@ import { defineAiKind } from '../ai/kind.ts';
 import { aiSessions } from '../ai/tables.ts';
 import type { Db } from '../db/database.ts';
 import { ApiError } from '../http/errors.ts';
-import { assertCanDress, loadStylist, withWeather } from './wardrobe.ts';
+import { assertCanDress, loadStylist } from './wardrobe.ts';
+import { withWhereabouts } from './whereabouts.ts';
 
 /** The answers to this very request in the past hour: asking again means wanting something else. */
 const earlierLooks = async (db: Db, ownerId: string, input: OutfitInput): Promise<string[][]> => {
@@ -36,7 +37,7 @@ export const outfitKind = defineAiKind({
     const stylist = await loadStylist(context.db, ownerId);
     assertCanDress(stylist);
     const [brief, shown] = await Promise.all([
-      withWeather(context, stylist.profile, input),
+      withWhereabouts(context, ownerId, stylist, input),
       input.shown ?? earlierLooks(context.db, ownerId, input),
     ]);
     const looks = suggestLooks(stylist, { ...brief, shown });

@@ -1,0 +1,69 @@
+import { memoize } from 'es-toolkit';
+import { idsOf, isFinishing, type Garment } from '../garment.ts';
+import { leadingLooks, type Search } from '../search.ts';
+import { cheapest, repack, type Slot } from './repack.ts';
+import { Suitcase, type Leg, type Option } from './suitcase.ts';
+
+/** Events in the same setting share one `search`, and with it the work. */
+export type Engagement = { search: Search; leg: Leg; kept?: readonly Garment[] };
+
+/** A look is good when its clothes, coat and shoes score within this many points of the event's best. */
+export const goodWithin = 2;
+
+const lightCost = (shortfall: number): number =>
+  0.03 * shortfall + (shortfall > goodWithin ? 2 + 3 * (shortfall - goodWithin) : 0);
+
+/** The looks found so far for one setting. */
+type Rail = { options: Option[]; gather: (width: number, bias?: Search['bias']) => void };
+
+const railFor = (search: Search, suitcase: Suitcase, packLight: boolean): Rail => {
+  const pool = search.pool.filter((garment) => !isFinishing(garment));
+  const options: Option[] = [];
+  const known = new Set<string>();
+  let best: number | undefined;
+  const gather: Rail['gather'] = (width, bias) => {
+    const looks = [
+      ...new Set(leadingLooks({ ...search, pool, width, bias, extras: ['outerwear', 'top', 'outerwear'] }).flat()),
+    ];
+    best ??= Math.max(...looks.map(search.scorer.score));
+    for (const look of looks) {
+      const key = idsOf(look).sort().join();
+      if (known.has(key)) continue;
+      known.add(key);
+      const shortfall = best - search.scorer.score(look);
+      options.push(suitcase.optionOf(look, packLight ? lightCost(shortfall) : shortfall + lightCost(shortfall)));
+    }
+    options.sort((a, b) => a.cost - b.cost);
+  };
+  gather(64);
+  return { options, gather };
+};
+
+/**
+ * Clothes, coat and shoes for each event, solved together. Rounds alternate between asking the search for looks that
+ * use what is packed so far, and choosing among all the looks found.
+ */
+export const packFor = (events: Engagement[], packLight: boolean): (readonly Garment[] | undefined)[] => {
+  const suitcase = new Suitcase(packLight ? { packing: 1, rewearing: 0 } : { packing: 0, rewearing: 1.5 });
+  const railOf = memoize((search: Search) => railFor(search, suitcase, packLight));
+  for (const { kept, leg } of events) if (kept) suitcase.add(suitcase.optionOf(kept, 0), leg);
+
+  const slots = new Map<Engagement, Slot>();
+  for (const pull of [0.7, 1.2, 0.9]) {
+    for (const event of events.filter(({ kept }) => !kept)) {
+      const { leg } = event;
+      const { options, gather } = railOf(event.search);
+      const earlier = slots.get(event)?.chosen;
+      if (earlier) suitcase.remove(earlier, leg);
+      gather(16, (garment) => -pull * suitcase.itemCost(suitcase.itemOf(garment), leg));
+      const [first] = options;
+      if (!first) continue;
+      const chosen = cheapest(suitcase, { leg, options, chosen: first });
+      suitcase.add(chosen, leg);
+      slots.set(event, { leg, options, chosen });
+    }
+    // A step costs more on a long trip, where one piece also matters less.
+    repack(suitcase, [...slots.values()], Math.round(pull * Math.min(700, 10_000 / events.length)));
+  }
+  return events.map((event) => event.kept ?? slots.get(event)?.chosen.look);
+};

@@ -1,0 +1,39 @@
+import { and, eq, isNull } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
+import type { Stylist } from '@pleat/core/stylist/stylist';
+import type { Brief } from '@pleat/core/stylist/wardrobe';
+import { isDuring } from '@pleat/core/trips/days';
+import type { Context } from '../context.ts';
+import type { Db } from '../db/database.ts';
+import { allRecords, recordsWhere } from '../sync/read.ts';
+import { packingItems } from '../trips/tables.ts';
+import { eventsOf } from './trip.ts';
+import { withWeather } from './wardrobe.ts';
+
+/** The pieces of a trip's looks, and those that the member listed or ticked. */
+const suitcaseOf = async (db: Db, ownerId: string, stylist: Stylist, tripId: string): Promise<string[]> => {
+  const [events, items] = await Promise.all([
+    eventsOf(db, ownerId, tripId),
+    recordsWhere(db, 'packing', ownerId, and(eq(packingItems.tripId, tripId), isNull(packingItems.deletedAt))),
+  ]);
+  const eventIds = new Set(events.map(({ id }) => id));
+  return uniq([
+    ...stylist.calendar.flatMap(({ entry, plannedIds, usedIds }) =>
+      eventIds.has(entry.id) ? [...plannedIds, ...usedIds] : [],
+    ),
+    ...items.flatMap(({ pieceId, packed, manual }) => (pieceId && (packed || manual) ? pieceId : [])),
+  ]);
+};
+
+/** The brief for where the member is on its date: at home, or on a trip, with its weather and what they packed. */
+export const withWhereabouts = async <T extends Brief & { date: string; wholeCloset?: boolean }>(
+  context: Context,
+  ownerId: string,
+  stylist: Stylist,
+  brief: T,
+): Promise<T & Required<Pick<Brief, 'weather'>>> => {
+  const trip = (await allRecords(context.db, 'trip', ownerId)).find((dates) => isDuring(brief.date, dates));
+  if (!trip) return withWeather(context, stylist.profile, brief);
+  const packedIds = brief.wholeCloset ? [] : await suitcaseOf(context.db, ownerId, stylist, trip.id);
+  return withWeather(context, trip, { ...brief, lat: trip.lat, packedIds });
+};
