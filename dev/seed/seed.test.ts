@@ -1,4 +1,5 @@
 import { addDays, localDay } from '@pleat/core/dates';
+import { styleTags } from '@pleat/core/vocabulary/terms';
 import { users } from '@pleat/server/auth/tables';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTestServer, type TestServer } from '../../test/support/testServer.ts';
@@ -42,6 +43,13 @@ test.each(['womenswear', 'menswear'] as const)('the %s login is whole after an i
 
   const inLaundry = pieces.filter((piece) => piece.laundry !== 'clean');
   expect(Object.fromEntries(inLaundry.map((piece) => [piece.name, piece.laundry]))).toEqual(sample.laundry);
+});
+
+test('Explore has a look of every style, and the members follow someone', async () => {
+  const member = await server.signIn({ email: 'menswear@pleat.test' });
+  const { items } = (await member.get('/explore')).body;
+  expect(new Set(items.flatMap((look) => look.styleTags))).toEqual(new Set(styleTags));
+  expect((await member.get('/explore?feed=following')).body.items).toHaveLength(3);
 });
 
 test('the moderator login is a moderator', async () => {
