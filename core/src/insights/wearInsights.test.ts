@@ -26,7 +26,7 @@ const insights = wearInsights(
 
 test('each currency has its own total, and an unpriced piece is left out', () => {
   expect(insights.spending.map(({ currency, total, pieces }) => [currency, total, ids(pieces)])).toEqual([
-    ['EUR', '100.00', ['euro']],
+    ['EUR', '100', ['euro']],
     ['JPY', '5000', ['yen']],
   ]);
 });

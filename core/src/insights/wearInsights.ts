@@ -1,8 +1,7 @@
-import Big from 'big.js';
 import { countBy, groupBy, partition } from 'es-toolkit';
 import { orderPieces } from '../closet/order.ts';
 import { addDays } from '../dates.ts';
-import { currencyDigits } from '../money/currency.ts';
+import { totalOf } from '../money/total.ts';
 import type { Piece } from '../records/piece.ts';
 import { categories, colorNames, type Category, type ColorName } from '../vocabulary/terms.ts';
 
@@ -36,7 +35,7 @@ const spendingOn = (pieces: Piece[]): Spending[] =>
   )
     .map(([currency, priced]) => ({
       currency,
-      total: priced.reduce((sum, { price }) => sum.plus(price ?? 0), new Big(0)).toFixed(currencyDigits(currency)),
+      total: totalOf(priced.flatMap(({ price }) => price ?? [])),
       pieces: priced.sort((a, b) => roughCost(a) - roughCost(b)),
     }))
     .sort((a, b) => b.pieces.length - a.pieces.length);
