@@ -1,6 +1,6 @@
 import { isEqual, union } from 'es-toolkit';
 import { effectsOfEntry, effectsOfEvent, effectsOfTrip, settleTripEntry } from '../trips/effects.ts';
-import { isIncomplete, settleOutfit } from '../wear/incomplete.ts';
+import { isIncomplete, outdatesCovers, settleOutfit } from '../wear/incomplete.ts';
 import { outfitWornId, piecesAt, settleMark, wearsByPiece } from '../wear/marks.ts';
 import { affectsLaundry, withLaundrySetting, withWears } from '../wear/pieceWear.ts';
 import { type Edit, isLive, mergeDeletion, mergeEdit } from './merge.ts';
@@ -43,12 +43,17 @@ const rules: { [T in SyncedType]?: Rules<T> } = {
       return withWears(piece, wearsByPiece(records.all('plan', [piece.id]), [piece.id]).get(piece.id) ?? []);
     },
     effects: (records, before, piece) => {
-      if (!before || isLive(before) === isLive(piece)) return [];
+      if (!before) return [];
+      const outdated = outdatesCovers(before, piece);
+      if (!outdated && isLive(before) === isLive(piece)) return [];
       const pieceById = (id: string): RecordOf<'piece'> | undefined =>
         id === piece.id ? piece : records.get('piece', id);
       return [...records.all('outfit', [piece.id])]
         .filter((outfit) => outfit.items.some((item) => item.pieceId === piece.id))
-        .map((outfit) => ({ type: 'outfit', record: { ...outfit, incomplete: isIncomplete(outfit, pieceById) } }));
+        .map((outfit) => ({
+          type: 'outfit',
+          record: { ...outfit, incomplete: isIncomplete(outfit, pieceById), ...(outdated && { coverUrl: null }) },
+        }));
     },
   },
   outfit: {

@@ -72,6 +72,15 @@ test('a deleted piece flags its outfits until it comes back, and is not counted 
   expect(piece(top).wearCount).toBe(0);
 });
 
+test('a cover outlives a piece’s new name, but not its new picture', () => {
+  wardrobe.edit('outfit', outfit, { coverUrl: '/media/cover' });
+  wardrobe.edit('piece', top, { name: 'Blouse' });
+  wardrobe.edit('piece', dress, { imageUrl: '/media/new' });
+  expect(wardrobe.get('outfit', outfit).coverUrl).toBe('/media/cover');
+  wardrobe.edit('piece', top, { imageUrl: '/media/new' });
+  expect(wardrobe.get('outfit', outfit).coverUrl).toBeNull();
+});
+
 test('after any marks, changes, undos and replays, counts, dates and laundry equal the calendar', () => {
   fc.assert(
     fc.property(calendarSteps, fc.array(fc.nat()), (steps, replays) => {

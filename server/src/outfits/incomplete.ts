@@ -1,4 +1,4 @@
-import { and, eq, exists, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { PieceLookup } from '@pleat/core/wear/incomplete';
 import { pieces } from '../closet/tables.ts';
 import type { Tx } from '../db/database.ts';
@@ -14,9 +14,14 @@ export const lookUpPieces = async (tx: Tx, items: { pieceId: string }[]): Promis
   return (id) => rows.find((row) => row.id === id);
 };
 
+const holding = (tx: Tx, pieceId: string): SQL =>
+  inArray(
+    outfits.id,
+    tx.select({ id: outfitItems.outfitId }).from(outfitItems).where(eq(outfitItems.pieceId, pieceId)),
+  );
+
 /** `isIncomplete` as one statement, since a favourite pair of shoes can be in thousands of outfits. */
 export const flagOutfitsHolding = async ({ tx, version }: OwnerLock, pieceId: string): Promise<void> => {
-  const holders = tx.select({ id: outfitItems.outfitId }).from(outfitItems).where(eq(outfitItems.pieceId, pieceId));
   const deletedItems = tx
     .select({ id: pieces.id })
     .from(outfitItems)
@@ -25,5 +30,12 @@ export const flagOutfitsHolding = async ({ tx, version }: OwnerLock, pieceId: st
   await tx
     .update(outfits)
     .set({ incomplete: exists(deletedItems), version })
-    .where(inArray(outfits.id, holders));
+    .where(holding(tx, pieceId));
+};
+
+export const dropCoversShowing = async ({ tx, version }: OwnerLock, pieceId: string): Promise<void> => {
+  await tx
+    .update(outfits)
+    .set({ coverUrl: null, version })
+    .where(and(holding(tx, pieceId), isNotNull(outfits.coverUrl)));
 };

@@ -175,6 +175,16 @@ test('an outfit keeps its cover through a rename, and loses it when its pieces c
   expect((await ana.saveOutfit([pieces[0]], { id })).coverUrl).toBeNull();
 });
 
+test('a new photo of a piece drops the covers that show the old one, and no others', async () => {
+  const pieces = [await ana.savePiece(), await ana.savePiece()];
+  const holder = await ana.saveOutfit(pieces, { coverUrl: ana.shirt.imageUrl });
+  const other = await ana.saveOutfit([pieces[1]], { coverUrl: ana.shirt.imageUrl });
+  await ana.savePiece({ id: pieces[0].id, imageUrl: await ana.uploadPhoto() });
+  await ana.savePiece({ id: pieces[1].id, name: 'Blouse' });
+  expect(await ana.read(`/outfits/${holder.id}`)).toEqual({ ...holder, coverUrl: null });
+  expect(await ana.read(`/outfits/${other.id}`)).toEqual(other);
+});
+
 test('a copy of a public outfit with other shoes is private, and leaves the original alone', async () => {
   const [top, boots, sandals] = await Promise.all(
     ['top', 'shoes', 'shoes'].map((category) => ana.savePiece({ category })),
