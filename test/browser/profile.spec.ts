@@ -37,7 +37,14 @@ test('insights give cost per wear in each currency, offline, and never a mixed t
   await expect(page.getByRole('group', { name: 'Never worn' }).getByRole('link')).toHaveCount(2);
 });
 
-test('the style profile and settings are saved offline and reach the server', async ({ page, member, phone }) => {
+test('the style profile, settings and the phone’s time zone reach the server after time offline', async ({
+  page,
+  member,
+  phone,
+}) => {
+  const before = { homeCity: 'Apia', lat: -13.8, lon: -171.8, timeZone: 'Pacific/Apia' };
+  const saved = await member.put(`/profile/${member.user.id}`, { ...before, updatedAt: new Date().toISOString() });
+  expect(saved.body).toMatchObject(before);
   await page.goto('/settings');
   await page.getByRole('textbox', { name: 'Name' }).fill('Knitwear fan');
   await phone.goOffline();
@@ -49,6 +56,8 @@ test('the style profile and settings are saved offline and reach the server', as
   await phone.restart('/profile/style');
   await page.getByRole('checkbox', { name: 'Minimal' }).click();
   await page.getByRole('textbox', { name: 'Goals' }).fill('Wear more colour');
+  await button(page, 'Home city: Apia').click();
+  await button(page, 'Clear').click();
   await button(page, 'Save').click();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
   await phone.goOnline();
@@ -59,6 +68,9 @@ test('the style profile and settings are saved offline and reach the server', as
       temperatureUnit: 'F',
       styleTags: ['minimal'],
       goals: 'Wear more colour',
+      homeCity: null,
+      lat: null,
+      timeZone: await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone),
     });
 });
 

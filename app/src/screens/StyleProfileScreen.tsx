@@ -100,6 +100,7 @@ const StyleProfileScreen = (): ReactElement => {
         <PlaceSheet
           title={t('common:weather.homeCity')}
           onChange={({ label, lat, lon }) => change({ homeCity: label, lat, lon })}
+          onClear={draft.homeCity ? () => change({ homeCity: null, lat: null, lon: null }) : undefined}
           onClose={() => setChoosingCity(false)}
         />
       )}

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import TimeZoneFollower from '../components/profile/TimeZoneFollower.tsx';
 import AccountWait from '../components/sync/AccountWait.tsx';
 import ProfileGate from '../components/sync/ProfileGate.tsx';
 import { AccountContext } from '../hooks/useAccount.ts';
@@ -41,7 +42,10 @@ const AccountProvider = ({ userId, children }: Props): ReactElement => {
   }
   return (
     <AccountContext value={account}>
-      <ProfileGate>{children}</ProfileGate>
+      <ProfileGate>
+        <TimeZoneFollower />
+        {children}
+      </ProfileGate>
     </AccountContext>
   );
 };

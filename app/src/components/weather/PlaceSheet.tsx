@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '../../hooks/useApi.ts';
+import Button from '../common/Button.tsx';
 import EmptyState from '../common/EmptyState.tsx';
 import PickerList from '../common/PickerList.tsx';
 import QueryState from '../common/QueryState.tsx';
@@ -12,14 +13,14 @@ import Sheet from '../common/Sheet.tsx';
 
 export type ChosenPlace = Place & { label: string };
 
-type Props = { title: string; onChange: (place: ChosenPlace) => unknown; onClose: () => void };
+type Props = { title: string; onChange: (place: ChosenPlace) => unknown; onClear?: () => unknown; onClose: () => void };
 
 const labelled = (place: Place): ChosenPlace => ({
   ...place,
   label: compact([place.name, place.region, place.country]).join(', '),
 });
 
-const PlaceSheet = ({ title, onChange, onClose }: Props): ReactElement => {
+const PlaceSheet = ({ title, onChange, onClear, onClose }: Props): ReactElement => {
   const { t } = useTranslation();
   const api = useApi();
   const [search, setSearch] = useState('');
@@ -38,8 +39,18 @@ const PlaceSheet = ({ title, onChange, onClose }: Props): ReactElement => {
     if (place) onChange(place);
   };
 
+  const clear = (): void => {
+    onClose();
+    onClear?.();
+  };
+
   return (
-    <Sheet tall title={title} onClose={onClose}>
+    <Sheet
+      tall
+      title={title}
+      onClose={onClose}
+      footer={onClear && !searching && <Button kind="secondary" label={t('clear')} onPress={clear} />}
+    >
       <SearchField autoFocus label={t('places.search')} value={search} onChange={setSearch} />
       {searching ? (
         <QueryState query={query}>

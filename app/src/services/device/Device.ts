@@ -74,7 +74,7 @@ export interface Push {
 
 export interface LocaleHints {
   currency: string | null;
-  timeZone: string;
+  timeZone: string | null;
   temperatureUnit: 'C' | 'F';
   /** 0 is Sunday. */
   weekStart: number;

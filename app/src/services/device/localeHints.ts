@@ -9,7 +9,7 @@ export const localeHints = (): LocaleHints => {
   return {
     currency: currencyCode && isCurrency(currencyCode) ? currencyCode : null,
     // A phone may name its zone "GMT+1", which the server would refuse.
-    timeZone: timeZone && isTimeZone(timeZone) ? timeZone : 'UTC',
+    timeZone: timeZone && isTimeZone(timeZone) ? timeZone : null,
     temperatureUnit: temperatureUnit === 'fahrenheit' ? 'F' : 'C',
     weekStart: (firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
   };
