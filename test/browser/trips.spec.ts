@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { lisbon, tripClient } from '../support/tripClient.ts';
 import { dayCell, giveOutfit, spoken, storedPlan } from './harness/calendar.ts';
-import { button, tile } from './harness/closet.ts';
+import { button, givePieces, tile } from './harness/closet.ts';
 import { expect, test } from './harness/fixtures.ts';
 
 const tab = (page, name) => page.getByRole('tab', { name });
@@ -11,6 +11,50 @@ const chooseDay = async (page, row, day) => {
 };
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2026-01-10T12:00:00'));
+
+test('Acceptance 7: a styled trip of three events gives three calendar entries and a list of distinct pieces', async ({ page, member }) => {
+  await givePieces(member, [
+    ...['White sweater', 'Navy sweater', 'Grey sweater', 'Red sweater'].map((name) => ({ name })),
+    ...['Blue jeans', 'Black jeans'].map((name) => ({ name, category: 'bottom' })),
+    { name: 'Black ankle boots', category: 'shoes' },
+  ]);
+  const days = ['2026-01-11', '2026-01-12', '2026-01-13'];
+  await page.goto('/calendar');
+  await tab(page, 'Trips').click();
+  await button(page, 'New trip').click();
+  await button(page, /^Destination/).click();
+  await page.getByRole('searchbox').fill('lisbon');
+  await page.getByText('Lisbon, Portugal').click();
+  await button(page, 'Create trip').click();
+  await button(page, 'Add event').click();
+  await page.getByLabel('What’s on').fill('Castle');
+  await button(page, 'Save').click();
+  await button(page, 'Fill empty days').click();
+
+  await button(page, 'Style my trip').click();
+  await button(page, 'Get looks').click();
+  await expect(page.getByText(/3 looks from \d pieces/)).toBeVisible();
+  await button(page, 'Approve').click();
+  await expect(button(page, 'Approved')).toBeDisabled();
+  await button(page, 'Redo').click();
+  await expect(button(page, 'Approved')).toHaveCount(0);
+  await button(page, 'Approve all').click();
+
+  await expect.poll(() => storedPlan(member)).toMatchObject(days.map((date) => ({ date, status: 'planned' })));
+  await expect(async () => {
+    const [trip] = (await member.get('/trips')).body.items;
+    const events = (await member.get(`/trips/${trip.id}/events`)).body.items;
+    expect(events).toMatchObject(days.map(() => ({ approved: true })));
+    const outfits = await Promise.all(events.map(({ outfitId }) => member.get(`/outfits/${outfitId}`)));
+    const pieceIds = new Set(outfits.flatMap(({ body }) => body.items.map(({ pieceId }) => pieceId)));
+    await tab(page, 'Packing').click();
+    expect(await page.getByRole('checkbox').count()).toBe(pieceIds.size);
+  }).toPass();
+
+  await button(page, 'Back').click();
+  await tab(page, 'Month').click();
+  for (const day of days) await expect(dayCell(page, day)).toHaveAccessibleName(/Trip: Lisbon; Casual, Planned/);
+});
 
 test('a trip is planned and packed offline, and the calendar follows its dates', async ({ page, member, phone }) => {
   await giveOutfit(member);

@@ -1,6 +1,7 @@
 import { limits } from '@pleat/core/limits';
 import type { Trip, TripEvent } from '@pleat/core/records/trip';
 import { daysOf } from '@pleat/core/trips/days';
+import { useNavigation } from '@react-navigation/native';
 import { difference } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +14,7 @@ import DayThumbnail from '../calendar/DayThumbnail.tsx';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import EmptyState from '../common/EmptyState.tsx';
+import FloatingBar from '../common/FloatingBar.tsx';
 import IconButton from '../common/IconButton.tsx';
 import DaySheet from '../plan/DaySheet.tsx';
 import LookPicker from '../plan/LookPicker.tsx';
@@ -24,6 +26,7 @@ type Props = { trip: Trip; events: DressedEvent[] };
 
 const EventsPage = ({ trip, events }: Props): ReactElement => {
   const { t } = useTranslation('trips');
+  const navigation = useNavigation();
   const { batch } = useEdits();
   const { newId } = useDevice();
   const nameOf = useLookName();
@@ -84,6 +87,7 @@ const EventsPage = ({ trip, events }: Props): ReactElement => {
           </>
         }
       />
+{events.length > 0 && <FloatingBar><Button icon="creation" label={t('style.title')} onPress={() => navigation.navigate('StyleTrip', { id: trip.id })} /></FloatingBar>}
       {editing && (
         <EventSheet
           trip={trip}

@@ -14,11 +14,12 @@ type Props<Event> = {
   trip: TripFields;
   events: Event[];
   renderEvent: (event: Event) => ReactNode;
+  header?: ReactNode;
   footer?: ReactNode;
 };
 
 /** A trip's events under their days. */
-const Itinerary = <Event extends SharedEvent>({ trip, events, renderEvent, footer }: Props<Event>): ReactElement => {
+const Itinerary = <Event extends SharedEvent>({ trip, events, renderEvent, header, footer }: Props<Event>): ReactElement => {
   const dayLabel = useDayLabel();
   const nextDay = nearestDayOf(trip, useToday());
   return (
@@ -27,7 +28,7 @@ const Itinerary = <Event extends SharedEvent>({ trip, events, renderEvent, foote
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={<WeatherLine place={trip} name={dayLabel(nextDay)} date={nextDay} />}
+      ListHeaderComponent={<>{header}<WeatherLine place={trip} name={dayLabel(nextDay)} date={nextDay} /></>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       renderItem={({ item, index }) => (
         <View style={styles.event}>

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
 import type { Packing } from '../../hooks/usePacking.ts';
 import { useRecordMap } from '../../hooks/useRecords.ts';
-import { useTerms } from '../../hooks/useTerms.ts';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import EmptyState from '../common/EmptyState.tsx';
@@ -22,20 +21,16 @@ import PackingRow from './PackingRow.tsx';
 type Props = { packing: Packing };
 
 const PackingPage = ({ packing }: Props): ReactElement => {
-  const { t } = useTranslation('trips');
+  const { t } = useTranslation(['trips', 'terms']);
   const navigation = useNavigation();
   const closet = useRecordMap('piece');
-  const { categories } = useTerms();
   const [typed, setTyped] = useState('');
   const [choosing, setChoosing] = useState(false);
   const { lines } = packing;
   const label = typed.trim();
   const packed = lines.filter((line) => line.packed).length;
   const toWash = lines.filter(needsWashing).length;
-  const groups = groupBy(
-    lines,
-    ({ piece }) => categories.find(({ value }) => value === piece?.category)?.label ?? t('packing.things'),
-  );
+  const groups = groupBy(lines, ({ piece }) => (piece ? t(`terms:categories.${piece.category}`) : t('packing.things')));
   useLeaveGuard(label !== '');
 
   const addThing = async (): Promise<void> => {
