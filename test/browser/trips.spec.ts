@@ -12,7 +12,10 @@ const chooseDay = async (page, row, day) => {
 
 test.beforeEach(({ page }) => page.clock.setSystemTime('2026-01-10T12:00:00'));
 
-test('Acceptance 7: a styled trip of three events gives three calendar entries and a list of distinct pieces', async ({ page, member }) => {
+test('Acceptance 7: a styled trip of three events gives three calendar entries and a list of distinct pieces', async ({
+  page,
+  member,
+}) => {
   await givePieces(member, [
     ...['White sweater', 'Navy sweater', 'Grey sweater', 'Red sweater'].map((name) => ({ name })),
     ...['Blue jeans', 'Black jeans'].map((name) => ({ name, category: 'bottom' })),

@@ -13,7 +13,10 @@ import { useAiRequest, type AiRequest } from './useAiRequest.ts';
 import { useStylist } from './useStylist.ts';
 import { useTripEvents, type DressedEvent } from './useTripEvents.ts';
 
-export type TripWish = Pick<TripInput, 'washDate' | 'maxShoes' | 'conditions'> & { packLight: boolean; restyle: boolean };
+export type TripWish = Pick<TripInput, 'washDate' | 'maxShoes' | 'conditions'> & {
+  packLight: boolean;
+  restyle: boolean;
+};
 
 export type Proposal = { event: DressedEvent; look: Look; approved: boolean; weather: Brief['weather'] };
 
@@ -58,7 +61,9 @@ export const useTripStyling = (trip: Trip): TripStyling => {
     notes: answer?.notes ?? [],
     changeWish: (changes) => setWish({ ...wish, ...changes }),
     generate: () => {
-      const kept = events.flatMap(({ id, look }) => (look?.pieceIds.length ? [{ eventId: id, pieceIds: look.pieceIds }] : []));
+      const kept = events.flatMap(({ id, look }) =>
+        look?.pieceIds.length ? [{ eventId: id, pieceIds: look.pieceIds }] : [],
+      );
       return request.ask({ ...options, kept: restyle ? [] : kept });
     },
     briefFor: (proposal) => ({
@@ -78,7 +83,10 @@ export const useTripStyling = (trip: Trip): TripStyling => {
     redo: (proposal) => {
       const seen = [...shown, proposal.look.pieceIds];
       const kept = besides(proposal).map(({ event, look }) => ({ eventId: event.id, pieceIds: look.pieceIds }));
-      const itinerary = { lat: trip.lat, events: proposals.map(({ event, weather }) => ({ ...event, weather: weather ?? null })) };
+      const itinerary = {
+        lat: trip.lat,
+        events: proposals.map(({ event, weather }) => ({ ...event, weather: weather ?? null })),
+      };
       const next = styleTrip(stylist, itinerary, { ...options, kept, shown: seen });
       const look = next.events.find(({ eventId }) => eventId === proposal.event.id)?.look;
       if (!look || lookKey(look.pieceIds) === lookKey(proposal.look.pieceIds)) toast(t('style.noOther'));

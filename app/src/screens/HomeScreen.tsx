@@ -14,13 +14,12 @@ import TodayLook from '../components/home/TodayLook.tsx';
 import ToolCards from '../components/home/ToolCards.tsx';
 import DaySheet from '../components/plan/DaySheet.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
-import HomeWeather from '../components/weather/HomeWeather.tsx';
+import DayWeather from '../components/weather/DayWeather.tsx';
 import { useCalendar } from '../hooks/useCalendar.ts';
 import { useChecklist } from '../hooks/useChecklist.ts';
 import { useFirstPullDone } from '../hooks/useSyncStatus.ts';
 import { useToday } from '../hooks/useToday.ts';
 import TripDayCard from '../components/trips/TripDayCard.tsx';
-import WeatherLine from '../components/weather/WeatherLine.tsx';
 import { useTripOn } from '../hooks/useTripOn.ts';
 
 const HomeScreen = (): ReactElement => {
@@ -45,7 +44,7 @@ const HomeScreen = (): ReactElement => {
         <ChecklistPage checklist={checklist} onDismiss={checklist.dismiss} />
       ) : (
         <ScrollPage>
-          {trip ? <WeatherLine place={trip} name={trip.destination} date={today} /> : <HomeWeather date={today} />}
+          <DayWeather date={today} />
           {trip && <TripDayCard trip={trip} day={today} />}
           {looks.map((look) => (
             <TodayLook key={look.entry.id} look={look} onOpen={() => setOpenDay(today)} />

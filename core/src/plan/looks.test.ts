@@ -16,7 +16,7 @@ const setUp = () => {
         .filter(isLive)
         .map((record) => [record.id, record]),
     );
-  const lookOf = (id) => dayLookOf(wardrobe.get('plan', id), { outfits: live('outfit'), pieces: live('piece') }, today);
+  const lookOf = (id, trip?) => dayLookOf(wardrobe.get('plan', id), { outfits: live('outfit'), pieces: live('piece') }, today, trip);
   return { ...wardrobe, shirt, shoes, outfitId, lookOf };
 };
 
@@ -26,7 +26,7 @@ test.each([{ laundry: 'dirty' }, { laundry: 'in_wash' }, { archived: true }, nul
     const { plan, edit, remove, shirt, outfitId, lookOf } = setUp();
     const ahead = [today, '2026-02-01'].map((date) => plan({ outfitId, date }));
     const others = [plan({ outfitId, date: '2025-12-31' }), plan({ outfitId, status: 'skipped' })];
-    expect(ahead.map(lookOf).some((look) => look.needsRepair)).toBe(false);
+    expect(ahead.some((id) => lookOf(id).needsRepair)).toBe(false);
 
     if (state) edit('piece', shirt, state);
     else remove('piece', shirt);
@@ -40,6 +40,14 @@ test('a piece worn this morning can stay on tonight, but not tomorrow', () => {
   plan({ outfitId, status: 'worn' });
   expect(lookOf(plan({ outfitId })).blockedIds).toEqual([]);
   expect(lookOf(plan({ outfitId, date: '2026-01-02' })).blockedIds).toEqual([shirt]);
+});
+
+test('clothes worn on a trip can be worn again on it, but those worn before it need a wash', () => {
+  const { plan, shirt, outfitId, lookOf } = setUp();
+  plan({ outfitId, status: 'worn' });
+  const later = plan({ outfitId, date: '2026-01-03' });
+  expect(lookOf(later, { startDate: today, endDate: '2026-01-05' }).blockedIds).toEqual([]);
+  expect(lookOf(later, { startDate: '2026-01-02', endDate: '2026-01-05' }).blockedIds).toEqual([shirt]);
 });
 
 test('a worn day keeps its pieces when the outfit is edited, and a plan follows the edit', () => {

@@ -3,6 +3,7 @@ import type { Outfit } from '../records/outfit.ts';
 import type { Piece } from '../records/piece.ts';
 import type { PlanEntry } from '../records/planEntry.ts';
 import { isInCloset, isWearable } from '../stylist/rules.ts';
+import type { TripDates } from '../trips/days.ts';
 import { countsAsWear, outfitWornId } from '../wear/marks.ts';
 
 /** The records that are not deleted, by id. */
@@ -20,9 +21,9 @@ export type DayLook = {
   needsRepair: boolean;
 };
 
-/** Jeans that were worn to work can stay on for dinner. */
-const canWearOn = (date: string, piece: Piece | undefined): boolean =>
-  !!piece && (isWearable(piece) || (isInCloset(piece) && piece.laundry === 'dirty' && piece.lastWornOn === date));
+/** A piece that is dirty from being worn since `since` may go on again, as jeans worn to work stay on for dinner. */
+const canWear = (piece: Piece | undefined, since: string): boolean =>
+  !!piece && (isWearable(piece) || (isInCloset(piece) && piece.laundry === 'dirty' && (piece.lastWornOn ?? '') >= since));
 
 export const shownOutfitId = (entry: PlanEntry): string | null =>
   countsAsWear(entry.status) ? outfitWornId(entry) : entry.outfitId;
@@ -34,9 +35,10 @@ export const lookOf = (entry: PlanEntry, saved: Outfit | undefined): Pick<DayLoo
   return { pieceIds, outfit: saved && holdsExactly(saved, pieceIds) ? saved : undefined };
 };
 
-export const dayLookOf = (entry: PlanEntry, { outfits, pieces }: Closet, today: string): DayLook => {
+/** A trip's looks share clothes by design, so what was worn earlier on `trip` stands in no look's way. */
+export const dayLookOf = (entry: PlanEntry, { outfits, pieces }: Closet, today: string, trip?: TripDates): DayLook => {
   const look = lookOf(entry, outfits.get(shownOutfitId(entry) ?? ''));
   const ahead = entry.status === 'planned' && entry.date >= today;
-  const blockedIds = ahead ? look.pieceIds.filter((id) => !canWearOn(entry.date, pieces.get(id))) : [];
+  const blockedIds = ahead ? look.pieceIds.filter((id) => !canWear(pieces.get(id), trip?.startDate ?? entry.date)) : [];
   return { ...look, entry, blockedIds, needsRepair: blockedIds.length > 0 || (ahead && look.pieceIds.length === 0) };
 };

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { startTestServer } from '../../../test/support/testServer.ts';
 import { lisbon, tripClient } from '../../../test/support/tripClient.ts';
+import { outfits } from '../outfits/tables.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -81,6 +83,14 @@ test('a cover is drawn once, follows the look, and is withdrawn with it', async 
 
   await owner.delete(`/plan/${id}`);
   expect([await cover(), (await member.get(second)).status]).toEqual([null, 404]);
+});
+
+test('a look that a moderator hid is no longer shown to companions', async () => {
+  const member = await memberAfter([invite, join]);
+  const { coverUrl } = (await member.get(coverPath)).body;
+  await server.db.update(outfits).set({ hiddenAt: new Date().toISOString() }).where(eq(outfits.id, outfit.id));
+  expect((await member.get(coverUrl)).status).toBe(404);
+  expect((await member.get(coverPath)).body).toEqual({ coverUrl: null });
 });
 
 test('deleting a trip ends it for its companions, even if an edit brings it back', async () => {

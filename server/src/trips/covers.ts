@@ -10,6 +10,7 @@ import type { Db } from '../db/database.ts';
 import { takeTurn } from '../db/locks.ts';
 import { notFound } from '../http/errors.ts';
 import { freezeCover } from '../outfits/frozenCover.ts';
+import { outfits } from '../outfits/tables.ts';
 import { findRecord, recordsWhere } from '../sync/read.ts';
 import { accompaniedBy, hostSeenBy } from './access.ts';
 import { tripCovers, tripEvents, trips } from './tables.ts';
@@ -28,7 +29,12 @@ export const eventCover = async (
   if (!entry) return { coverUrl: null };
 
   const outfitId = shownOutfitId(entry);
-  const { pieceIds, outfit } = lookOf(entry, outfitId ? await findRecord(db, 'outfit', ownerId, outfitId) : undefined);
+  const saved = outfitId ? await findRecord(db, 'outfit', ownerId, outfitId) : undefined;
+  if (saved?.hiddenAt) {
+ await db.delete(tripCovers).where(eq(tripCovers.eventId, eventId));
+ return { coverUrl: null };
+}
+  const { pieceIds, outfit } = lookOf(entry, saved);
   const owned = await recordsWhere(db, 'piece', ownerId, and(inArray(pieces.id, pieceIds), isNull(pieces.deletedAt)));
   const shown = pieceIds.flatMap((id) => owned.find((piece) => piece.id === id && pictureForOthers(piece)) ?? []);
   if (shown.length === 0) return { coverUrl: null };
@@ -56,11 +62,12 @@ export const showsCover = async (db: Db, viewerId: string, url: string): Promise
     .from(tripCovers)
     .innerJoin(tripEvents, eq(tripEvents.id, tripCovers.eventId))
     .innerJoin(trips, eq(trips.id, tripEvents.tripId))
+    .leftJoin(outfits, eq(outfits.id, tripEvents.outfitId))
     .where(
       and(
         eq(tripCovers.coverUrl, url),
         eq(tripEvents.approved, true),
-        isNull(tripEvents.deletedAt),
+        isNull(tripEvents.deletedAt), isNull(outfits.hiddenAt),
         accompaniedBy(viewerId),
       ),
     );

@@ -6,19 +6,22 @@ import { View } from 'react-native';
 import { useRecord } from '../../hooks/useRecords.ts';
 import { useTerms } from '../../hooks/useTerms.ts';
 import { useToday } from '../../hooks/useToday.ts';
+import { useTripOn } from '../../hooks/useTripOn.ts';
 import ClosetTray from '../closet/ClosetTray.tsx';
 import Button from '../common/Button.tsx';
 import ChipGroup from '../common/ChipGroup.tsx';
 import DateRow from '../common/DateRow.tsx';
 import DetailRow from '../common/DetailRow.tsx';
-import HomeWeather from '../weather/HomeWeather.tsx';
+import SwitchRow from '../common/SwitchRow.tsx';
+import DayWeather from '../weather/DayWeather.tsx';
 
 type Props = { wish: OutfitInput; onChange: (changes: Partial<OutfitInput>) => void };
 
 const OutfitWishForm = ({ wish, onChange }: Props): ReactElement => {
-  const { t } = useTranslation(['stylist', 'common']);
+  const { t } = useTranslation(['stylist', 'common', 'trips']);
   const terms = useTerms();
   const today = useToday();
+  const trip = useTripOn()(wish.date);
   const pinned = useRecord('piece', wish.pinnedIds?.[0] ?? null);
   const [choosing, setChoosing] = useState(false);
 
@@ -51,7 +54,8 @@ const OutfitWishForm = ({ wish, onChange }: Props): ReactElement => {
         />
         <DateRow label={t('wish.date')} value={wish.date} min={today} onChange={(date) => onChange({ date })} />
       </View>
-      <HomeWeather date={wish.date} />
+{trip && <SwitchRow label={t('trips:style.fromSuitcase')} hint={t('trips:style.fromSuitcaseHint', { name: trip.name })} value={!wish.wholeCloset} onChange={(packed) => onChange({ wholeCloset: !packed })} />}
+<DayWeather date={wish.date} />
       <ChipGroup
         label={t('wish.conditions')}
         options={conditions.map((value) => ({ value, label: t(`conditions.${value}`) }))}

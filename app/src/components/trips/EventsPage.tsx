@@ -87,7 +87,15 @@ const EventsPage = ({ trip, events }: Props): ReactElement => {
           </>
         }
       />
-{events.length > 0 && <FloatingBar><Button icon="creation" label={t('style.title')} onPress={() => navigation.navigate('StyleTrip', { id: trip.id })} /></FloatingBar>}
+      {events.length > 0 && (
+        <FloatingBar>
+          <Button
+            icon="creation"
+            label={t('style.title')}
+            onPress={() => navigation.navigate('StyleTrip', { id: trip.id })}
+          />
+        </FloatingBar>
+      )}
       {editing && (
         <EventSheet
           trip={trip}

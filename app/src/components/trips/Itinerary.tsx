@@ -19,7 +19,13 @@ type Props<Event> = {
 };
 
 /** A trip's events under their days. */
-const Itinerary = <Event extends SharedEvent>({ trip, events, renderEvent, header, footer }: Props<Event>): ReactElement => {
+const Itinerary = <Event extends SharedEvent>({
+  trip,
+  events,
+  renderEvent,
+  header,
+  footer,
+}: Props<Event>): ReactElement => {
   const dayLabel = useDayLabel();
   const nextDay = nearestDayOf(trip, useToday());
   return (
@@ -28,7 +34,12 @@ const Itinerary = <Event extends SharedEvent>({ trip, events, renderEvent, heade
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={<>{header}<WeatherLine place={trip} name={dayLabel(nextDay)} date={nextDay} /></>}
+      ListHeaderComponent={
+        <>
+          {header}
+          <WeatherLine place={trip} name={dayLabel(nextDay)} date={nextDay} />
+        </>
+      }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       renderItem={({ item, index }) => (
         <View style={styles.event}>

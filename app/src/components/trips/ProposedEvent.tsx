@@ -32,11 +32,20 @@ const ProposedEvent = ({ proposal, styling, onApprove }: Props): ReactElement =>
       <ButtonRow>
         <Button kind="secondary" label={t('style.redo')} onPress={() => styling.redo(proposal)} />
         <Button kind="secondary" label={t('style.swap')} onPress={() => setSwapping(true)} />
-        <Button kind="secondary" label={t(approved ? 'style.approved' : 'style.approve')} disabled={approved} onPress={onApprove} />
+        <Button
+          kind="secondary"
+          label={t(approved ? 'style.approved' : 'style.approve')}
+          disabled={approved}
+          onPress={onApprove}
+        />
       </ButtonRow>
       {swapping && (
         <Sheet title={event.title} onClose={() => setSwapping(false)}>
-          <LookDetails look={look} brief={styling.briefFor(proposal)} onChange={(swapped) => styling.change(proposal, swapped)} />
+          <LookDetails
+            look={look}
+            brief={styling.briefFor(proposal)}
+            onChange={(swapped) => styling.change(proposal, swapped)}
+          />
         </Sheet>
       )}
     </>

@@ -44,7 +44,11 @@ const TripProposals = ({ trip, styling }: Props): ReactElement => {
             {notes.map((note) => (
               <Notice key={note} inline message={note} />
             ))}
-            <DetailRow label={t('style.options')} value={wish.packLight ? t('style.packLight') : undefined} onPress={request.reset} />
+            <DetailRow
+              label={t('style.options')}
+              value={wish.packLight ? t('style.packLight') : undefined}
+              onPress={request.reset}
+            />
           </View>
         }
         renderEvent={(event) => {

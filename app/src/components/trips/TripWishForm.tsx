@@ -28,15 +28,28 @@ const TripWishForm = ({ trip, styling: { events, wish, changeWish, request, gene
       <ScrollPage>
         <AiStatus request={request} />
         <AppText tone="secondary">{t('style.intro', { count: events.length, destination: trip.destination })}</AppText>
-        <SwitchRow label={t('style.packLight')} hint={t('style.packLightHint')} value={wish.packLight} onChange={(packLight) => changeWish({ packLight })} />
+        <SwitchRow
+          label={t('style.packLight')}
+          hint={t('style.packLightHint')}
+          value={wish.packLight}
+          onChange={(packLight) => changeWish({ packLight })}
+        />
         {events.some(({ look }) => look) && (
-          <SwitchRow label={t('style.restyle')} hint={t('style.restyleHint')} value={wish.restyle} onChange={(restyle) => changeWish({ restyle })} />
+          <SwitchRow
+            label={t('style.restyle')}
+            hint={t('style.restyleHint')}
+            value={wish.restyle}
+            onChange={(restyle) => changeWish({ restyle })}
+          />
         )}
         <View>
           {washDays.length > 0 && (
             <ChoiceRow
               label={t('style.washDay')}
-              options={[{ value: '', label: t('style.noWash') }, ...washDays.map((value) => ({ value, label: dayLabel(value) }))]}
+              options={[
+                { value: '', label: t('style.noWash') },
+                ...washDays.map((value) => ({ value, label: dayLabel(value) })),
+              ]}
               value={wish.washDate ?? ''}
               onChange={(day) => changeWish({ washDate: day || null })}
             />
@@ -49,7 +62,10 @@ const TripWishForm = ({ trip, styling: { events, wish, changeWish, request, gene
           />
           <ChoiceRow
             label={t('style.conditions')}
-            options={[{ value: 'season' as const, label: t('style.bySeason') }, ...conditions.map((value) => ({ value, label: t(`stylist:conditions.${value}`) }))]}
+            options={[
+              { value: 'season' as const, label: t('style.bySeason') },
+              ...conditions.map((value) => ({ value, label: t(`stylist:conditions.${value}`) })),
+            ]}
             value={wish.conditions ?? 'season'}
             onChange={(chosen) => changeWish({ conditions: chosen === 'season' ? null : chosen })}
           />
