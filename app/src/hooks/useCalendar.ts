@@ -14,5 +14,7 @@ export const useCalendar = (): ((day: string) => DayLook[]) => {
   const tripOn = useTripOn();
   const byDay = useMemo(() => groupBy(entries, ({ date }) => date), [entries]);
   return (day) =>
-    sortBy(byDay[day] ?? [], ['createdAt', 'id']).map((entry) => dayLookOf(entry, { outfits, pieces }, today, tripOn(day)));
+    sortBy(byDay[day] ?? [], ['createdAt', 'id']).map((entry) =>
+      dayLookOf(entry, { outfits, pieces }, today, tripOn(day)),
+    );
 };

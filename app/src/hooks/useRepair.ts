@@ -24,8 +24,14 @@ export const useRepair = ({ entry }: DayLook): Repair | null => {
   return useMemo(() => {
     const leftAtHome = (): string[] => {
       if (!trip || trip.startDate >= today) return [];
-      const looks = stylist.calendar.filter((day) => events.get(day.entry.id)?.tripId === trip.id).map(({ plannedIds }) => plannedIds);
-      const list = packingList(looks, items.filter(({ tripId }) => tripId === trip.id), closet);
+      const looks = stylist.calendar
+        .filter((day) => events.get(day.entry.id)?.tripId === trip.id)
+        .map(({ plannedIds }) => plannedIds);
+      const list = packingList(
+        looks,
+        items.filter(({ tripId }) => tripId === trip.id),
+        closet,
+      );
       const packed = new Set(list.flatMap(({ piece }) => piece?.id ?? []));
       return packed.size > 0 ? [...closet.keys()].filter((id) => !packed.has(id)) : [];
     };

@@ -16,7 +16,8 @@ const setUp = () => {
         .filter(isLive)
         .map((record) => [record.id, record]),
     );
-  const lookOf = (id, trip?) => dayLookOf(wardrobe.get('plan', id), { outfits: live('outfit'), pieces: live('piece') }, today, trip);
+  const lookOf = (id, trip?) =>
+    dayLookOf(wardrobe.get('plan', id), { outfits: live('outfit'), pieces: live('piece') }, today, trip);
   return { ...wardrobe, shirt, shoes, outfitId, lookOf };
 };
 

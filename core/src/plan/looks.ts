@@ -23,7 +23,8 @@ export type DayLook = {
 
 /** A piece that is dirty from being worn since `since` may go on again, as jeans worn to work stay on for dinner. */
 const canWear = (piece: Piece | undefined, since: string): boolean =>
-  !!piece && (isWearable(piece) || (isInCloset(piece) && piece.laundry === 'dirty' && (piece.lastWornOn ?? '') >= since));
+  !!piece &&
+  (isWearable(piece) || (isInCloset(piece) && piece.laundry === 'dirty' && (piece.lastWornOn ?? '') >= since));
 
 export const shownOutfitId = (entry: PlanEntry): string | null =>
   countsAsWear(entry.status) ? outfitWornId(entry) : entry.outfitId;

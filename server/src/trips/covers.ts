@@ -31,9 +31,9 @@ export const eventCover = async (
   const outfitId = shownOutfitId(entry);
   const saved = outfitId ? await findRecord(db, 'outfit', ownerId, outfitId) : undefined;
   if (saved?.hiddenAt) {
- await db.delete(tripCovers).where(eq(tripCovers.eventId, eventId));
- return { coverUrl: null };
-}
+    await db.delete(tripCovers).where(eq(tripCovers.eventId, eventId));
+    return { coverUrl: null };
+  }
   const { pieceIds, outfit } = lookOf(entry, saved);
   const owned = await recordsWhere(db, 'piece', ownerId, and(inArray(pieces.id, pieceIds), isNull(pieces.deletedAt)));
   const shown = pieceIds.flatMap((id) => owned.find((piece) => piece.id === id && pictureForOthers(piece)) ?? []);
@@ -67,7 +67,8 @@ export const showsCover = async (db: Db, viewerId: string, url: string): Promise
       and(
         eq(tripCovers.coverUrl, url),
         eq(tripEvents.approved, true),
-        isNull(tripEvents.deletedAt), isNull(outfits.hiddenAt),
+        isNull(tripEvents.deletedAt),
+        isNull(outfits.hiddenAt),
         accompaniedBy(viewerId),
       ),
     );

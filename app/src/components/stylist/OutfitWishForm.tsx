@@ -54,8 +54,15 @@ const OutfitWishForm = ({ wish, onChange }: Props): ReactElement => {
         />
         <DateRow label={t('wish.date')} value={wish.date} min={today} onChange={(date) => onChange({ date })} />
       </View>
-{trip && <SwitchRow label={t('trips:style.fromSuitcase')} hint={t('trips:style.fromSuitcaseHint', { name: trip.name })} value={!wish.wholeCloset} onChange={(packed) => onChange({ wholeCloset: !packed })} />}
-<DayWeather date={wish.date} />
+      {trip && (
+        <SwitchRow
+          label={t('trips:style.fromSuitcase')}
+          hint={t('trips:style.fromSuitcaseHint', { name: trip.name })}
+          value={!wish.wholeCloset}
+          onChange={(packed) => onChange({ wholeCloset: !packed })}
+        />
+      )}
+      <DayWeather date={wish.date} />
       <ChipGroup
         label={t('wish.conditions')}
         options={conditions.map((value) => ({ value, label: t(`conditions.${value}`) }))}
