@@ -37,6 +37,7 @@ test('Acceptance 7: a styled trip of three events gives three calendar entries a
   await button(page, 'Style my trip').click();
   await button(page, 'Get looks').click();
   await expect(page.getByText(/3 looks from \d pieces/)).toBeVisible();
+  await expect(page.getByText('Redo')).toHaveCount(3);
   await button(page, 'Approve').click();
   await expect(button(page, 'Approved')).toBeDisabled();
   await button(page, 'Redo').click();
@@ -70,6 +71,7 @@ test('a trip is planned and packed offline, and the calendar follows its dates',
   await phone.goOffline();
 
   await button(page, 'Fill empty days').click();
+  await expect(page.getByText('Choose a look')).toHaveCount(3);
   await button(page, /Choose a look/).click();
   await button(page, /A saved outfit/).click();
   await tile(page, 'Office').click();
