@@ -1,7 +1,7 @@
 import type { Conversation, Message } from '@pleat/core/api/messages';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useRecords.ts';
@@ -10,6 +10,7 @@ import type { ThreadRow } from '../../services/messages/rows.ts';
 import { gutter, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
 import Button from '../common/Button.tsx';
+import ReportSheet from '../moderation/ReportSheet.tsx';
 import PendingMessage from './PendingMessage.tsx';
 import SentMessage from './SentMessage.tsx';
 
@@ -23,6 +24,7 @@ const MessageList = ({ conversation, rows, onEarlier }: Props): ReactElement => 
   const viewerId = useProfile().id;
   const others = useOthers(conversation);
   const earlier = useMutation({ mutationFn: async () => onEarlier?.() });
+  const [reportedId, setReportedId] = useState<string>();
   const list = useRef<FlashListRef<ThreadRow>>(null);
   const scroll = useRef({ following: true, offset: 0 });
   const group = conversation?.kind === 'trip';
@@ -49,7 +51,15 @@ const MessageList = ({ conversation, rows, onEarlier }: Props): ReactElement => 
     if ('unsent' in item) return <PendingMessage message={item.unsent} />;
     const { key, ...row } = item;
     const receipt = key === newestOwn?.key ? receiptOf(row.message) : undefined;
-    return <SentMessage {...row} own={row.message.sender.id === viewerId} named={group} receipt={receipt} />;
+    return (
+      <SentMessage
+        {...row}
+        own={row.message.sender.id === viewerId}
+        named={group}
+        receipt={receipt}
+        onReport={setReportedId}
+      />
+    );
   };
 
   return (
@@ -77,6 +87,9 @@ const MessageList = ({ conversation, rows, onEarlier }: Props): ReactElement => 
       <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.typing}>
         {typists[0] ? t('typing', { count: typists.length, name: typists[0].displayName }) : ''}
       </AppText>
+      {reportedId !== undefined && (
+        <ReportSheet targetType="message" targetId={reportedId} onClose={() => setReportedId(undefined)} />
+      )}
     </View>
   );
 };

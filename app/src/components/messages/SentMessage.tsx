@@ -7,7 +7,7 @@ import type { SentRow } from '../../services/messages/rows.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
-import ReportMessageButton from '../moderation/ReportMessageButton.tsx';
+import Button from '../common/Button.tsx';
 import MessageContent from './MessageContent.tsx';
 
 type Props = Omit<SentRow, 'key'> & {
@@ -16,6 +16,7 @@ type Props = Omit<SentRow, 'key'> & {
   named: boolean;
   /** Sent or read, under the member's newest message. */
   receipt?: string;
+  onReport: (messageId: string) => void;
 };
 
 const missingPart = ({
@@ -30,15 +31,20 @@ const missingPart = ({
   return text || imageUrl ? undefined : 'photoGone';
 };
 
-const SentMessage = ({ message, day, startsRun, endsRun, own, named, receipt }: Props): ReactElement => {
-  const { t } = useTranslation('messages');
+const SentMessage = ({ message, day, startsRun, endsRun, own, named, receipt, onReport }: Props): ReactElement => {
+  const { t } = useTranslation(['messages', 'moderation']);
   const dayLabel = useDayLabel();
   const { text, imageUrl, outfitId, look, sender, createdAt } = message;
   const missing = missingPart(message);
   const time = dayjs(createdAt).format(t('timeFormat'));
-  // An id, since the list reuses this row for other messages.
+  // Holding also selects the text, so it only offers Report. An id, since the list reuses its rows.
   const [heldId, hold] = useState<string>();
   const held = heldId === message.id;
+
+  const report = (): void => {
+    hold(undefined);
+    onReport(message.id);
+  };
 
   return (
     <View style={[styles.message, own && styles.own, startsRun && styles.apart]}>
@@ -64,7 +70,9 @@ const SentMessage = ({ message, day, startsRun, endsRun, own, named, receipt }: 
         look={outfitId && look ? { ...look, id: outfitId } : undefined}
         onLongPress={own || message.hidden ? undefined : () => hold(held ? undefined : message.id)}
       />
-      {held && <ReportMessageButton messageId={message.id} onDone={() => hold(undefined)} />}
+      {held && (
+        <Button kind="plain" icon="flag-outline" label={t('moderation:report.title.message')} onPress={report} />
+      )}
       {(endsRun || !!receipt) && (
         <AppText variant="caption" tone="muted">
           {receipt ? `${time} · ${receipt}` : time}
