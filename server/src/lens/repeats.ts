@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { and, desc, eq, gt, isNull } from 'drizzle-orm';
-import { intersection, maxBy, pull } from 'es-toolkit';
+import { maxBy, pull } from 'es-toolkit';
 import type { Repeat } from '@pleat/core/api/lens';
 import { mediaIdOf } from '@pleat/core/api/media';
 import type { Piece } from '@pleat/core/records/piece';
@@ -25,7 +25,7 @@ export const saveSignature = async (db: Queries, imageUrl: string, signature: st
 };
 
 const mightBe = (piece: Pick<Piece, 'category' | 'colors'>, item: SeenItem): boolean =>
-  piece.category === item.category && (!piece.colors.length || intersection(piece.colors, item.colors).length > 0);
+  piece.category === item.category && (!piece.colors.length || piece.colors.some((color) => color === item.colors[0]));
 
 export type RepeatFinder = {
   /** What each of one photo's items repeats. Items in the same photo are never each other's repeats. */

@@ -1,6 +1,7 @@
 import { limits } from '@pleat/core/limits';
 import { chanceOfAny } from '../naming/chances.ts';
-import { categoryChances, clothingChance, kindChances, kindOf } from '../naming/kind.ts';
+import { categoryChances, clothingChance, isCloth, type Kind, kindChances, kindOf } from '../naming/kind.ts';
+import { personLikeness, sceneScores } from '../naming/phrases.ts';
 import type { Networks } from '../networks/networks.ts';
 import { samGrid } from '../networks/sam.ts';
 import type { Glance } from '../networks/siglip.ts';
@@ -8,6 +9,7 @@ import { areaOf, hardened, innerPoints, type Mask, resampled, shareInside, witho
 import { opacityMask, type Photo } from '../pixels/pictures.ts';
 import { cropped, wholeBox } from '../pixels/raster.ts';
 import { boundsOf, maskIn, padded, type Shape } from '../pixels/shape.ts';
+import { hangerZone, legGapZone, withoutClutter, withoutHook } from './clutter.ts';
 import { outlineOf } from './outline.ts';
 import { garmentRegions, objectRegions } from './regions.ts';
 import { type Found, isolated, textureOf, type View } from './view.ts';
@@ -45,17 +47,26 @@ const sharpened = async (networks: Networks, photo: Photo, mask: Mask): Promise<
   return { frame, mask: await outlineOf(await networks.sam(cropped(photo, frame)), maskIn(shape, frame, samGrid)) };
 };
 
+const hasLegs = ({ category, subcategory }: Kind): boolean => category === 'bottom' && !subcategory?.endsWith('skirt');
+
 /** Items on a floor, a bed or a hanger, largest first. */
 export const findLaidOut = async (networks: Networks, photo: Photo, view: View, glance: Glance): Promise<Found[]> => {
   const masks = await masksIn(photo, view, (await regionsIn(view, glance)).slice(0, limits.lensItems));
+  const { hung, laidOut } = sceneScores(glance.meaning);
   const found: Found[] = [];
   for (const mask of masks) {
-    const shape = await sharpened(networks, photo, mask);
+    let shape = await sharpened(networks, photo, mask);
     const fillsPhoto = masks.length === 1 && areaOf(mask) > 0.04;
     const { meaning } = fillsPhoto ? glance : await networks.siglip(await isolated(photo, shape));
     // Any scrap on white looks somewhat like a product, so it must be plain to see if the photo is of something else.
-    if (clothingChance(meaning) > (clothingChance(glance.meaning) > 0.3 ? 0.3 : 0.98))
-      found.push({ shape, meaning, kind: kindOf(meaning), texture: textureOf(view, mask) });
+    if (clothingChance(meaning) < (clothingChance(glance.meaning) > 0.3 ? 0.3 : 0.98)) continue;
+    if (personLikeness(meaning) > 5) continue;
+
+    const kind = kindOf(meaning);
+    if (!photo.alpha && hung > laidOut - 1 && isCloth(kind))
+      shape = withoutHook(await withoutClutter(photo, shape, hangerZone));
+    if (!photo.alpha && hasLegs(kind)) shape = await withoutClutter(photo, shape, legGapZone);
+    found.push({ shape, meaning, kind, texture: textureOf(view, mask) });
   }
   return found;
 };

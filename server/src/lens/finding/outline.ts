@@ -1,20 +1,25 @@
 import { compact, maxBy } from 'es-toolkit';
 import { type Outline, type Outliner, type Prompt, samGrid } from '../networks/sam.ts';
 import {
+  areaOf,
   boxOf,
   grown,
+  hardened,
   innerPoints,
   inverse,
   islandsOf,
   type Mask,
   maskOfCells,
+  overlap,
   type Point,
   resampled,
   shareInside,
+  shrunk,
   union,
   within,
   without,
 } from '../pixels/mask.ts';
+import { addScaled } from '../vectors.ts';
 
 export const withoutSpecks = (mask: Mask, expected = mask): Mask => {
   const [largest = [], ...others] = islandsOf(mask);
@@ -27,11 +32,15 @@ export const withoutSpecks = (mask: Mask, expected = mask): Mask => {
 /** Drops specks and stray parts, and fills holes that are tiny or that `expected` covers, such as prints. */
 export const tidied = (mask: Mask, expected: Mask): Mask => {
   const body = withoutSpecks(mask, expected);
-  const share = (cells: number[]): number => shareInside(maskOfCells(mask, cells), expected);
+  // The gap between two legs or under a sleeve is too narrow to show in `expected`, but it is long.
+  const isPrint = (hole: Mask): boolean => {
+    const [, , width, height] = boxOf(hole);
+    return shareInside(hole, expected) > 0.85 && (width > height || areaOf(hole) > 0.22 * height ** 2);
+  };
   const reachesEdge = (cells: number[]): boolean =>
     cells.some((cell) => (cell + 1) % mask.width < 2 || cell < mask.width || cell >= mask.data.length - mask.width);
   const holes = islandsOf(inverse(body)).filter(
-    (cells) => !reachesEdge(cells) && (cells.length <= 4 || share(cells) > 0.85),
+    (cells) => !reachesEdge(cells) && (cells.length <= 4 || isPrint(maskOfCells(mask, cells))),
   );
   return union(body, grown(maskOfCells(mask, holes.flat()), 1));
 };
@@ -44,6 +53,19 @@ const crispnessOf = ({ data }: Mask): number => {
     if ((data[cell] ?? 0) > 0.15) possible++;
   }
   return sure / possible;
+};
+
+/** Where SAM's good readings disagree or hesitate lie hangers, shadows and slivers of floor, so those are left out. */
+const agreed = (best: Outline, all: Outline[]): Mask => {
+  const alike = all.filter(
+    (other) => other !== best && overlap(other, best) > 0.8 && crispnessOf(other) > crispnessOf(best) - 0.07,
+  );
+  const mean = maskOfCells(best, []);
+  for (const { data } of [best, ...alike]) addScaled(mean.data, data, 1 / (alike.length + 1));
+  const strict = { ...mean, data: mean.data.map((chance) => chance / (chance + 3 * (1 - chance))) };
+  if (areaOf(strict) < 0.85 * areaOf(best)) return best;
+  // A zip is doubtful too, but it is no gap.
+  return union(strict, within(hardened(mean), without(shrunk(grown(strict, 1), 1), hardened(strict))));
 };
 
 type Hints = {
@@ -71,8 +93,9 @@ const outlineIsland = async (outliner: Outliner, rough: Mask, hints: Hints): Pro
   const box = boxOf(grown(rough, 1));
   const inside = innerPoints(rough, 5);
   const prompts: Prompt[] = [{ box }, { box, inside, outside }, { inside: inside.slice(0, 3), outside }];
-  const whole = bestOf((await Promise.all(prompts.map(outliner))).flat(), rough);
-  if (whole && whole.quality > 0.95 && crispnessOf(whole) > 0.96) return tidied(whole, rough);
+  const outlines = (await Promise.all(prompts.map(outliner))).flat();
+  const whole = bestOf(outlines, rough);
+  if (whole && whole.quality > 0.95 && crispnessOf(whole) > 0.92) return tidied(agreed(whole, outlines), rough);
 
   // Asked for two shoes at once, SAM takes in the floor between them, so they are also tried one after the other.
   const first = bestOf(await outliner({ inside: inside.slice(1, 2) }), rough);
@@ -80,7 +103,8 @@ const outlineIsland = async (outliner: Outliner, rough: Mask, hints: Hints): Pro
   const second =
     rest && innerPoints(rest, 1).length ? bestOf(await outliner({ inside: innerPoints(rest, 1) }), rest) : undefined;
   const both = first && second && { ...union(first, second), quality: (first.quality + second.quality) / 2 };
-  return tidied(bestOf(compact([whole, first, both]), rough) ?? rough, rough);
+  const best = bestOf(compact([whole, first, both]), rough);
+  return best ? tidied(agreed(best, best === both ? [] : outlines), rough) : rough;
 };
 
 /** SAM's exact outline for a rough region. Separate parts, such as two shoes, are outlined one by one. */

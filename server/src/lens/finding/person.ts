@@ -1,10 +1,12 @@
 import { maxBy } from 'es-toolkit';
 import { likeliest } from '../naming/chances.ts';
-import { sceneScores } from '../naming/phrases.ts';
+import { clothingChance } from '../naming/kind.ts';
+import { personLikeness } from '../naming/phrases.ts';
 import type { Networks } from '../networks/networks.ts';
 import { samGrid } from '../networks/sam.ts';
 import type { Glance } from '../networks/siglip.ts';
 import {
+  areaOf,
   boxOf,
   innerPoints,
   largestIsland,
@@ -14,6 +16,7 @@ import {
   shareInside,
   union,
 } from '../pixels/mask.ts';
+import { cropped } from '../pixels/raster.ts';
 import { maskIn, padded, type Shape } from '../pixels/shape.ts';
 import { outlineOf, tidied } from './outline.ts';
 import { partsOf } from './roles.ts';
@@ -24,8 +27,16 @@ export type Person = { shape: Shape; view: View };
 
 /** A cap in a hand or a printed face can look a little like a person, so in doubt it takes a head that is not cloth. */
 export const showsPerson = async (networks: Networks, view: View, glance: Glance): Promise<boolean> => {
-  const { worn, laidOut } = sceneScores(glance.meaning);
-  if (worn < laidOut || worn > laidOut + 5) return worn > laidOut;
+  const likeness = personLikeness(glance.meaning);
+  if (likeness > 5) return true;
+  const clothes = largestIsland(view.marks.clothing);
+  if (clothingChance(glance.meaning) < 0.3 && areaOf(clothes) > 0) {
+    // Someone small in a landscape shows only from closer.
+    const closer = await networks.siglip(cropped(view.picture, padded(boxOf(clothes), 0.15, view.picture)));
+    if (personLikeness(closer.meaning) > 1) return true;
+  }
+  if (likeness < 0) return false;
+
   const parts = await partsOf(networks, view, glance);
   const cells = parts.flatMap((part) => (likeliest(part.scores)[0] === 'head' ? part.cells : []));
   const head = maskOfCells(view.patches, cells);
@@ -46,7 +57,7 @@ export const findPerson = async (networks: Networks, whole: View): Promise<Perso
   const tallest = maxBy(outlines, (each) => shareInside(clothes, each) + each.quality + 0.5 * boxOf(each)[3]);
   const figure = union(tidied(tallest ?? clothes, marked), clothes);
 
-  const view = await viewOf(networks, whole.picture, padded(boxOf(figure), 0.06, whole.picture), 720);
+  const view = await viewOf(networks, whole.picture, padded(boxOf(figure), 0.08, whole.picture), 720);
   const mask = await outlineOf(view.outliner, maskIn({ frame: whole.frame, mask: figure }, view.frame, samGrid));
   return { view, shape: { frame: view.frame, mask } };
 };

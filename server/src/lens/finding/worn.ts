@@ -21,12 +21,15 @@ import { outlineOf, withoutSpecks } from './outline.ts';
 import type { Person } from './person.ts';
 import { partsOf, roleScores } from './roles.ts';
 import { type Found, isolated, textureOf, type View } from './view.ts';
-import { type WornRegion, type WornRegions, wornRegions } from './wornRegions.ts';
+import { type WornRegion, type WornRegions, wornRegions, type WornRole } from './wornRegions.ts';
+
+/** Its place on the body vouches for a garment, but hair is taken for a hat and a hand for a clutch. */
+const leastAgreement: Partial<Record<WornRole, number>> = { hat: 0.6, scarf: 0.6, bag: 0.05 };
 
 /** Everything named as head, and whatever head-shaped thing SAM finds at the face. */
 const headOf = async ({ view, shape }: Person, { head, face }: WornRegions): Promise<Mask> => {
   const rough = resampled(union(head, face), samGrid);
-  const outline = await outlineOf(view.outliner, rough, { spillCost: 0.6 });
+  const outline = within(await outlineOf(view.outliner, rough, { spillCost: 0.6 }), grown(rough, 8));
   const inside = innerPoints(resampled(face, samGrid), 1);
   if (inside.length === 0) return outline;
 
@@ -74,8 +77,7 @@ export const findWorn = async (networks: Networks, photo: Raster, person: Person
     const { meaning } = await networks.siglip(await isolated(photo, shape));
     const agreement = chancesOf(roleScores(meaning))[role];
     const category = role === 'hat' || role === 'scarf' ? 'accessory' : role;
-    // Its place on the body vouches for a garment, but hair is taken for a hat and a hand for a clutch.
-    if (category === 'accessory' && agreement < 0.7) continue;
+    if (agreement < (leastAgreement[role] ?? 0)) continue;
     const kind = kindOf(meaning, { category, confidence: 0.5 + 0.4 * agreement });
     found.push({ shape, meaning, kind, texture: textureOf(view, mask) });
   }

@@ -35,9 +35,9 @@ export type WornRegions = { regions: WornRegion[]; head: Mask; face: Mask };
 type Hints = { person: Mask; clothing: Mask; skin: Mask };
 
 /** SigLIP names bare legs after the skirt above or the shoes below, so skin-coloured parts lean to the body. */
-const leanings = (skin: number): Partial<Scores<Role>> => ({
+const leanings = (skin: number, cloth: number): Partial<Scores<Role>> => ({
   limb: 3 + 5 * skin,
-  head: 3 + 4 * skin,
+  head: 4 + 4 * skin - 6 * cloth ** 4,
   accessory: -1,
   shoes: -1,
 });
@@ -48,11 +48,13 @@ export const wornRegions = (all: Part[], { person, clothing, skin }: Hints): Wor
   const body = hardened(outline, 0.3);
   // SAM often leaves a bag or dark shoes out of the person.
   const figure = within(union(outline, clothing), grown(body, 5));
+  const [, top, , height] = boxOf(body);
+  const isHigh = (mask: Mask): boolean => boxOf(mask)[1] < top + 0.2 * height;
   const parts = all
     .map((part) => ({ ...part, mask: maskOfCells(body, part.cells) }))
     .filter(({ mask }) => shareInside(mask, figure) > 0.55)
     .map((part) => {
-      const leaning = leanings(shareInside(part.mask, skin));
+      const leaning = leanings(shareInside(part.mask, skin), shareInside(part.mask, clothing));
       return { ...part, scores: mapValues(part.scores, (score, role) => score + (leaning[role] ?? 0)) };
     });
 
@@ -85,13 +87,17 @@ export const wornRegions = (all: Part[], { person, clothing, skin }: Hints): Wor
   };
   const regions = Object.values(mapValues(masks, (mask, role) => ({ role, mask })));
 
-  const [, top, , height] = boxOf(body);
   const faceLikeness = ({ face, mask, scores }: (typeof parts)[number]): number =>
     face + 6 * shareInside(mask, skin) - likeliest({ ...scores, head: -Infinity })[1];
-  const high = parts.filter((part) => boxOf(part.mask)[1] < top + 0.2 * height && faceLikeness(part) > -4);
+  const high = parts.filter((part) => isHigh(part.mask) && faceLikeness(part) > -4);
   return {
     regions: regions.filter(({ role, mask }) => areaOf(mask) > areaOf(body) * leastShares[role]),
-    head: named(['head']),
+    head: maskOfCells(
+      body,
+      islandsOf(named(['head']))
+        .filter((cells) => isHigh(maskOfCells(body, cells)))
+        .flat(),
+    ),
     face: maxBy(high, faceLikeness)?.mask ?? named([]),
   };
 };

@@ -5,7 +5,7 @@ import type { Description } from '../sighting.ts';
 import type { Vector } from '../vectors.ts';
 import { chancesOf, likeliest } from './chances.ts';
 import { colorsOf } from './colors.ts';
-import type { Kind } from './kind.ts';
+import { isCloth, type Kind } from './kind.ts';
 import type { Swatch } from './palette.ts';
 import { patternScores } from './phrases.ts';
 
@@ -44,13 +44,14 @@ export const nameOf = ({ category, subcategory }: Kind, [color]: ColorName[], pa
 };
 
 const patternOf = (meaning: Vector): Pattern | null => {
-  const [pattern, chance] = likeliest(chancesOf(patternScores(meaning)));
+  const scores = patternScores(meaning);
+  // Most clothes are plain.
+  const [pattern, chance] = likeliest(chancesOf({ ...scores, solid: scores.solid + 1 }));
   return chance > 0.55 ? pattern : null;
 };
 
 export const describe = (kind: Kind, meaning: Vector, palette: Swatch[]): Description => {
   const pattern = patternOf(meaning);
-  const isCloth = !['shoes', 'bag', 'accessory'].includes(kind.category ?? '');
-  const colors = colorsOf(palette, meaning, { isPlain: (pattern ?? 'solid') === 'solid', isCloth });
+  const colors = colorsOf(palette, meaning, { isPlain: (pattern ?? 'solid') === 'solid', isCloth: isCloth(kind) });
   return { ...kind, name: nameOf(kind, colors, pattern), colors, pattern, seasons: seasonsOf(kind) };
 };

@@ -54,3 +54,5 @@ export const kindOf = (meaning: Vector, known?: Pick<Kind, 'confidence'> & { cat
   if (!known && confidence < 0.5) return { category: null, subcategory: null, confidence };
   return { category, subcategory: subcategoryOf(chances, category), confidence };
 };
+
+export const isCloth = ({ category }: Kind): boolean => !['shoes', 'bag', 'accessory'].includes(category ?? '');

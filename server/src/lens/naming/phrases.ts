@@ -18,3 +18,9 @@ export const otherScores = scorer(packed.others);
 export const sceneScores = scorer(packed.scenes);
 export const patternScores = scorer(packed.patterns);
 export const colorScores = scorer(packed.colors);
+
+/** Above zero when a picture is more like a dressed person than like clothes on their own. */
+export const personLikeness = (meaning: Vector): number => {
+  const { worn, laidOut, hung } = sceneScores(meaning);
+  return worn - Math.max(laidOut, hung);
+};

@@ -43,23 +43,24 @@ export const matted = async (picture: Raster, coarse: Mask): Promise<Mask> => {
   const size = workingSize(picture);
   const working = await resized(picture, size);
   const small = await resized(working, coarse);
-  const core = shrunk(coarse, 1);
+  const core = shrunk(coarse, 2);
   // Straps have no cell that is surely inside, so the others count a little.
   const inside = localColors(
     small,
-    maskOf(coarse, (i) => core.data[i] || 0.05 * (coarse.data[i] ?? 0) ** 4),
+    maskOf(coarse, (i) => core.data[i] || 0.02 * (coarse.data[i] ?? 0) ** 4),
   );
   const outside = localColors(small, shrunk(inverse(coarse), 1));
 
+  // SAM's masks have a ripple two cells long, which these weights cancel.
   const soft = blurred(coarse, 1);
-  const prior = resampled(
-    maskOf(coarse, (i) => 0.35 * (coarse.data[i] ?? 0) + 0.65 * (soft.data[i] ?? 0)),
-    size,
-  );
+  const smooth = maskOf(coarse, (i) => 0.25 * (coarse.data[i] ?? 0) + 0.75 * (soft.data[i] ?? 0));
+  const prior = resampled(smooth, size);
+  const reach = resampled(blurred(soft, 1), size);
 
   return maskOf(size, (pixel) => {
     const expected = prior.data[pixel] ?? 0;
-    if (expected < 0.02 || expected > 0.98) return expected;
+    const depth = reach.data[pixel] ?? 0;
+    if (expected < 0.02 || depth > 0.99) return expected;
     const row = Math.floor(((Math.floor(pixel / size.width) + 0.5) * coarse.height) / size.height);
     const at = 4 * (row * coarse.width + Math.floor((((pixel % size.width) + 0.5) * coarse.width) / size.width));
     let [along, contrast] = [0, 1];
@@ -69,9 +70,12 @@ export const matted = async (picture: Raster, coarse: Mask): Promise<Mask> => {
       along += ((working.data[pixel * 3 + channel] ?? 0) - ground) * step;
       contrast += step * step;
     }
-    const trust = contrast / (contrast + 2 * ((inside[at + 3] ?? 0) + (outside[at + 3] ?? 0)) + 400);
+    // A print has colours like the floor's, so colour must not nibble at its edge.
+    const noise = 5 * (inside[at + 3] ?? 0) + (outside[at + 3] ?? 0) + 300;
+    const trust = 1 / (1 + (noise / contrast) ** 2);
     const lean = Math.min(1, Math.max(0, along / contrast)) - 0.55;
     // A shadow looks like a dark garment, so colour adds to the outline less readily than it takes away.
-    return Math.min(1, Math.max(0, expected + trust * lean * (lean > 0 ? 0.6 : 1.1)));
+    if (lean > 0) return Math.min(1, expected + 0.9 * trust * lean);
+    return Math.max(0, expected + trust * lean * Math.min(1.2, 6 * (1 - depth)));
   });
 };

@@ -34,11 +34,11 @@ export const opacityMask = async (photo: Size, alpha: Uint8Array, size: Size): P
 /** The mask's halfway line at full size, as an edge about two pixels soft. */
 const toAlpha = async (mask: Mask, size: Size): Promise<Uint8Array> => {
   const bytes = new Uint8ClampedArray(mask.data.map((value) => value * 255));
-  const smooth = await plane(bytes, mask).blur(0.9).raw().toBuffer();
-  const steepness = 1.4 * Math.max(1.4, size.width / mask.width);
+  const smooth = await plane(bytes, mask).blur(1.2).raw().toBuffer();
+  const steepness = 2 * Math.max(1.6, size.width / mask.width);
   return plane(smooth, mask)
     .resize(size.width, size.height, { fit: 'fill', kernel: 'cubic' })
-    .linear(steepness, 128 - 138 * steepness)
+    .linear(steepness, 128 - 136 * steepness)
     .raw()
     .toBuffer();
 };
