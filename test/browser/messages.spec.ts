@@ -29,7 +29,7 @@ test('two members hold a live conversation, until one blocks the other', async (
 
   await button(ana, 'Find a member').click();
   await ana.getByRole('dialog').locator('input').fill('Ben Read');
-  await button(ana, /Ben Reader/).click();
+  await ana.getByRole('link', { name: 'Ben Reader' }).click();
   await say(ana, 'Loafers or boots?');
   await expect(said(ana, /· Sent$/)).toBeVisible();
 
@@ -50,7 +50,7 @@ test('two members hold a live conversation, until one blocks the other', async (
   await button(ana, 'Send').click();
   await button(ana, 'Add a photo or outfit').click();
   await button(ana, /Share an outfit/).click();
-  await button(ana, /Friday/).click();
+  await ana.getByRole('link', { name: 'Friday' }).click();
   await say(ana, 'With this');
   for (const name of ['Photo', 'Outfit: Friday'])
     await expect(button(ben, name).locator('img').last()).not.toHaveJSProperty('naturalWidth', 0);
