@@ -20,9 +20,12 @@ type CheckSetting = Pick<CheckInput, 'occasion' | 'weather' | 'conditions'>;
 type Judgement = { scorer: Scorer; merit: number };
 type Change = { removed?: Garment; added?: Garment };
 
+/** Faults count in full and merits level off, so that no charm hides wellingtons with a gown. */
+const tempered = (score: number, strain: number): number => 2.5 * Math.tanh((score + strain) / 3.5) - strain;
+
 /** The score, less what the search never has to count: missing pieces, and pairs that the rules keep apart. */
 const meritOf = (scorer: Scorer, look: readonly Garment[]): number =>
-  scorer.score(look) -
+  tempered(scorer.score(look), scorer.strain(look)) -
   (isClothed(look) ? 0 : 3) -
   (holds(look, 'shoes') ? 0 : 1) -
   3 * pairsOf(look).filter(([a, b]) => !scorer.stylist.allows(a, b)).length;

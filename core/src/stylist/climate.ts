@@ -32,10 +32,10 @@ const typicalWeather: Record<Conditions, Weather> = {
 };
 
 /** Degrees by which a season's usual high falls with each degree of latitude beyond the tropics. */
-const coolingByLatitude: Record<Season, number> = { summer: 0.17, spring: 0.45, autumn: 0.45, winter: 0.8 };
+const coolingByLatitude: Record<Season, number> = { summer: 0.17, spring: 0.45, autumn: 0.45, winter: 1 };
 
 const usualWeather = (season: Season, lat: number | null): Weather => {
-  const high = 30 - coolingByLatitude[season] * Math.max(0, Math.abs(lat ?? 45) - 18);
+  const high = Math.max(3, 30 - coolingByLatitude[season] * Math.max(0, Math.abs(lat ?? 45) - 18));
   return { high, low: high - 7, rainChance: 0 };
 };
 

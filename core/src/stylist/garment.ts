@@ -1,8 +1,16 @@
-import { clamp, uniq } from 'es-toolkit';
-import { cuePhrases, formalityShifts, neutralColors, opinionOf, warmthShifts, type Mark } from '../vocabulary/marks.ts';
+import { clamp, memoize } from 'es-toolkit';
+import {
+  cuePhrases,
+  formalityShifts,
+  neutralColors,
+  opinionOf,
+  warmthShifts,
+  type Cue,
+  type Mark,
+} from '../vocabulary/marks.ts';
 import { categoryOf, knownSubcategory, traitsOf, type Layer, type Subcategory } from '../vocabulary/subcategories.ts';
 import type { Category, ColorName, Material, Pattern } from '../vocabulary/terms.ts';
-import { clothingPhrases, findPhrases, isKindOf, wordsOf, type Description } from '../vocabulary/wording.ts';
+import { clothingPhrases, findPhrases, isKindOf, wordsOf } from '../vocabulary/wording.ts';
 import type { StylePiece } from './wardrobe.ts';
 
 /** Where a piece is worn. A look has at most one piece in each spot. */
@@ -61,8 +69,15 @@ const impliedMarks: Partial<Record<Subcategory, Mark>> = {
 
 const coversTorso = (category: Category): boolean => category === 'top' || category === 'outerwear';
 
-const kindOf = ({ category, subcategory }: StylePiece, said: Description[]): Subcategory | null => {
-  const kinds = said.flatMap((part) => part.subcategory ?? []);
+type Reading = Pick<Garment, 'colors' | 'materials' | 'ownWords'> & {
+  kinds: Subcategory[];
+  patterns: Pattern[];
+  cues: Cue[];
+};
+
+const traitsOfKind = memoize((kind: Subcategory) => traitsOf({ category: categoryOf(kind), subcategory: kind }));
+
+const kindOf = ({ category, subcategory }: StylePiece, kinds: Subcategory[]): Subcategory | null => {
   // Members file cardigans and hoodies under outerwear as often as under tops.
   const named =
     kinds.findLast((kind) => categoryOf(kind) === category) ??
@@ -89,26 +104,53 @@ const warmthShift = (category: Category, usual: number, marks: Mark[]): number =
   return opinionOf(warmthShifts, marks) + (isKnitted && isLightCut ? 0.5 : 0);
 };
 
+const addTo = <T>(list: T[], item: T | null | undefined): void => {
+  if (item && !list.includes(item)) list.push(item);
+};
+
+/** What a piece's name and typed subcategory say. This runs for thousands of pieces at a time, hence the plain loops. */
+const readWords = ({ name, subcategory, material, brand }: StylePiece): Reading => {
+  const reading: Reading = {
+    kinds: [],
+    colors: [],
+    patterns: [],
+    materials: material ? [material] : [],
+    cues: [],
+    ownWords: [],
+  };
+  const named = wordsOf(name);
+  for (const words of subcategory ? [named, wordsOf(subcategory)] : [named]) {
+    for (const { value } of findPhrases(words, clothingPhrases)) {
+      if (value.subcategory) reading.kinds.push(value.subcategory);
+      addTo(reading.colors, value.color);
+      addTo(reading.patterns, value.pattern);
+      addTo(reading.materials, value.material);
+    }
+    for (const { value } of findPhrases(words, cuePhrases)) addTo(reading.cues, value);
+  }
+  for (const word of brand ? [...named, ...wordsOf(brand)] : named) {
+    if (word.length > 2 && !clothingPhrases.has(word)) addTo(reading.ownWords, word);
+  }
+  return reading;
+};
+
 export const garmentOf = (piece: StylePiece): Garment => {
   const { id, category } = piece;
-  const words = wordsOf(piece.name);
-  const typed = wordsOf(piece.subcategory ?? '');
-  const read = <T>(phrases: ReadonlyMap<string, T>): T[] =>
-    [...findPhrases(words, phrases), ...findPhrases(typed, phrases)].map(({ value }) => value);
-
-  const said = read(clothingPhrases);
-  const kind = kindOf(piece, said);
-  const colors = piece.colors?.length ? piece.colors : uniq(said.flatMap((part) => part.color ?? []));
-  const stated = piece.pattern ?? said.find((part) => part.pattern)?.pattern ?? 'solid';
+  const { kinds, colors: namedColors, patterns, materials, cues, ownWords } = readWords(piece);
+  const kind = kindOf(piece, kinds);
+  const colors = piece.colors?.length ? piece.colors : namedColors;
+  const main = colors[0];
+  const stated = piece.pattern ?? patterns[0] ?? 'solid';
   const pattern = stated === 'solid' ? null : stated;
-  const materials = uniq([piece, ...said].flatMap((part) => part.material ?? []));
-  const implied = kind ? impliedMarks[kind] : undefined;
-  const details = uniq<Mark>([...materials, ...(pattern ? [pattern] : []), ...read(cuePhrases)]).filter(
-    (mark) => mark !== implied,
-  );
-  const usual = traitsOf({ category: kind ? categoryOf(kind) : category, subcategory: kind });
-  const [main] = colors;
-  const anyDress = category === 'dress' && kind !== 'dress' && kind !== 'jumpsuit' ? category : null;
+  const usual = kind ? traitsOfKind(kind) : traitsOf({ category, subcategory: null });
+
+  const marks: Mark[] = kind ? [kind] : [];
+  if (category === 'dress' && kind !== 'jumpsuit') addTo(marks, category);
+  addTo(marks, main);
+  addTo(marks, kind && impliedMarks[kind]);
+  const allowedFor = marks.length;
+  for (const mark of [...materials, pattern, ...cues]) addTo(marks, mark);
+  const details = marks.slice(allowedFor);
 
   return {
     id,
@@ -120,10 +162,8 @@ export const garmentOf = (piece: StylePiece): Garment => {
     accent: main && !neutralColors.has(main) ? main : null,
     pattern,
     materials,
-    marks: [kind, anyDress, main, implied, ...details].filter((mark) => mark !== null && mark !== undefined),
-    ownWords: uniq([...words, ...(piece.brand ? wordsOf(piece.brand) : [])]).filter(
-      (word) => word.length > 2 && !clothingPhrases.has(word),
-    ),
+    marks,
+    ownWords,
     tags: piece.tags?.map((tag) => tag.toLowerCase()) ?? [],
     warmth: piece.warmth ?? clamp(Math.round(usual.warmth + warmthShift(category, usual.warmth, details)), 1, 5),
     formality: piece.formality ?? clamp(usual.formality + opinionOf(formalityShifts, details), 1, 5),

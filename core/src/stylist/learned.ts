@@ -23,7 +23,8 @@ export const summarizeLearning = ({ habits, feedback }: Stylist): Learning => {
   return {
     signals: { saves: 0, wears: 0, skips: 0, rejections: 0, ...counted },
     likes: strongest(1),
-    dislikes: strongest(-1),
+    // What is merely worn less is not disliked.
+    dislikes: counted.rejections ? strongest(-1) : [],
     bans: feedback.filter(({ kind }) => kind === 'banned').map(({ id, pieceIds }) => ({ feedbackId: id, pieceIds })),
   };
 };

@@ -32,7 +32,8 @@ const pickLooks = (
   mostStrain: number,
 ): Garment[][] => {
   const good = (attempt: Search): Garment[] | null => {
-    const look = bestLook(attempt);
+    // An alternative has to be good, and need not be the very best.
+    const look = bestLook({ ...attempt, width: 24 });
     return look && search.scorer.strain(look) <= mostStrain ? look : null;
   };
   const looks = [...chosen];

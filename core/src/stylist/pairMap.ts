@@ -17,5 +17,10 @@ export class PairMap {
   }
 }
 
-export const pairsOf = <T>(items: readonly T[]): [T, T][] =>
-  items.flatMap((a, index) => items.slice(index + 1).map((b): [T, T] => [a, b]));
+export const pairsOf = <T>(items: readonly T[]): [T, T][] => {
+  const pairs: [T, T][] = [];
+  items.forEach((a, index) => {
+    for (const b of items.slice(index + 1)) pairs.push([a, b]);
+  });
+  return pairs;
+};

@@ -1,8 +1,9 @@
-import { memoize, sum, sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import type { Category } from '../vocabulary/terms.ts';
 import { climateOf, type Climate } from './climate.ts';
 import type { Garment } from './garment.ts';
 import { pairsOf } from './pairMap.ts';
+import { eligibilityAmong, type Fit } from './score/eligibility.ts';
 import { pairHabit, pieceHabit } from './score/habits.ts';
 import { editorsEye, harmony } from './score/harmony.ts';
 import { occasionFit } from './score/occasion.ts';
@@ -75,18 +76,30 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
   const { habits, profile } = stylist;
   const climate = climateOf(setting, profile.lat);
   const preferences = preferencesOf(profile, style ?? '');
-  const fits = memoize((garment: Garment) => [
-    occasionFit(garment, occasion),
-    climate ? weatherFit(garment, climate) : 0,
-    profileFit(garment, preferences),
-  ]);
-  const fit = (garment: Garment): number => sum(fits(garment));
-  const rotation = date && !setting.ignoresRotation ? rotationOn(stylist, date, fit) : null;
-  const rotationWeight = preferences.aims.includes('variety') ? 1.8 : 1;
+  const fitOf = memoize((garment: Garment): Fit => ({
+    occasion: occasionFit(garment, occasion),
+    weather: climate ? weatherFit(garment, climate) : 0,
+    profile: profileFit(garment, preferences),
+  }));
+  const faultOf = (garment: Garment): number => {
+    const fit = fitOf(garment);
+    return fault(fit.occasion) + fault(fit.weather);
+  };
+  const eligibility = eligibilityAmong(stylist.wearable, fitOf);
+  const rotation = date && !setting.ignoresRotation ? rotationOn(stylist, date, eligibility) : null;
+  const rotationWeight = preferences.aims.includes('variety') ? 1.25 : 1;
 
+  // Suiting the day comes first: faults count extra, and all that is personal can add only so much.
   const piece = memoize((garment: Garment) => {
-    const personal = pieceHabit(habits, garment) + rotationWeight * (rotation?.piece(garment) ?? 0);
-    return welcome[garment.category] + shareOfLook[garment.category] * (fit(garment) + personal);
+    const fit = fitOf(garment);
+    const liking = fit.profile + pieceHabit(habits, garment);
+    const most = 0.4 + preferences.styleWeight;
+    const personal = liking > 0 ? eligibility(garment) * most * Math.tanh(liking / most) : liking;
+    const rested = rotationWeight * (rotation?.piece(garment) ?? 0);
+    return (
+      welcome[garment.category] +
+      shareOfLook[garment.category] * (fit.occasion + fit.weather - 0.5 * faultOf(garment) + personal + rested)
+    );
   });
   const pairsWith = memoize((a: Garment) =>
     memoize((b: Garment) => harmony(a, b) + pairHabit(habits, a, b) + (rotation?.pair(a, b) ?? 0)),
@@ -105,7 +118,10 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
     score: (look) =>
       sumBy(look, (garment) => piece(garment)) + sumBy(pairsOf(look), ([a, b]) => pairsWith(a)(b)) + whole(look),
     strain: (look) =>
-      sumBy(look, (garment) => shareOfLook[garment.category] * sumBy(fits(garment), fault)) +
+      sumBy(
+        look,
+        (garment) => shareOfLook[garment.category] * (faultOf(garment) + fault(fitOf(garment).profile + 0.5)),
+      ) +
       sumBy(pairsOf(look), ([a, b]) => fault(editorsEye(a, b)) + fault(pairHabit(habits, a, b))) +
       fault(layering(look)),
   };

@@ -1,5 +1,6 @@
-import { groupBy, mapValues, memoize } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import type { Category } from '../vocabulary/terms.ts';
+import { Beam, type Draft, type Hanger } from './beam.ts';
 import { holds, type Garment } from './garment.ts';
 import { isClothed, isComplete } from './rules.ts';
 import type { Scorer } from './scorer.ts';
@@ -22,9 +23,6 @@ export type Search = {
   width?: number;
 };
 
-/** An unfinished look: `points` sums its piece and pair terms, and `rank` is what it competes on. */
-type Draft = { look: Garment[]; points: number; rank: number };
-
 const optionsPerStep = 20;
 
 const allExtras: Category[] = ['outerwear', 'top', 'outerwear', 'bag', 'accessory', 'accessory', 'accessory'];
@@ -38,80 +36,64 @@ const nextNeed = (look: Garment[]): Category[] => {
   return holds(look, 'bottom') ? ['top'] : ['bottom', 'dress'];
 };
 
-const isSameLook = (a: Draft, b: Draft): boolean =>
-  a.look.length === b.look.length && a.look.every((garment) => b.look.includes(garment));
-
-/** The same pieces added in another order rank the same, so repeats are neighbours once sorted. */
-const leaders = (drafts: Draft[], width: number): Draft[] => {
-  const kept: Draft[] = [];
-  for (const draft of drafts.sort((a, b) => b.rank - a.rank)) {
-    const last = kept.at(-1);
-    if (!last || !isSameLook(draft, last)) kept.push(draft);
-    if (kept.length === width) break;
-  }
-  return kept;
-};
-
 /** Beam search. Gives the leading looks, best first, once they are complete and again after each of the extras. */
 export const leadingLooks = (search: Search): Garment[][][] => {
   const { scorer, pool, groups = [], from = [], extras = allExtras, bias, forbids, width = 64 } = search;
-  const worth = memoize((garment: Garment) => scorer.piece(garment) + (bias?.(garment) ?? 0));
-  const linksOf = memoize((a: Garment) => {
-    const pairTerm = scorer.pairsWith(a);
-    return memoize((b: Garment) => (scorer.stylist.allows(a, b) && !forbids?.(a, b) ? pairTerm(b) : -Infinity));
-  });
-  const gainFor = (look: readonly Garment[]): ((garment: Garment) => number) => {
-    const links = look.map((worn) => linksOf(worn));
-    return (garment) => links.reduce((gain, link) => gain + link(garment), worth(garment));
-  };
+  const worthOf = (garment: Garment): number => scorer.piece(garment) + (bias?.(garment) ?? 0);
+  const link = (a: Garment, b: Garment): number =>
+    scorer.stylist.allows(a, b) && !forbids?.(a, b) ? scorer.pairsWith(a)(b) : -Infinity;
 
-  const promise = gainFor([...from, ...pinnedIn(search)]);
-  const ranked = (garments: readonly Garment[], value: (garment: Garment) => number): Garment[] =>
+  // Pieces are numbered as they enter a draft, so that the innermost loop reads short arrays.
+  const seats = new Map<Garment, number>();
+  const seatOf = (garment: Garment): number => seats.get(garment) ?? seats.set(garment, seats.size).size - 1;
+
+  const given = [...from, ...pinnedIn(search)];
+  const hang = (garments: readonly Garment[], beside: readonly Garment[]): Hanger[] =>
     garments
-      .map((garment) => ({ garment, points: value(garment) }))
-      .filter(({ points }) => points > -Infinity)
-      .sort((a, b) => b.points - a.points)
-      .map(({ garment }) => garment);
-  const rails: Partial<Record<Category, Garment[]>> = mapValues(
-    groupBy(pool, ({ category }) => category),
-    (garments) => ranked(garments, promise),
-  );
+      .map((garment): Hanger => {
+        const worth = worthOf(garment);
+        return { garment, worth, promise: beside.reduce((points, worn) => points + link(worn, garment), worth) };
+      })
+      .filter(({ promise }) => promise > -Infinity)
+      .sort((a, b) => b.promise - a.promise);
+  const stock: Partial<Record<Category, Garment[]>> = groupBy(pool, ({ category }) => category);
+  const railOf = memoize((category: Category) => hang(stock[category] ?? [], given));
 
-  /** The draft with each of the first pieces on the rail that may join it, if that ranks above `floor`. */
-  const extend = (draft: Draft, rail: Garment[] = [], limit = optionsPerStep, floor?: number): Draft[] => {
-    const gainOf = gainFor(draft.look);
-    const drafts: Draft[] = [];
+  /** Offers `next` the draft with each of the first `limit` pieces on the rail that may join it. */
+  const extend = ({ look, points }: Draft, rail: Hanger[], next: Beam, limit = optionsPerStep): void => {
+    const seated = look.map((worn) => ({ worn, seat: seatOf(worn) }));
     let tried = 0;
-    for (const garment of rail) {
-      const points = draft.points + gainOf(garment);
-      if (points === -Infinity) continue;
-      // The whole-look term is never positive, so `points` bounds the rank.
-      if (floor === undefined || points > floor) {
-        const look = [...draft.look, garment];
-        drafts.push({ look, points, rank: floor === undefined ? points : points + scorer.whole(look) });
-      }
+    for (const hanger of rail) {
+      const links = (hanger.links ??= []);
+      let total = points + hanger.worth;
+      for (const { worn, seat } of seated) total += links[seat] ??= link(worn, hanger.garment);
+      if (total === -Infinity) continue;
+      if (next.admits(total)) next.offer([...look, hanger.garment], total);
       if (++tried === limit) break;
     }
-    return drafts;
   };
 
-  const wanted = [...groups].sort((a, b) => a.length - b.length).map((group) => ranked(group, worth));
-  const unmet = ({ look }: Draft): Garment[] | undefined =>
-    wanted.find((group) => !look.some((garment) => group.includes(garment)));
+  const wanted = [...groups].sort((a, b) => a.length - b.length).map((group) => hang(group, []));
+  const unmet = ({ look }: Draft): Hanger[] | undefined =>
+    wanted.find((group) => !group.some(({ garment }) => look.includes(garment)));
   const isDone = (draft: Draft): boolean => isComplete(draft.look) && !unmet(draft);
-  const advance = (draft: Draft, limit?: number): Draft[] => {
-    const group = unmet(draft);
-    return group
-      ? extend(draft, group, limit)
-      : nextNeed(draft.look).flatMap((need) => extend(draft, rails[need], limit));
+  const advance = (drafts: Draft[], next: Beam, limit?: number): Draft[] => {
+    for (const draft of drafts) {
+      const group = unmet(draft);
+      if (group) extend(draft, group, next, limit);
+      else if (isComplete(draft.look)) next.offer(draft.look, draft.points);
+      else for (const need of nextNeed(draft.look)) extend(draft, railOf(need), next, limit);
+    }
+    return next.leaders();
   };
 
   /** Bans can leave every leading draft without an ending, so this tries them all until one has. */
   const anyEnding = (draft: Draft): Draft[] => {
     if (isDone(draft)) return [draft];
-    const gainOf = gainFor(draft.look);
-    const hasShoes = holds(draft.look, 'shoes') || rails.shoes?.some((shoes) => gainOf(shoes) > -Infinity);
-    for (const next of hasShoes || unmet(draft) ? advance(draft, Infinity) : []) {
+    const hasShoes =
+      holds(draft.look, 'shoes') ||
+      railOf('shoes').some(({ garment }) => draft.look.every((worn) => link(worn, garment) > -Infinity));
+    for (const next of hasShoes || unmet(draft) ? advance([draft], new Beam(Infinity), Infinity) : []) {
       const ending = anyEnding(next);
       if (ending.length > 0) return ending;
     }
@@ -119,25 +101,23 @@ export const leadingLooks = (search: Search): Garment[][][] => {
   };
 
   const start: Draft = { look: [...from], points: 0, rank: 0 };
-  let beam = [start];
-  while (!beam.every(isDone))
-    beam = leaders(
-      beam.flatMap((draft) => (isDone(draft) ? draft : advance(draft))),
-      width,
-    );
-  if (beam.length === 0) beam = anyEnding(start);
+  let drafts = [start];
+  while (!drafts.every(isDone)) drafts = advance(drafts, new Beam(width));
+  if (drafts.length === 0) drafts = anyEnding(start);
 
-  beam = leaders(
-    beam.map((draft) => ({ ...draft, rank: draft.points + scorer.whole(draft.look) })),
-    width,
-  );
-  const stages = [beam];
-  for (const category of extras) {
-    const floor = beam.length < width ? -Infinity : Math.min(...beam.map(({ rank }) => rank));
-    beam = leaders([...beam, ...beam.flatMap((draft) => extend(draft, rails[category], optionsPerStep, floor))], width);
-    stages.push(beam);
-  }
-  return stages.map((drafts) => drafts.map(({ look }) => look));
+  // An extra that a look has been offered once need not be offered to it again.
+  const offered = memoize<(category: Category) => Set<Garment[]>>(() => new Set());
+  return [null, ...extras].map((category) => {
+    const next = new Beam(width, scorer.whole);
+    for (const { look, points } of drafts) next.offer(look, points);
+    for (const draft of next.leaders()) {
+      if (!category || offered(category).has(draft.look)) continue;
+      offered(category).add(draft.look);
+      extend(draft, railOf(category), next);
+    }
+    drafts = next.leaders();
+    return drafts.map(({ look }) => look);
+  });
 };
 
 /** The look with the highest score. Null only if the rules allow no look at all. */

@@ -31,7 +31,7 @@ const read = (piece: StylePiece): Garment => {
 export const createStylist = (wardrobe: Wardrobe): Stylist => {
   const all = wardrobe.pieces.map(read);
   const byId = new Map(all.map((garment) => [garment.id, garment]));
-  const garments = (ids: readonly string[]): Garment[] => ids.flatMap((id) => byId.get(id) ?? []);
+  const garments = (ids: readonly string[]): Garment[] => ids.map((id) => byId.get(id)).filter((garment) => !!garment);
   const closet = all.filter(({ piece }) => isInCloset(piece));
   const calendar = calendarOf(wardrobe);
 

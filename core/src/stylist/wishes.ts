@@ -147,7 +147,7 @@ const readSentence = (sentence: string): Wishes => {
     aims: findPhrases(words, aimPhrases).map((found) => (isRefused(found) ? opposites[found.value] : found.value)),
     leanings: thingsIn(words).map((thing) => ({
       applies: (garment) => thing.value.every((test) => test(garment)),
-      points: isRefused(thing) ? -2.5 : 0.7,
+      points: isRefused(thing) ? -2.5 : 1,
     })),
   };
 };

@@ -33,7 +33,7 @@ const bright = ['yellow', 'orange', 'red', 'pink'] as const;
 
 export const dressCodes: Record<Occasion, DressCode> = {
   casual: {
-    formality: { min: 1, ideal: 2.3, max: 3.7 },
+    formality: { min: 1, ideal: 2.3, max: 4 },
     opinions: {
       ...specialist,
       ...rate(0.3, 'jeans', 'sneakers', 'denim jacket'),

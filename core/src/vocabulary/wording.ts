@@ -24,11 +24,16 @@ export type Description = {
 export type Found<T> = { start: number; end: number; value: T };
 
 /** Lower-case words without accents, apostrophes or punctuation. */
-export const wordsOf = (text: string): string[] =>
-  deburr(text)
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+export const wordsOf = (text: string): string[] => {
+  // Most names are plain ASCII, and a closet's thousands are read at once.
+  if (/^[A-Za-z0-9 -]*$/.test(text)) return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  return (
+    deburr(text)
+      .toLowerCase()
+      .replace(/['’]/g, '')
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
+};
 
 const knownOpeners = new WeakMap<object, Map<string, number>>();
 

@@ -67,4 +67,4 @@ export const editorsEye = (a: Garment, b: Garment): number =>
 
 /** How well two pieces go together, whoever wears them and wherever. */
 export const harmony = (a: Garment, b: Garment): number =>
-  0.2 * prominence(a, b) * clamp(learnedTaste(a, b), -3, 2.5) + editorsEye(a, b);
+  0.2 * prominence(a, b) * clamp(learnedTaste(a, b), -3, 1.8) + editorsEye(a, b);

@@ -25,5 +25,5 @@ export const occasionFit = (garment: Garment, occasion: Occasion): number => {
 
   // The member's own word on what a piece is for outranks the dress code.
   if (chosen.includes(occasion)) return Math.max(points, 0) + 0.6;
-  return Math.min(points, 1.5) - (chosen.length > 0 ? 0.7 : 0);
+  return chosen.length > 0 ? Math.min(points, 0.2) - 1 : Math.min(points, 1.5);
 };

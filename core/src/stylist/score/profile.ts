@@ -16,7 +16,7 @@ export const preferencesOf = (profile: StyleProfile, style: string): Preferences
   return {
     profile,
     styles: hasAskedStyle ? asked.styles : uniq([...profile.styleTags, ...standing.styles]),
-    styleWeight: hasAskedStyle ? 1 : 0.5,
+    styleWeight: hasAskedStyle ? 1.4 : 0.7,
     aims: [...standing.aims, ...asked.aims],
     leanings: [...standing.leanings, ...asked.leanings],
   };
@@ -27,8 +27,8 @@ export const styleFit = (garment: Garment, style: StyleTag): number =>
 
 const colorFit = ({ colors }: Garment, { likedColors, avoidColors }: StyleProfile): number => {
   const avoidedAt = colors.findIndex((color) => avoidColors.includes(color));
-  if (avoidedAt >= 0) return avoidedAt === 0 ? -3 : -1.5;
-  return colors.some((color) => likedColors.includes(color)) ? 0.6 : 0;
+  if (avoidedAt >= 0) return avoidedAt === 0 ? -3.5 : -2;
+  return colors.some((color) => likedColors.includes(color)) ? 0.8 : 0;
 };
 
 const cutFit = ({ marks }: Garment, { fits }: StyleProfile): number => {

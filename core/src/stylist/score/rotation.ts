@@ -1,7 +1,7 @@
-import { clamp, groupBy, memoize, sumBy } from 'es-toolkit';
-import type { Category } from '../../vocabulary/terms.ts';
+import { groupBy, memoize, sumBy } from 'es-toolkit';
+
 import { isDirtiedByWear } from '../../wear/pieceWear.ts';
-import { ofCategory, type Garment } from '../garment.ts';
+import type { Garment } from '../garment.ts';
 import { PairMap } from '../pairMap.ts';
 import { signaturePairs } from '../rules.ts';
 import type { Stylist } from '../stylist.ts';
@@ -31,8 +31,7 @@ const rivalry = ({ category, spot, warmth, kind }: Garment): string => {
   return category === 'accessory' && (warmth >= 4 || kind === 'tie') ? spot : category;
 };
 
-/** `fit` is how well a piece suits the day. One that does not suit it gains nothing by having rested. */
-export const rotationOn = (stylist: Stylist, date: string, fit: (garment: Garment) => number): Rotation => {
+export const rotationOn = (stylist: Stylist, date: string, eligibility: (garment: Garment) => number): Rotation => {
   const today = dayNumber(date);
   const nearness = (day: string): number => Math.max(0, 1 - Math.abs(today - dayNumber(day)) / memoryDays);
 
@@ -46,21 +45,20 @@ export const rotationOn = (stylist: Stylist, date: string, fit: (garment: Garmen
     for (const [a, b] of signaturePairs(stylist.garments(usedIds))) recentLooks.add(a.id, b.id);
   }
 
-  const fatigue = ({ id, piece }: Garment): number => {
+  const fatigue = memoize(({ id, piece }: Garment): number => {
     const seen = exposure.get(id) ?? (piece.lastWornOn ? nearness(piece.lastWornOn) : 0);
-    return Math.min(0.9, 3 * seen) + Math.min(2, 0.5 * seen) + Math.min(0.2, (piece.wearCount ?? 0) / 50);
-  };
-  // Where the closet has just the thing, such as running shoes for a run, merely passable pieces get no turn.
-  const bar = memoize((category: Category) =>
-    ofCategory(stylist.wearable, category).reduce((highest, garment) => Math.max(highest, fit(garment) - 1), 0),
-  );
-  const eligibility = (garment: Garment): number => clamp(2 + 2 * (fit(garment) - bar(garment.category)), 0.01, 1);
+    return Math.min(1.5, 6 * seen) + 0.6 * Math.tanh(0.5 * seen) + Math.min(0.1, (piece.wearCount ?? 0) / 50);
+  });
+
   const rivals = groupBy(stylist.wearable, rivalry);
   const fatigueAmong = memoize((group: string) => {
     const garments = rivals[group] ?? [];
     return {
+      // Rested clothes gain nothing outright, or a cardigan would be added only for not having been worn.
       usual:
-        sumBy(garments, (garment) => eligibility(garment) * fatigue(garment)) / (sumBy(garments, eligibility) || 1),
+        group === 'clothes'
+          ? 0
+          : sumBy(garments, (garment) => eligibility(garment) * fatigue(garment)) / (sumBy(garments, eligibility) || 1),
       most: garments.reduce((most, garment) => Math.max(most, fatigue(garment)), 0),
     };
   });
@@ -68,7 +66,9 @@ export const rotationOn = (stylist: Stylist, date: string, fit: (garment: Garmen
   return {
     piece: (garment) => {
       const { usual, most } = fatigueAmong(rivalry(garment));
-      return usual - most + eligibility(garment) * (most - fatigue(garment)) + luck(garment.id, today);
+      const rest = usual - most + eligibility(garment) * (most - fatigue(garment));
+      // Nobody minds the same coat two days running.
+      return (garment.category === 'outerwear' ? 0.6 : 1) * rest + luck(garment.id, today);
     },
     pair: (a, b) => (recentLooks.has(a.id, b.id) ? -2 : 0),
   };

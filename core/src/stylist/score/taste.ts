@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { narrowerKinds } from '../../vocabulary/synonyms.ts';
 import type { Garment } from '../garment.ts';
 import trained from './taste.weights.json' with { type: 'json' };
@@ -19,7 +20,11 @@ const cutWords = new Set(
   round elegant ribbed asymmetric`.split(/\s+/),
 );
 
-const families = Object.entries(narrowerKinds);
+const familiesOf = memoize((kind: Garment['kind']) =>
+  Object.entries(narrowerKinds)
+    .filter(([, kinds]) => kind && kinds.includes(kind))
+    .map(([family]) => family),
+);
 
 /** What the learned taste knows about a piece. */
 export const tasteTokens = ({
@@ -40,7 +45,7 @@ export const tasteTokens = ({
     ...ownWords.filter((word) => cutWords.has(word)),
     ...(colors.length > 0 ? [accent ? 'any accent' : 'any neutral'] : []),
     ...(pattern ? ['any pattern'] : []),
-    ...families.filter(([, kinds]) => kind && kinds.includes(kind)).map(([family]) => family),
+    ...familiesOf(kind),
     `formality ${Math.round(formality)}`,
     `warmth ${warmth}`,
   ]),
@@ -75,7 +80,9 @@ export const createTaste = (weights: TasteWeights): PairScore => {
   const encode = (garment: Garment): number[] => {
     let tokens = encoded.get(garment);
     if (!tokens) {
-      tokens = tasteTokens(garment).flatMap((token) => positions.get(token) ?? []);
+      tokens = tasteTokens(garment)
+        .map((token) => positions.get(token))
+        .filter((position) => position !== undefined);
       encoded.set(garment, tokens);
     }
     return tokens;

@@ -9,7 +9,7 @@ const any = Infinity;
 /** The temperatures at which a piece is comfortable, for each warmth from 1 to 5. */
 const comfort: Record<Category, [number, number][]> = {
   top: [
-    [13, any],
+    [15, any],
     [3, 27],
     [-5, 21],
     [-any, 17],
@@ -31,10 +31,10 @@ const comfort: Record<Category, [number, number][]> = {
   ],
   outerwear: [
     [14, 25],
-    [7, 21],
-    [2, 20],
-    [-5, 15],
-    [-any, 11],
+    [8, 21],
+    [8, 20],
+    [-5, 14],
+    [-any, 10],
   ],
   shoes: [
     [19, any],
@@ -67,8 +67,11 @@ const inRain: Partial<Record<Category, Opinions>> = {
   accessory: { waterproof: 1.3, ...rate(-4, 'sunglasses', 'sun hat') },
 };
 
-export const rainFit = (garment: Garment): number =>
-  garment.openToe ? -6 : Math.min(1.3, opinionOf(inRain[garment.category] ?? {}, garment.marks));
+export const rainFit = ({ openToe, category, spot, marks }: Garment): number => {
+  if (openToe) return -6;
+  const points = Math.min(1.3, opinionOf(inRain[category] ?? {}, marks));
+  return spot === 'outerwear' && points <= 0 ? points - 0.55 : points;
+};
 
 const dryFit = ({ kind, category, marks }: Garment): number => {
   if (kind === 'raincoat') return -0.7;
@@ -82,7 +85,8 @@ const feltBy = ({ category }: Garment, climate: Climate): number =>
 export const discomfort = (garment: Garment, climate: Climate): number => {
   const feels = feltBy(garment, climate);
   const [from, to] = comfort[garment.category][garment.warmth - 1] ?? [-any, any];
-  return feels - clamp(feels, from, to);
+  // It is never too cold for a jacket that a coat can go over.
+  return feels - clamp(feels, garment.spot === 'jacket' ? -any : from, to);
 };
 
 const isMadeFor = ({ warmth }: Garment, feels: number): boolean =>
@@ -116,7 +120,7 @@ export const warmthSurplus = (look: readonly Garment[], { feels, underCoat }: Cl
 
 export const layeringFit = (look: readonly Garment[], climate: Climate): number => {
   const surplus = warmthSurplus(look, climate);
-  const points = -0.22 * Math.max(0, -surplus - 2) - 0.18 * Math.max(0, surplus - 3);
+  const points = -0.32 * Math.max(0, -surplus - 2) - 0.18 * Math.max(0, surplus - 3);
   if (!climate.allowsOuterwear || look.some(({ spot }) => spot === 'outerwear')) return points;
   // A blazer is outerwear enough for a cool day, and not for a freezing or a wet one.
   const isCovered = holds(look, 'outerwear') && climate.feels >= 7;
