@@ -24,7 +24,10 @@ const OutfitActions = ({ outfit }: Props): ReactElement => {
   const [planning, setPlanning] = useState(false);
 
   const duplicate = async (): Promise<void> => {
-    const id = await edits.create('outfit', duplicateOutfit(outfit, t('copyName', { name: outfit.name })));
+    const id = await edits.create(
+      'outfit',
+      duplicateOutfit(outfit, (name) => t('copyName', { name })),
+    );
     navigation.dispatch(StackActions.push('Outfit', { id }));
     toast(t('duplicated'));
   };
