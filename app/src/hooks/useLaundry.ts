@@ -16,8 +16,11 @@ type LaundryBasket = {
   /** The stage's pieces, less those that the member left out. */
   load: Piece[];
   toggle: (id: string) => void;
+  canAdvance: boolean;
   advance: () => Promise<void>;
 };
+
+const doubleTapMs = 500;
 
 export const useLaundry = (): LaundryBasket => {
   const { t } = useTranslation(['closet', 'common']);
@@ -26,11 +29,15 @@ export const useLaundry = (): LaundryBasket => {
   const piecesAt = (at: Stage): Piece[] => closet.filter((piece) => piece.laundry === at && !piece.archived);
   const [stage, showStage] = useState<Stage>(() => (piecesAt('in_wash').length > 0 ? 'in_wash' : 'dirty'));
   const [leftOut, setLeftOut] = useState<string[]>([]);
+  const [justMoved, setJustMoved] = useState(false);
   const pieces = piecesAt(stage);
   const load = pieces.filter(({ id }) => !leftOut.includes(id));
 
   const advance = async (): Promise<void> => {
     await editAll(load, () => ({ laundry: stage === 'dirty' ? 'in_wash' : 'clean' }));
+    // "Mark clean" takes the place of "Wash", so a double tap would otherwise skip the wash.
+    setJustMoved(true);
+    setTimeout(() => setJustMoved(false), doubleTapMs);
     showStage('in_wash');
     const undo = (): Promise<void> => editAll(load, () => ({ laundry: stage })).then(() => showStage(stage));
     toast(t(`laundry.${stage}.done`, { count: load.length }), { label: t('common:undo'), onPress: undo });
@@ -43,6 +50,7 @@ export const useLaundry = (): LaundryBasket => {
     pieces,
     load,
     toggle: (id) => setLeftOut(xor(leftOut, [id])),
+    canAdvance: load.length > 0 && !justMoved,
     advance,
   };
 };

@@ -16,7 +16,7 @@ import { gutter, space } from '../styles/metrics.ts';
 
 const LaundryScreen = (): ReactElement => {
   const { t } = useTranslation(['closet', 'terms']);
-  const { stage, stages, showStage, pieces, load, toggle, advance } = useLaundry();
+  const { stage, stages, showStage, pieces, load, toggle, canAdvance, advance } = useLaundry();
 
   return (
     <Screen>
@@ -54,7 +54,7 @@ const LaundryScreen = (): ReactElement => {
           <FloatingBar>
             <Button
               label={t(`laundry.${stage}.advance`, { count: load.length })}
-              disabled={load.length === 0}
+              disabled={!canAdvance}
               onPress={advance}
             />
           </FloatingBar>
