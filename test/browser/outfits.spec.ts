@@ -52,7 +52,7 @@ test('an outfit is reached from its piece, renamed, tagged and shared as an imag
   await button(page, 'Save').click();
   await expect.poll(() => storedOutfits(member)).toMatchObject([{ name: 'Saturday', tags: ['bright'] }]);
 
-  const [shared] = await Promise.all([page.waitForEvent('download'), button(page, 'Share as an image').click()]);
+  const [shared] = await Promise.all([page.waitForEvent('download'), button(page, 'Share image').click()]);
   const picture = await shared.path();
   expect(await Promise.all(items.map((place) => colorAt(picture, place)))).toEqual(['red', 'blue', 'green']);
 });

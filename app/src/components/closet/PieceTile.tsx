@@ -1,6 +1,6 @@
 import { pictureOf, type Piece } from '@pleat/core/records/piece';
 import { compact } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors.ts';
@@ -11,13 +11,21 @@ import Picture from '../common/Picture.tsx';
 import SelectableTile, { type TileBehavior } from '../common/SelectableTile.tsx';
 import UploadBadge from './UploadBadge.tsx';
 
-type Props = TileBehavior & { piece: Piece };
+type Props = TileBehavior & {
+  piece: Piece;
+  caption?: ReactNode;
+  /** What the caption says besides the name, for a screen reader. */
+  note?: string;
+};
 
-const PieceTile = ({ piece, ...behavior }: Props): ReactElement => {
+const PieceTile = ({ piece, note, ...behavior }: Props): ReactElement => {
   const { t } = useTranslation(['closet', 'terms']);
   const laundry = piece.laundry !== 'clean' && t(`terms:laundry.${piece.laundry}`);
   return (
-    <SelectableTile label={compact([piece.name, laundry, piece.favorite && t('favorite')]).join(', ')} {...behavior}>
+    <SelectableTile
+      label={compact([piece.name, laundry, piece.favorite && t('favorite'), note]).join(', ')}
+      {...behavior}
+    >
       <View style={styles.tile}>
         <Picture url={pictureOf(piece)} />
         {piece.favorite && (

@@ -14,9 +14,14 @@ export type TileBehavior = {
   style?: StyleProp<ViewStyle>;
 };
 
-type Props = TileBehavior & { label: string; children: ReactNode };
+type Props = TileBehavior & {
+  label: string;
+  children: ReactNode;
+  /** Words under the picture. A tap on them counts too. */
+  caption?: ReactNode;
+};
 
-const SelectableTile = ({ label, onPress, onLongPress, checked, style, children }: Props): ReactElement => {
+const SelectableTile = ({ label, onPress, onLongPress, checked, style, children, caption }: Props): ReactElement => {
   const { t } = useTranslation();
   return (
     <Touchable
@@ -28,16 +33,20 @@ const SelectableTile = ({ label, onPress, onLongPress, checked, style, children 
       onLongPress={onLongPress}
       accessibilityActions={onLongPress && [{ name: 'longpress', label: t('selection.start') }]}
       onAccessibilityAction={onLongPress}
-      style={style}
+      style={[styles.tile, style]}
     >
-      {children}
-      {checked && <View style={styles.outline} />}
-      {checked !== undefined && <CheckCircle checked={checked} style={styles.check} />}
+      <View>
+        {children}
+        {checked && <View style={styles.outline} />}
+        {checked !== undefined && <CheckCircle checked={checked} style={styles.check} />}
+      </View>
+      {caption}
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
+  tile: { gap: space.xs },
   outline: {
     position: 'absolute',
     inset: 0,

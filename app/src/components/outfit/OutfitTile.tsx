@@ -2,7 +2,7 @@ import type { Outfit } from '@pleat/core/records/outfit';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
 import Badge from '../common/Badge.tsx';
@@ -11,27 +11,29 @@ import OutfitCover from './OutfitCover.tsx';
 
 type Props = TileBehavior & { outfit: Outfit };
 
-const OutfitTile = ({ outfit, style, ...behavior }: Props): ReactElement => {
+const OutfitTile = ({ outfit, ...behavior }: Props): ReactElement => {
   const { t } = useTranslation(['outfits', 'explore']);
   const flag = outfit.incomplete && t('incomplete.badge');
   const shown = outfit.visibility === 'public' && t('explore:publish.public.title');
   return (
-    <View style={[styles.tile, style]}>
-      <SelectableTile label={compact([outfit.name, flag, shown]).join(', ')} {...behavior}>
-        <OutfitCover look={outfit}>
-          {!!flag && <Badge icon="alert-circle-outline" label={flag} style={styles.badge} />}
-          {!!shown && <Badge icon="earth" label={shown} style={styles.public} />}
-        </OutfitCover>
-      </SelectableTile>
-      <AppText variant="chip" numberOfLines={1} aria-hidden>
-        {outfit.name}
-      </AppText>
-    </View>
+    <SelectableTile
+      label={compact([outfit.name, flag, shown]).join(', ')}
+      caption={
+        <AppText variant="chip" numberOfLines={1}>
+          {outfit.name}
+        </AppText>
+      }
+      {...behavior}
+    >
+      <OutfitCover look={outfit}>
+        {!!flag && <Badge icon="alert-circle-outline" label={flag} style={styles.badge} />}
+        {!!shown && <Badge icon="earth" label={shown} style={styles.public} />}
+      </OutfitCover>
+    </SelectableTile>
   );
 };
 
 const styles = StyleSheet.create({
-  tile: { gap: space.xs },
   badge: { position: 'absolute', left: space.sm, bottom: space.sm },
   public: { position: 'absolute', left: space.sm, top: space.sm },
 });
