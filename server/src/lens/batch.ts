@@ -5,8 +5,9 @@ import type { LensInput, LensItem, LensOutput, LensPhoto } from '@pleat/core/api
 import type { AiRun } from '../ai/kind.ts';
 import type { Context } from '../context.ts';
 import { storeImage } from '../media/images.ts';
+import { StartError } from '../models/runner.ts';
 import { dropProposalsFrom } from './proposals.ts';
-import { assertLensReady, readPhoto } from './readPhoto.ts';
+import { lensUnavailable, readPhoto } from './readPhoto.ts';
 import { type RepeatFinder, repeatFinder, saveSignature } from './repeats.ts';
 import { photosAtOnce } from './services.ts';
 import type { SeenItem } from './sighting.ts';
@@ -36,7 +37,7 @@ const storeItems = async (context: Context, run: Run, imageUrl: string): Promise
   } catch (err) {
     // Neither the deadline nor a lens that broke down is the photo's fault, so it stays for the retry.
     signal.throwIfAborted();
-    assertLensReady(context);
+    if (err instanceof StartError) throw lensUnavailable();
     context.log.warn({ err }, 'The lens could not read a photo');
     return undefined;
   }

@@ -3,6 +3,9 @@ import { ApiError } from '../http/errors.ts';
 import { readImage } from '../media/images.ts';
 import type { Sighting, VisionRequest } from './sighting.ts';
 
+export const lensUnavailable = (): ApiError =>
+  new ApiError(503, 'lens_unavailable', 'This server cannot read photos just now.');
+
 /** Refuses a request that needs the lens while it can't work. */
 export const assertLensReady = ({ vision }: Context): void => {
   const { state, progress } = vision.status();
@@ -10,7 +13,7 @@ export const assertLensReady = ({ vision }: Context): void => {
     const message = 'The lens is still getting ready. Try again in a few minutes.';
     throw new ApiError(503, 'lens_loading', message, { progress });
   }
-  if (state === 'unavailable') throw new ApiError(503, 'lens_unavailable', 'This server cannot read photos just now.');
+  if (state === 'unavailable') throw lensUnavailable();
 };
 
 type Reading = { ownerId: string; imageUrl: string; signal: AbortSignal } & Partial<Omit<VisionRequest, 'photo'>>;

@@ -5,6 +5,9 @@ import pLimit from 'p-limit';
 export type Question<Input> = { id: number; input: Input };
 export type Answer<Output> = { id: number } & ({ output: Output } | { error: Error });
 
+/** The child ended before it could take any input, so no input is to blame. */
+export class StartError extends Error {}
+
 export type Runner<Input, Output> = {
   /** If the signal aborts while the child works on this input, the child is killed; other calls start over. */
   call: (input: Input, signal?: AbortSignal) => Promise<Output>;
@@ -32,11 +35,13 @@ export const createRunner = <Input, Output>(options: RunnerOptions): Runner<Inpu
   const limit = pLimit(concurrency);
   const running = new Map<number, Call<Input, Output>>();
   let child: ChildProcess | undefined;
+  let isReady = false;
   let lastId = 0;
 
   const kill = (): void => {
     child?.kill('SIGKILL');
     child = undefined;
+    isReady = false;
   };
   const killWhenIdle = debounce(kill, idleMs);
 
@@ -50,16 +55,21 @@ export const createRunner = <Input, Output>(options: RunnerOptions): Runner<Inpu
     const execArgv = file.endsWith('.ts') ? ['--import', 'tsx'] : [];
     const started = fork(file, args, { serialization: 'advanced', execArgv });
     const failIfCurrent = (error: Error): void => {
-      if (child === started) fail(error);
+      if (child === started) fail(isReady ? error : new StartError(error.message));
+    };
+    const hear = (message: Answer<Output> | 'ready'): void => {
+      if (child !== started) return;
+      if (message !== 'ready') {
+        running.get(message.id)?.settle(message);
+        return;
+      }
+      isReady = true;
+      for (const [id, { input }] of running) started.send({ id, input });
     };
     return started
-      .on('message', (answer: Answer<Output>) => running.get(answer.id)?.settle(answer))
+      .on('message', hear)
       .on('error', failIfCurrent)
       .on('exit', (code, signal) => failIfCurrent(new Error(`${file} ended with ${String(signal ?? code)}`)));
-  };
-
-  const send = (question: Question<Input>): void => {
-    (child ??= start()).send(question);
   };
 
   const ask = (input: Input, signal?: AbortSignal): Promise<Output> =>
@@ -75,16 +85,18 @@ export const createRunner = <Input, Output>(options: RunnerOptions): Runner<Inpu
         else reject(answer.error);
       };
       const abort = (): void => {
-        kill();
+        // One that is still loading is left to finish, or on a slow machine no retry would ever get further.
+        if (isReady) kill();
         settle({ id, error: signal?.reason as Error });
         // Calls that share the signal are about to abort too.
         queueMicrotask(() => {
-          if (!child) for (const [other, call] of running) send({ id: other, input: call.input });
+          if (running.size > 0) child ??= start();
         });
       };
       running.set(id, { input, settle });
       signal?.addEventListener('abort', abort);
-      send({ id, input });
+      child ??= start();
+      if (isReady) child.send({ id, input });
     });
 
   return { call: (input, signal) => limit(ask, input, signal), stop: () => fail(new Error('The server is stopping')) };

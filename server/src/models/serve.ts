@@ -2,7 +2,7 @@ import type { Answer, Question } from './runner.ts';
 
 export type Handler<Input, Output> = (input: Input) => Output | Promise<Output>;
 
-/** The child's half of `createRunner`. Inputs that arrive while `handler` is still loading wait for it. */
+/** The child's half of `createRunner`. It is sent no input until `handler` has loaded, and ends if that fails. */
 export const serve = <Input, Output>(handler: Promise<Handler<Input, Output>>): void => {
   const answer = async ({ id, input }: Question<Input>): Promise<Answer<Output>> => {
     try {
@@ -12,5 +12,6 @@ export const serve = <Input, Output>(handler: Promise<Handler<Input, Output>>): 
     }
   };
   process.on('message', (question: Question<Input>) => void answer(question).then((reply) => process.send?.(reply)));
+  void handler.then(() => process.send?.('ready'));
   process.on('disconnect', () => process.exit());
 };
