@@ -36,7 +36,7 @@ export const categoryChances = (kinds: Scores<Subcategory>): Scores<Category> =>
 const subcategoryOf = (chances: Scores<Subcategory>, category: Category): Subcategory | null => {
   const kinds = subcategoriesOf(category);
   const total = chanceOfAny(chances, kinds);
-  const sure = kinds.find((kind) => chances[kind] / total > 0.75);
+  const sure = kinds.find((kind) => chances[kind] / total > 0.6);
   const familyChance = (family: Subcategory): number =>
     chanceOfAny(
       chances,

@@ -17,7 +17,12 @@ export const kindScores = scorer(packed.kinds);
 export const otherScores = scorer(packed.others);
 export const sceneScores = scorer(packed.scenes);
 export const patternScores = scorer(packed.patterns);
-export const colorScores = scorer(packed.colors);
+export const colorScores = {
+  anything: scorer(packed.colors),
+  shoes: scorer(packed.shoeColors),
+  bag: scorer(packed.bagColors),
+  watch: scorer(packed.watchColors),
+};
 
 /** Above zero when a picture is more like a dressed person than like clothes on their own. */
 export const personLikeness = (meaning: Vector): number => {
