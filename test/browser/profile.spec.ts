@@ -35,6 +35,8 @@ test('insights give cost per wear in each currency, offline, and never a mixed t
   );
   await expect(page.getByRole('group', { name: 'Cost per wear (JPY)' })).toContainText(/Geta¥5,000$/);
   await expect(page.getByRole('group', { name: 'Never worn' }).getByRole('link')).toHaveCount(2);
+  await page.getByRole('tab', { name: 'Activity' }).click();
+  await expect(page.getByText('Added 3 pieces')).toBeVisible();
 });
 
 test('the style profile, settings and the phone’s time zone reach the server after time offline', async ({

@@ -17,6 +17,7 @@ export const memoryStore = (): LocalStore => {
   const photos = new Map<string, KeptPhoto>();
   const proposals = new Map<string, Proposal>();
   const outbox = new Map<string, UnsentMessage>();
+  const replies = new Map<string, unknown>();
   let checkpoint: Checkpoint | undefined;
 
   return {
@@ -41,6 +42,10 @@ export const memoryStore = (): LocalStore => {
       commit.dropPhotos?.forEach((address) => photos.delete(address));
       commit.dropMessages?.forEach((clientId) => outbox.delete(clientId));
       checkpoint = commit.checkpoint ?? checkpoint;
+    },
+    replies: {
+      keep: async (path, reply) => replies.set(path, asStored(reply)),
+      read: async (path) => replies.get(path) ?? null,
     },
     close: async () => undefined,
   };

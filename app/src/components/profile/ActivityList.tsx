@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDayLabel } from '../../hooks/useDayLabel.ts';
-import { usePagedQuery } from '../../hooks/usePagedQuery.ts';
+import { useKeptList } from '../../hooks/useKeptList.ts';
 import { gutter, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
 import EmptyState from '../common/EmptyState.tsx';
@@ -30,7 +30,7 @@ const icons: Record<ActivityType, IconName> = {
 const ActivityList = (): ReactElement => {
   const { t } = useTranslation('profile');
   const dayLabel = useDayLabel();
-  const query = usePagedQuery('/activity', activityPageSchema);
+  const query = useKeptList('/activity', activityPageSchema);
 
   const renderEvent = ({ item: { type, name, date, count, at } }: { item: ActivityEvent }): ReactElement => (
     <View style={styles.event}>

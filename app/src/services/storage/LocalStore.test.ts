@@ -52,6 +52,15 @@ describe.each(Object.entries(storages))('the %s store', (_name, newStorage) => {
     expect(await (await open()).load()).toEqual(stored);
   });
 
+  it('keeps the last reply at each path over a restart', async () => {
+    const open = newStorage();
+    const store = await open();
+    for (const reply of [['old'], ['new']]) await store.replies.keep('/activity', reply);
+    await store.close();
+    const { replies } = await open();
+    expect([await replies.read('/activity'), await replies.read('/other')]).toEqual([['new'], null]);
+  });
+
   it('replaces by key, and tells types apart', async () => {
     const store = await newStorage()();
     await store.commit({ rows: [row('a'), row('a', 'look', 'outfit')], queue: [entry(1)], photos: [photo('local:a')] });

@@ -77,10 +77,18 @@ export interface Commit extends Partial<Stored> {
   dropMessages?: string[];
 }
 
+/** The server's last answer at a path, for reading offline. */
+export interface KeptReplies {
+  keep: (path: string, reply: unknown) => Promise<unknown>;
+  /** Null if there is none. */
+  read: (path: string) => Promise<unknown>;
+}
+
 /** What one account keeps on the phone. */
 export interface LocalStore {
   load: () => Promise<Stored>;
   /** Saves all of it or none. Commits take effect in the order of the calls. */
   commit: (commit: Commit) => Promise<void>;
+  replies: KeptReplies;
   close: () => Promise<void>;
 }

@@ -6,4 +6,5 @@ export const migrations = [
    CREATE TABLE checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), body TEXT NOT NULL);`,
   'CREATE TABLE proposals (id TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);',
   'CREATE TABLE outbox (client_id TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);',
+  'CREATE TABLE replies (path TEXT PRIMARY KEY NOT NULL, body TEXT NOT NULL);',
 ];

@@ -83,6 +83,15 @@ export const openSqliteStore = async (database: SqlDatabase): Promise<LocalStore
       // A lone statement is a transaction already.
       return inTurn(() => (steps.length > 1 ? inTransaction(database, run) : run()));
     },
+    replies: {
+      keep: (path, reply) =>
+        inTurn(() => database.runAsync('REPLACE INTO replies VALUES (?, ?)', [path, JSON.stringify(reply)])),
+      read: (path) =>
+        inTurn(async (): Promise<unknown> => {
+          const [row] = await database.getAllAsync<{ body: string }>('SELECT body FROM replies WHERE path = ?', [path]);
+          return JSON.parse(row?.body ?? 'null');
+        }),
+    },
     close: () => inTurn(() => database.closeAsync()),
   };
 };

@@ -26,6 +26,7 @@ export interface Account {
   photos: KeptPhotos;
   imports: Imports;
   outbox: Outbox;
+  replies: LocalStore['replies'];
   /** How many edits, messages and unreviewed pieces exist only on this phone. */
   unsentCount: () => number;
   /** Resolves once the edits are saved on the phone and visible in `records`. Saves all of them or none. */
@@ -127,6 +128,7 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     photos,
     imports,
     outbox,
+    replies: store.replies,
     unsentCount: () =>
       unsentCount(status.getState()) + imports.state.getState().proposals.length + outbox.unsent.getState().length,
     edit,
