@@ -20,7 +20,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The server understood and said no, so asking again in the same way will not help. */
+/** The server understood and said no, so asking again at once will not help. */
 export const isRefusal = (error: unknown): error is ApiError & { kind: 'refused' } =>
   error instanceof ApiError && error.kind === 'refused';
 

@@ -7,7 +7,7 @@ import { ApiError } from '../api/ApiError.ts';
 import { askAi } from '../api/askAi.ts';
 import type { ApiClient } from '../api/client.ts';
 import type { KeptPhotos } from '../photos/keptPhotos.ts';
-import { isRefusal } from '../sync/failures.ts';
+import { isFinalRefusal } from '../sync/failures.ts';
 import type { Proposal, Reading } from './proposal.ts';
 import type { Pause } from './proposalList.ts';
 
@@ -53,7 +53,7 @@ export const createReader = (parts: ReaderParts): (() => Promise<void>) => {
     const waiting: Batch['waiting'] = new Map();
     const send = (proposal: Proposal): Promise<string | undefined> =>
       photos.upload(proposal.photo).catch(async (error: unknown) => {
-        if (!isRefusal(error)) throw error;
+        if (!isFinalRefusal(error)) throw error;
         await fail(proposal, error);
         return undefined;
       });
@@ -116,7 +116,7 @@ export const createReader = (parts: ReaderParts): (() => Promise<void>) => {
       if (!(error instanceof ApiError) || pauseFor(error) || isBusy(error)) throw error;
       // A batch that met the deadline keeps its results, and the same session does the rest.
       if (batch.waiting.size < size) return read(batch);
-      if (isRefusal(error)) for (const proposal of batch.waiting.values()) await fail(proposal, error);
+      if (isFinalRefusal(error)) for (const proposal of batch.waiting.values()) await fail(proposal, error);
       else if (batch.sessionId && ++fruitless % fruitlessAttempts === 0) await fail(head, error);
       else throw error;
     }

@@ -2,7 +2,7 @@ import type { SendEvent } from '@pleat/core/api/socket';
 import { ApiError, unreachable } from '../api/ApiError.ts';
 import type { UnsentMessage } from '../storage/LocalStore.ts';
 import type { Account } from '../sync/account.ts';
-import { isRefusal } from '../sync/failures.ts';
+import { isFinalRefusal } from '../sync/failures.ts';
 import type { Link } from './link.ts';
 
 /** Empties the outbox. A conversation has one message on its way at a time, which is what keeps them in order. */
@@ -50,7 +50,7 @@ export const startCourier = ({ account, link, backoffMs }: CourierParts): Courie
         link.send(event);
       }).finally(() => awaited.delete(clientId));
     } catch (error) {
-      if (!(error instanceof ApiError) || !(error.code === 'suspended' || isRefusal(error))) throw error;
+      if (!(error instanceof ApiError) || !(error.code === 'suspended' || isFinalRefusal(error))) throw error;
       return outbox.refuse(clientId, error.message);
     }
     return outbox.remove(clientId);

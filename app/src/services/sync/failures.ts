@@ -1,4 +1,4 @@
-import { ApiError } from '../api/ApiError.ts';
+import { ApiError, isRefusal } from '../api/ApiError.ts';
 
 /** Nothing is wrong with the write: it waits for the member to sign in again, or for a suspension to end. */
 export const needsSession = (error: unknown): boolean =>
@@ -6,9 +6,9 @@ export const needsSession = (error: unknown): boolean =>
 
 export const isNetworkFailure = (error: unknown): boolean => error instanceof ApiError && error.kind === 'network';
 
-/** Sending the same thing again would get the same answer. */
-export const isRefusal = (error: unknown): error is ApiError & { kind: 'refused' } =>
-  error instanceof ApiError && error.kind === 'refused' && !needsSession(error) && ![408, 429].includes(error.status);
+/** A refusal that neither waiting nor signing in again would lift. */
+export const isFinalRefusal = (error: unknown): error is ApiError & { kind: 'refused' } =>
+  isRefusal(error) && !needsSession(error) && ![408, 429].includes(error.status);
 
 /** What may be told to the crash reporter. An error's own message and details can quote what the member typed. */
 export const withoutContent = (error: unknown): Error => {

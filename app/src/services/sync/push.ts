@@ -6,7 +6,7 @@ import type { KeptPhotos } from '../photos/keptPhotos.ts';
 import { localPhotosOf, withMediaUrls } from '../photos/mediaFields.ts';
 import type { QueueEntry } from '../storage/LocalStore.ts';
 import { followDependants } from './dependants.ts';
-import { isRefusal } from './failures.ts';
+import { isFinalRefusal } from './failures.ts';
 import type { Ledger } from './ledger.ts';
 import { isWaiting } from './queue.ts';
 
@@ -44,7 +44,7 @@ const deliver = async (parts: PushParts, entry: QueueEntry, write: Write): Promi
     await send(parts, write);
     return { ...entry, sent: true };
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isFinalRefusal(error)) throw error;
     parts.report(error);
     return { ...entry, refusal: { id: entry.position, code: error.code, message: error.message } };
   }
