@@ -2,6 +2,8 @@ import { createContext } from 'react';
 import { createSessionStore, type SessionStore } from '../stores/session.ts';
 import { createApiClient, type ApiClient } from './api/client.ts';
 import type { Device } from './device/Device.ts';
+import { withoutContent } from './sync/failures.ts';
+import { clearAccount } from './sync/holdAccount.ts';
 
 export interface Services {
   device: Device;
@@ -16,7 +18,16 @@ export const createServices = (device: Device): Services => {
     token: () => session.getState().token,
     onRefusal: session.getState().noteRefusal,
   });
-  return { device, session, api };
+  const services = { device, session, api };
+
+  // A member leaves the phone by signing out, suspended or not, or when another signs in over their expired session.
+  session.subscribe(({ user }, { user: before }) => {
+    if (!before || before.id === user?.id) return;
+    clearAccount(services, before.id).catch((error: unknown) =>
+      device.reportError(withoutContent(error), { area: 'storage' }),
+    );
+  });
+  return services;
 };
 
 export const ServicesContext = createContext<Services | undefined>(undefined);

@@ -5,15 +5,19 @@ import { join } from 'node:path';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { afterAll, expect, it, vi } from 'vitest';
 import { nodeDatabase } from '../../../../test/support/nodeDatabase.ts';
-import { createApiClient } from '../api/client.ts';
+import { ApiError } from '../api/ApiError.ts';
+import { createServices } from '../services.ts';
 import { holdAccount } from './holdAccount.ts';
 
 const folder = mkdtempSync(join(tmpdir(), 'pleat-phone-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 const transport = vi.fn(() => Promise.reject(new Error('Offline')));
-const api = createApiClient({ baseUrl: '', token: () => 'token', transport });
+vi.stubGlobal('fetch', transport);
 const device = {
+  apiUrl: '',
+  vault: { write: async () => {} },
+  reportError: vi.fn(),
   openDatabase: async (name) => nodeDatabase(join(folder, name)),
   deleteDatabase: async (name) => rmSync(join(folder, name)),
   newId: randomUUID,
@@ -21,13 +25,30 @@ const device = {
   images: { clear: vi.fn() },
 };
 
-/** Opens the account for `work`, and lets go of it with the session in the given state. */
-const visit = async (userId, status, work) => {
+const services = createServices(device);
+const { signIn, signOut, noteRefusal } = services.session.getState();
+const expire = () => noteRefusal(new ApiError(401, 'unauthorized', ''), 'token');
+const suspend = () => noteRefusal(new ApiError(403, 'suspended', ''), 'token');
+
+/** Signs the member in, and holds their account for `work`. */
+const visit = async (id, work) => {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  const services = { device, api, session: { getState: () => ({ status }) } };
-  await holdAccount(services, userId, (account) => release(work(account)), released);
+  await signIn('token', {
+    id,
+    displayName: 'Member',
+    email: null,
+    role: 'member',
+    createdAt: new Date().toISOString(),
+  });
+  await holdAccount(services, id, (account) => release(work(account)), released);
   return released;
+};
+
+/** Opening another account waits for whatever is being cleared. */
+const isOnPhone = async (id) => {
+  await holdAccount(services, 'other', () => {}, Promise.resolve());
+  return existsSync(join(folder, `pleat-${id}.db`));
 };
 
 const addPiece = async (account) => {
@@ -37,29 +58,40 @@ const addPiece = async (account) => {
 };
 const pieces = (account) => account.records.list('piece');
 
-it("takes a member's data off the phone when they sign out with nothing unsent", async () => {
-  const address = await visit('ana', 'signedOut', (account) => account.photos.keep('picked'));
-  expect(existsSync(join(folder, 'pleat-ana.db'))).toBe(false);
+it.each([
+  ['sign out', signOut],
+  ['sign out while suspended', () => (suspend(), signOut())],
+  ['are replaced after their session expired', () => (expire(), visit(randomUUID(), pieces))],
+])("takes a member's data off the phone when they %s with nothing unsent", async (_how, leave) => {
+  const id = randomUUID();
+  const address = await visit(id, (account) => account.photos.keep('picked'));
+  device.images.clear.mockClear();
+  await leave();
+  expect(await isOnPhone(id)).toBe(false);
   expect(device.photos.remove).toHaveBeenCalledWith(address);
   expect(device.images.clear).toHaveBeenCalled();
 });
 
-it('keeps the database when the session has only expired', async () => {
-  await visit('ben', 'expired', pieces);
-  expect(existsSync(join(folder, 'pleat-ben.db'))).toBe(true);
+it.each([expire, suspend])('keeps the database when the session has only been refused', async (refuse) => {
+  const id = randomUUID();
+  await visit(id, pieces);
+  refuse();
+  expect(await isOnPhone(id)).toBe(true);
 });
 
 it('keeps unsent edits through a sign-out, for that member alone', async () => {
-  const address = await visit('cleo', 'signedOut', addPiece);
+  const id = randomUUID();
+  const address = await visit(id, addPiece);
+  await signOut();
+  expect(await visit(randomUUID(), pieces)).toEqual([]);
   expect(device.photos.remove).not.toHaveBeenCalledWith(address);
-  expect(await visit('dan', 'signedOut', pieces)).toEqual([]);
-  expect(await visit('cleo', 'signedIn', pieces)).toMatchObject([{ imageUrl: address }]);
+  expect(await visit(id, pieces)).toMatchObject([{ imageUrl: address }]);
 });
 
 it('syncs at start, on reconnecting and on coming to the front', async () => {
   transport.mockClear();
   const pulls = (count) => vi.waitFor(() => expect(transport).toHaveBeenCalledTimes(count), 10_000);
-  await visit('eve', 'signedIn', async () => {
+  await visit(randomUUID(), async () => {
     await pulls(1);
     onlineManager.setOnline(false);
     onlineManager.setOnline(true);

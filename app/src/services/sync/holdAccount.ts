@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import type { Services } from '../services.ts';
 import { takeTurns } from '../storage/inTurn.ts';
 import { openSqliteStore } from '../storage/sqliteStore.ts';
@@ -17,35 +18,48 @@ const syncUntil = async (account: Account, released: Promise<void>): Promise<voi
   account.startSyncing();
   await released;
   for (const unsubscribe of subscriptions) unsubscribe();
-  await account.stop();
 };
 
-/**
- * Keeps a member's account open and in sync until `released`. If they have signed out by then, their data leaves
- * the phone, unless some of it exists nowhere else.
- */
+const databaseName = (userId: string): string => `pleat-${userId}.db`;
+
+/** Gives the account as `work` left it, with its database closed. */
+const visitAccount = async (
+  { device, api }: Services,
+  userId: string,
+  work: (account: Account) => Promise<void> | void,
+): Promise<Account> => {
+  const store = await openSqliteStore(await device.openDatabase(databaseName(userId)));
+  try {
+    const account = await loadAccount({ store, api, device, phoneTime: Date.now, isAwake });
+    await work(account);
+    await account.stop();
+    return account;
+  } finally {
+    await store.close();
+  }
+};
+
+/** Keeps a member's account open and in sync until `released`. */
 export const holdAccount = (
-  { device, api, session }: Services,
+  services: Services,
   userId: string,
   onOpen: (account: Account) => void,
   released: Promise<void>,
 ): Promise<void> =>
   inTurn(async () => {
-    const name = `pleat-${userId}.db`;
-    const signedOut = released.then(() => session.getState().status === 'signedOut');
-    const store = await openSqliteStore(await device.openDatabase(name));
-    let account: Account;
-    try {
-      account = await loadAccount({ store, api, device, phoneTime: Date.now, isAwake });
+    await visitAccount(services, userId, (account) => {
       onOpen(account);
-      await syncUntil(account, released);
-    } finally {
-      await store.close();
-    }
+      return syncUntil(account, released);
+    });
+  });
 
-    if (!(await signedOut)) return;
+/** Takes a member's data off the phone, unless some of it exists nowhere else. It waits until the account is released. */
+export const clearAccount = (services: Services, userId: string): Promise<void> =>
+  inTurn(async () => {
+    const { device } = services;
     await device.images.clear();
+    const account = await visitAccount(services, userId, noop);
     if (account.unsentCount() > 0) return;
     await Promise.all(account.photos.addresses().map((address) => device.photos.remove(address)));
-    await device.deleteDatabase(name);
+    await device.deleteDatabase(databaseName(userId));
   });
