@@ -1,13 +1,14 @@
 import { filterPieces, noFilter, type ClosetFilter } from '@pleat/core/closet/filter';
-import { orderPieces, type ClosetOrder } from '@pleat/core/closet/order';
+import { orderPieces } from '@pleat/core/closet/order';
 import { countTags, type TagCount } from '@pleat/core/closet/tags';
 import type { Piece } from '@pleat/core/records/piece';
 import type { Category } from '@pleat/core/vocabulary/terms';
 import { countBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
+import { usePreferences } from '../stores/preferences.ts';
 import { useRecords } from './useRecords.ts';
 
-type Settings = ClosetFilter & { category: Category | 'all'; order: ClosetOrder };
+type Settings = ClosetFilter & { category: Category | 'all' };
 
 export type ClosetView = {
   settings: Settings;
@@ -24,8 +25,9 @@ export type ClosetView = {
 /** The closet as one grid shows it. Each caller has filters of its own. */
 export const useClosetView = (category: Category | 'all' = 'all'): ClosetView => {
   const pieces = useRecords('piece');
-  const [settings, setSettings] = useState<Settings>({ ...noFilter, category, order: 'newest' });
-  const ordered = useMemo(() => orderPieces(pieces, settings.order), [pieces, settings.order]);
+  const [settings, setSettings] = useState<Settings>({ ...noFilter, category });
+  const order = usePreferences((preferences) => preferences.closetOrder);
+  const ordered = useMemo(() => orderPieces(pieces, order), [pieces, order]);
 
   const found = useMemo(() => {
     const matching = filterPieces(ordered, settings);

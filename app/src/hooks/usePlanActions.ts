@@ -1,8 +1,9 @@
 import { lookKey } from '@pleat/core/closet/outfitPieces';
 import type { Outfit } from '@pleat/core/records/outfit';
 import type { PlanEntry, PlanEntryFields } from '@pleat/core/records/planEntry';
-import { pick } from 'es-toolkit';
+import { noop, pick } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
+import { haptics } from '../services/device/haptics.ts';
 import { toast } from '../stores/overlays.ts';
 import { useDayLabel } from './useDayLabel.ts';
 import { useEdits } from './useEdits.ts';
@@ -50,12 +51,15 @@ export const usePlanActions = (): PlanActions => {
       await (waiting
         ? edits.update('plan', waiting.id, { status })
         : edits.create('plan', { date, occasion, status, ...fields }));
+      if (status === 'worn') haptics.success();
       toast(t(status === 'worn' ? 'done.logged' : 'common:look.planned', { day: dayLabel(date) }));
     },
     mark: ({ id, status: was, outfitId, wornPieceIds }, status) => {
       // Once its outfit is deleted, the mark is all that knows the day's pieces.
       const lastTrace = was === 'worn' && outfitId !== null && !outfits.has(outfitId) && wornPieceIds.length > 0;
-      return edits.update('plan', id, { status, ...(lastTrace && planning({ pieceIds: wornPieceIds })) });
+      const saved = edits.update('plan', id, { status, ...(lastTrace && planning({ pieceIds: wornPieceIds })) });
+      if (status === 'worn') saved.then(haptics.success, noop);
+      return saved;
     },
     markChanged: ({ id }, worn) => {
       const { outfitId, pieceIds } = planning(worn);

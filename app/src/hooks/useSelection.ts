@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { haptics } from '../services/device/haptics.ts';
 import { useBackAction } from './useBackAction.ts';
 
 export type Selection<T> = {
@@ -20,6 +21,7 @@ export const useSelection = <T extends { id: string }>(shown: readonly T[]): Sel
   useBackAction(active, clear);
 
   const toggle = (id: string): void => {
+    if (!active) haptics.pickUp();
     const next = new Set(chosen.map((record) => record.id));
     if (!next.delete(id)) next.add(id);
     setIds(next);

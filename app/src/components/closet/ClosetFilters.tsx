@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ClosetView } from '../../hooks/useClosetView.ts';
 import { useTerms } from '../../hooks/useTerms.ts';
+import { setClosetOrder, usePreferences } from '../../stores/preferences.ts';
 import Button from '../common/Button.tsx';
 import ChipGroup from '../common/ChipGroup.tsx';
 import IconButton from '../common/IconButton.tsx';
@@ -17,6 +18,7 @@ const ClosetFilters = ({ view }: Props): ReactElement => {
   const { t } = useTranslation('closet');
   const terms = useTerms();
   const [open, setOpen] = useState(false);
+  const order = usePreferences((preferences) => preferences.closetOrder);
   const { settings, change } = view;
 
   const footer = (
@@ -40,8 +42,8 @@ const ClosetFilters = ({ view }: Props): ReactElement => {
             scroll
             label={t('filters.order')}
             options={closetOrders.map((value) => ({ value, label: t(`order.${value}`) }))}
-            value={settings.order}
-            onChange={(order) => change({ order })}
+            value={order}
+            onChange={setClosetOrder}
           />
           <ChipGroup
             multiple
