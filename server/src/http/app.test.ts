@@ -42,6 +42,13 @@ test('broken JSON is a 422, and a body past the limit a 413 that names it', asyn
   expect([large.statusCode, large.json().message]).toEqual([413, expect.stringContaining('1 MB')]);
 });
 
+test('a call that takes no body may still name JSON as its type', async () => {
+  const { token } = await server.signIn();
+  const headers = { 'content-type': 'application/json', authorization: `Bearer ${token}` };
+  const statusOf = async (url) => (await server.app.inject({ method: 'POST', url, headers })).statusCode;
+  expect([await statusOf('/auth/code'), await statusOf('/auth/sign-out')]).toEqual([422, 204]);
+});
+
 test('health lists an unset service as unavailable', async () => {
   expect((await server.nobody.get('/health')).body.capabilities).toMatchObject({
     weather: 'unavailable',

@@ -30,6 +30,12 @@ export const createApp = async (context: Context): Promise<App> => {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().reply));
 
+  // Many clients name JSON on every call, a DELETE included, and Fastify's own parser refuses an empty body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+
   // A connection that is kept alive after its last answer would hold up the shutdown.
   app.addHook('onSend', (_request, reply, _payload, done) => {
     if (context.stopping.aborted) reply.header('connection', 'close');
