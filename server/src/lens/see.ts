@@ -4,7 +4,7 @@ import { findPerson, showsPerson } from './finding/person.ts';
 import { type Found, viewOf } from './finding/view.ts';
 import { findWorn } from './finding/worn.ts';
 import { describe } from './naming/describe.ts';
-import { paletteOf, watchPalette } from './naming/palette.ts';
+import { paletteOf } from './naming/palette.ts';
 import type { Networks } from './networks/networks.ts';
 import { cropOf, cutoutOf, decodePhoto, type Photo } from './pixels/pictures.ts';
 import { type Box, wholeBox } from './pixels/raster.ts';
@@ -14,7 +14,7 @@ import { signatureOf } from './signature.ts';
 
 const itemOf = async (photo: Photo, found: Found, fromPerson: boolean, pictures: boolean): Promise<SeenItem> => {
   const { shape, kind, meaning } = found;
-  const palette = kind.subcategory === 'watch' ? watchPalette(photo, shape) : paletteOf(photo, shape);
+  const palette = paletteOf(photo, shape);
   return {
     ...describe(kind, meaning, palette),
     box: boundsOf(shape).map((fraction) => floor(fraction, 4)) as Box,

@@ -9,10 +9,11 @@ import { areaOf, hardened, innerPoints, type Mask, resampled, shareInside, witho
 import { opacityMask, type Photo } from '../pixels/pictures.ts';
 import { cropped, wholeBox } from '../pixels/raster.ts';
 import { boundsOf, maskIn, padded, type Shape } from '../pixels/shape.ts';
+import { meanDirection } from '../vectors.ts';
 import { hangerZone, legGapZone, withoutClutter, withoutHook } from './clutter.ts';
 import { outlineOf } from './outline.ts';
 import { garmentRegions, objectRegions } from './regions.ts';
-import { type Found, isolated, textureOf, type View } from './view.ts';
+import { type Found, inPlace, isolated, textureOf, type View } from './view.ts';
 
 /** SAM's grid is coarse, so an item that takes less of the photo than this is outlined again from close up. */
 const closeUpBelow = 0.15;
@@ -62,8 +63,18 @@ export const findLaidOut = async (networks: Networks, photo: Photo, view: View, 
     if (clothingChance(meaning) < (clothingChance(glance.meaning) > 0.3 ? 0.3 : 0.98)) continue;
     if (personLikeness(meaning) > 5) continue;
 
-    const kind = kindOf(meaning);
-    if (!photo.alpha && hung > laidOut - 1 && isCloth(kind))
+    let kind = kindOf(meaning);
+    if (!fillsPhoto && kind.confidence < 0.97) {
+      const second = await networks.siglip(
+        await inPlace(
+          photo,
+          shape,
+          masks.filter((other) => other !== mask),
+        ),
+      );
+      kind = kindOf(meanDirection([meaning, second.meaning], [1, 2]));
+    }
+    if (!photo.alpha && hung > laidOut && isCloth(kind))
       shape = withoutHook(await withoutClutter(photo, shape, hangerZone));
     if (!photo.alpha && hasLegs(kind)) shape = await withoutClutter(photo, shape, legGapZone);
     found.push({ shape, meaning, kind, texture: textureOf(view, mask) });

@@ -1,7 +1,7 @@
 import type { Patches } from '../networks/dino.ts';
 import type { Networks } from '../networks/networks.ts';
 import type { Outliner } from '../networks/sam.ts';
-import { averaged, type Mask } from '../pixels/mask.ts';
+import { averaged, type Mask, resampled } from '../pixels/mask.ts';
 import { type Box, cropped, fromRaster, type Raster, resized, toRaster } from '../pixels/raster.ts';
 import { boundsOf, maskIn, padded, type Shape } from '../pixels/shape.ts';
 import type { Kind } from '../naming/kind.ts';
@@ -41,4 +41,13 @@ export const isolated = async (photo: Raster, shape: Shape): Promise<Raster> => 
   const cover = maskIn(shape, box, small).data;
   const data = small.data.map((byte, i) => 255 - (255 - byte) * (cover[Math.floor(i / 3)] ?? 0));
   return toRaster(fromRaster({ ...small, data }).resize(224, 224, { fit: 'contain', background: 'white' }));
+};
+
+/** The shape on its own floor, like the photos that the garment head learned from, with its neighbours greyed out. */
+export const inPlace = async (photo: Raster, shape: Shape, neighbours: Mask[]): Promise<Raster> => {
+  const box = padded(boundsOf(shape), 0.12, photo);
+  const crop = await resized(cropped(photo, box), { width: 224, height: 224 });
+  const covers = neighbours.map((mask) => resampled(mask, crop, box).data);
+  const isHidden = (pixel: number): boolean => covers.some((cover) => (cover[pixel] ?? 0) > 0.2);
+  return { ...crop, data: crop.data.map((byte, i) => (isHidden(Math.floor(i / 3)) ? 160 : byte)) };
 };

@@ -3,7 +3,6 @@ import { mapValues, maxBy, sumBy } from 'es-toolkit';
 import { type ColorName, colorNames, swatches } from '@pleat/core/vocabulary/terms';
 import type { Vector } from '../vectors.ts';
 import { chancesOf, likeliest } from './chances.ts';
-import { isCloth, type Kind } from './kind.ts';
 import { colorGap, type Lab, type Swatch, toLab } from './palette.ts';
 import { colorScores, type Scores } from './phrases.ts';
 
@@ -46,20 +45,17 @@ export const colorShares = (palette: Swatch[]): Scores<ColorName> => {
   return mapValues(shades, (_, name) => sumBy(named, ({ share, chances }) => share * chances[name]));
 };
 
-const nounFor = ({ category, subcategory }: Kind): keyof typeof colorScores => {
-  if (category === 'shoes' || category === 'bag') return category;
-  return subcategory === 'watch' ? subcategory : 'anything';
-};
+type Surface = { isPlain: boolean; isCloth: boolean };
 
 /**
  * The main colour first. Pixels say which names are possible; SigLIP, which sees the room's light and the sheen of
  * metal, chooses among them: navy or black, cream or beige, silver or grey.
  */
-export const colorsOf = (palette: Swatch[], meaning: Vector, kind: Kind, isPlain: boolean): ColorName[] => {
-  const seen = colorScores[nounFor(kind)](meaning);
+export const colorsOf = (palette: Swatch[], meaning: Vector, { isPlain, isCloth }: Surface): ColorName[] => {
+  const seen = colorScores(meaning);
   const scores = mapValues(
     colorShares(palette),
-    (share, name) => Math.log(share + 0.004) + 0.7 * seen[name] - (isCloth(kind) && metals.includes(name) ? 3 : 0),
+    (share, name) => Math.log(share + 0.004) + 0.7 * seen[name] - (isCloth && metals.includes(name) ? 3 : 0),
   );
   const [main, chance] = likeliest(chancesOf(scores));
   const anchor = maxBy(palette, ({ color, share }) => share * nameChances(color)[main]);

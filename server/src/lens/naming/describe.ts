@@ -5,7 +5,7 @@ import type { Description } from '../sighting.ts';
 import type { Vector } from '../vectors.ts';
 import { chancesOf, likeliest } from './chances.ts';
 import { colorsOf } from './colors.ts';
-import type { Kind } from './kind.ts';
+import { isCloth, type Kind } from './kind.ts';
 import type { Swatch } from './palette.ts';
 import { patternScores } from './phrases.ts';
 
@@ -52,6 +52,6 @@ const patternOf = (meaning: Vector): Pattern | null => {
 
 export const describe = (kind: Kind, meaning: Vector, palette: Swatch[]): Description => {
   const pattern = patternOf(meaning);
-  const colors = colorsOf(palette, meaning, kind, (pattern ?? 'solid') === 'solid');
+  const colors = colorsOf(palette, meaning, { isPlain: (pattern ?? 'solid') === 'solid', isCloth: isCloth(kind) });
   return { ...kind, name: nameOf(kind, colors, pattern), colors, pattern, seasons: seasonsOf(kind) };
 };

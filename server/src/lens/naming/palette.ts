@@ -1,6 +1,6 @@
 import { converter } from 'culori';
 import { maxBy, mean, minBy, range, sortBy } from 'es-toolkit';
-import { boxOf, centreOf, innerPoints, within, islandsOf, type Mask, maskOf, shrunk, inverse } from '../pixels/mask.ts';
+import { centreOf, islandsOf, type Mask, maskOf, shrunk, inverse } from '../pixels/mask.ts';
 import { type Box, type Raster, resized, type Size, wholeBox } from '../pixels/raster.ts';
 import { maskIn, type Shape } from '../pixels/shape.ts';
 
@@ -66,21 +66,6 @@ export const paletteOf = (photo: Raster, shape: Shape): Swatch[] => {
   }
   const swatches = clusters.map((cluster) => ({ color: meanColor(cluster), share: cluster.length / colors.length }));
   return sortBy(swatches, [({ share }) => -share]);
-};
-
-/** A watch goes by the colour of its dial, so the middle counts for more than the strap. */
-export const watchPalette = (photo: Raster, shape: Shape): Swatch[] => {
-  const { frame, mask } = shape;
-  const [[left, top] = [0.5, 0.5]] = innerPoints(mask, 1);
-  const [across, down] = [frame[2] * photo.width, frame[3] * photo.height];
-  const [, , width, height] = boxOf(mask);
-  const middle = maskOf(mask, (cell) => {
-    const [x, y] = centreOf(mask, cell);
-    return Math.hypot((x - left) * across, (y - top) * down) < 0.28 * Math.min(width * across, height * down);
-  });
-  const weighted = (part: Mask, weight: number): Swatch[] =>
-    paletteOf(photo, { frame, mask: part }).map(({ color, share }) => ({ color, share: share * weight }));
-  return [...weighted(within(mask, middle), 0.7), ...weighted(mask, 0.3)];
 };
 
 /** The cells whose colour could be skin of any tone. Camel and tan cloth pass too, so it is only a hint. */

@@ -17,12 +17,7 @@ export const kindScores = scorer(packed.kinds);
 export const otherScores = scorer(packed.others);
 export const sceneScores = scorer(packed.scenes);
 export const patternScores = scorer(packed.patterns);
-export const colorScores = {
-  anything: scorer(packed.colors),
-  shoes: scorer(packed.shoeColors),
-  bag: scorer(packed.bagColors),
-  watch: scorer(packed.watchColors),
-};
+export const colorScores = scorer(packed.colors);
 
 /** Above zero when a picture is more like a dressed person than like clothes on their own. */
 export const personLikeness = (meaning: Vector): number => {
