@@ -21,7 +21,6 @@ const viewer = conversationMembers.userId;
 /** Companions with a block between them don't see each other's messages. A direct history stays, to be reported. */
 export const shownToViewer = or(eq(conversations.kind, 'direct'), notBlocked(viewer, messages.senderId));
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- a query builder's type can't be spelled
 const selectViews = (db: Db, where: SQL | undefined) =>
   db
     .select({

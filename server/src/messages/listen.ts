@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import { z } from 'zod';
 import { type ClientEvent, clientEventSchema, type SendEvent, type ServerEvent } from '@pleat/core/api/socket';
 import { id } from '@pleat/core/records/fields';

@@ -1,5 +1,5 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import type { WebSocket } from 'ws';
+import type { WebSocket } from '@fastify/websocket';
 import { accessEndedCode, type ServerEvent } from '@pleat/core/api/socket';
 import type { Member } from '../access/member.ts';
 import { sessions, users } from '../auth/tables.ts';

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { eq, lt } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
-import { type Edit, isLive, mergeDeletion, mergeEdit } from '@pleat/core/sync/merge';
+import { type Edit, mergeDeletion, mergeEdit } from '@pleat/core/sync/merge';
 import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
 import { clampStamp, stampAfter } from '@pleat/core/sync/stamps';
 import { assertMayChange } from '../access/gate.ts';

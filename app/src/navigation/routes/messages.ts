@@ -7,6 +7,6 @@ export const messagesRoutes = {
     screen: ConversationScreen,
     linking: 'messages/:id',
     // A screen for each conversation, so that a draft never passes from one to another.
-    getId: ({ params }: { params?: { id?: string } }) => params?.id,
+    getId: ({ params }: { params?: { id?: string } }): string | undefined => params?.id,
   },
 };

@@ -57,7 +57,10 @@ export const createThreads = (api: ApiClient, backoffMs: (failures: number) => n
       change(id, { ...(await readFrom(id, oldest)), error: undefined });
       failures = 0;
     } catch (error) {
-      if (isRefusal(error)) return change(id, { messages: undefined, error });
+      if (isRefusal(error)) {
+        change(id, { messages: undefined, error });
+        return;
+      }
       change(id, { error: error as Error });
       retries.set(
         id,
