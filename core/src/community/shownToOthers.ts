@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { PublicPiece } from '../api/explore.ts';
 import type { Outfit } from '../records/outfit.ts';
 import { pictureOf, type Piece } from '../records/piece.ts';
@@ -12,6 +13,9 @@ export const pieceForOthers = (piece: Piece): PublicPiece => {
   const { category, kind, colors, pattern } = garmentOf(piece);
   return { category, subcategory: kind, colors, pattern };
 };
+
+export const differsForOthers = (before: Piece, piece: Piece): boolean =>
+  pictureForOthers(before) !== pictureForOthers(piece) || !isEqual(pieceForOthers(before), pieceForOthers(piece));
 
 export const wearForOthers = (outfit: Pick<Outfit, 'wearPreference'>): WearPreference =>
   outfit.wearPreference ?? 'unisex';

@@ -6,6 +6,7 @@ import { isLive } from '@pleat/core/sync/merge';
 import { outdatesCovers } from '@pleat/core/wear/incomplete';
 import { affectsLaundry, withLaundrySetting, withWears } from '@pleat/core/wear/pieceWear';
 import { logInOneGo } from '../activity/log.ts';
+import { queueRedraw } from '../community/redraw.ts';
 import { dropCoversShowing, flagOutfitsHolding } from '../outfits/incomplete.ts';
 import { readWears } from '../plan/wears.ts';
 import { tickStep } from '../profile/onboarding.ts';
@@ -32,6 +33,7 @@ export const pieceHooks: Hooks<'piece'> = {
   afterSave: async (writing, before, piece) => {
     if (before && isLive(before) !== isLive(piece)) await flagOutfitsHolding(writing, piece.id);
     if (before && outdatesCovers(before, piece)) await dropCoversShowing(writing, piece.id);
+    if (before) await queueRedraw(writing, before, piece);
     if (!isLive(before) && writing.counts.piece === piecesToStart) await tickStep(writing, 'pieces');
     const type = activityOf(before, piece);
     if (type) await logInOneGo(writing, { type, refId: piece.id, at: piece.updatedAt, name: piece.name });

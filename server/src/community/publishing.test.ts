@@ -13,6 +13,7 @@ import { outfits } from '../outfits/tables.ts';
 const server = await startTestServer();
 afterAll(server.stop);
 const viewer = await author(server);
+const jobWait = { timeout: 30_000 };
 
 /** Names the colour at each point of a cover, given as fractions of the board. */
 const colorsOn = async (coverUrl: string, ...points: [number, number][]) => {
@@ -118,6 +119,39 @@ test('the cover outlives a deleted piece, a rename and the sweep, and is drawn a
   expect(redrawn.publishedAt).toBe(publishedAt);
   expect(await colorsOn(redrawn.coverUrl, [0.5, 0.5])).toEqual(['blue']);
   expect((await viewer.get(coverUrl)).status).toBe(404);
+});
+
+test('a replaced photo leaves the cover, while a deleted piece stays on it', async () => {
+  const ana = await author(server);
+  const [shirt, deleted] = [await pieceIn(ana, 'red'), await pieceIn(ana, 'red')];
+  const items = [shirt, deleted].map(({ id }, z) => ({
+    pieceId: id,
+    x: 0.5,
+    y: z ? 0.8 : 0.2,
+    scale: 0.5,
+    rotation: 0,
+    z,
+  }));
+  const { id, coverUrl, publishedAt } = await ana.publish({ items });
+
+  await ana.delete(`/pieces/${deleted.id}`);
+  await pieceIn(ana, 'blue', { id: shirt.id });
+
+  await expect.poll(async () => (await viewer.get(coverUrl)).status, jobWait).toBe(404);
+  const redrawn = await viewer.read(`/explore/${id}`);
+  expect(redrawn.publishedAt).toBe(publishedAt);
+  expect(await colorsOn(redrawn.coverUrl, [0.5, 0.2], [0.5, 0.8])).toEqual(['blue', 'red']);
+});
+
+test('a look goes private when the only picture that others may see is taken off its piece', async () => {
+  const ana = await author(server);
+  const piece = await ana.savePiece({ fromPerson: true, cutoutUrl: await ana.uploadPhoto() });
+  const { id, coverUrl } = await ana.publish({}, [piece]);
+
+  await ana.savePiece({ id: piece.id, imageUrl: piece.imageUrl, fromPerson: true, cutoutUrl: null });
+
+  await expect.poll(async () => (await viewer.get(coverUrl)).status, jobWait).toBe(404);
+  expect(await ana.read(`/outfits/${id}`)).toMatchObject({ visibility: 'private', publishedAt: null });
 });
 
 test.each(
