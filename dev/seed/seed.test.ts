@@ -8,11 +8,15 @@ import { sampleCalendar } from './sampleCalendar.ts';
 import { seed } from './seed.ts';
 
 vi.mock('./sampleCalendar.ts', { spy: true });
-// Full-size pictures would take most of this file's time.
+// Full-size pictures and covers would take most of this file's time.
 vi.mock(import('../garments/drawGarment.ts'), async (original) => {
   const { drawGarment } = await original();
   return { drawGarment: (garment) => drawGarment(garment, 32) };
 });
+vi.mock(import('@pleat/server/outfits/drawCover'), async (original) => ({
+  ...(await original()),
+  drawCover: ([{ picture }]) => Promise.resolve(picture),
+}));
 
 let server: TestServer;
 
