@@ -12,6 +12,7 @@ import FeedGrid from '../components/explore/FeedGrid.tsx';
 import MemberSearchSheet from '../components/explore/MemberSearchSheet.tsx';
 import OfflineNotice from '../components/explore/OfflineNotice.tsx';
 import SavedGrid from '../components/explore/SavedGrid.tsx';
+import InboxButton from '../components/messages/InboxButton.tsx';
 import { useCommunityCache } from '../hooks/useCommunityCache.ts';
 import { space } from '../styles/metrics.ts';
 
@@ -37,6 +38,7 @@ const ExploreScreen = (): ReactElement => {
       <TitleHeader title={t('title')}>
         <IconButton icon="refresh" label={t('refresh')} onPress={refresh} />
         <IconButton icon="account-search-outline" label={t('member.search')} onPress={() => setSearching(true)} />
+        <InboxButton />
       </TitleHeader>
       <OfflineNotice />
       <View style={styles.choices}>

@@ -46,7 +46,7 @@ const MemberScreen = ({ route }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   who: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.xs },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });
 
 export default MemberScreen;
