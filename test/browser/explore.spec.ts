@@ -67,7 +67,7 @@ test('a look published from the canvas while offline reaches the feed under its 
   await expect(page.getByText('No looks like that yet')).toBeVisible();
 });
 
-test('a member finds an author, follows them, shares and recreates a look, then blocks and unblocks', async ({
+test('a member finds an author, follows them, shares, sends and recreates a look, then blocks and unblocks', async ({
   page,
   member,
   server,
@@ -97,6 +97,16 @@ test('a member finds an author, follows them, shares and recreates a look, then 
 
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, /^Share/).click()]);
   expect((await sharp(await download.path()).metadata()).format).toBe('png');
+
+  await button(page, 'Send in chat').click();
+  await button(page, 'Search all members').click();
+  await page.getByRole('searchbox').fill('denim');
+  await page.getByRole('dialog').getByRole('link', { name: 'slow.denim' }).click();
+  await button(page, 'Send').click();
+  await expect
+    .poll(async () => (await owner.read('/conversations')).items)
+    .toMatchObject([{ unread: 1, lastMessage: { look: { name: 'Drizzle' } } }]);
+  await button(page, 'Back').click();
 
   await button(page, 'Recreate from my closet').click();
   await expect(page.getByRole('listitem')).toContainText([

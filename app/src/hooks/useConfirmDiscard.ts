@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { confirm } from '../stores/overlays.ts';
 
+export type DiscardWords = { title: string; message: string };
+
 /** Asks whether unsaved changes may be dropped. */
-export const useConfirmDiscard = (): (() => Promise<boolean>) => {
+export const useConfirmDiscard = (words?: DiscardWords): (() => Promise<boolean>) => {
   const { t } = useTranslation();
   return () =>
     confirm({
@@ -11,5 +13,6 @@ export const useConfirmDiscard = (): (() => Promise<boolean>) => {
       confirmLabel: t('unsaved.discard'),
       cancelLabel: t('unsaved.stay'),
       danger: true,
+      ...words,
     });
 };

@@ -1,10 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirmDiscard } from './useConfirmDiscard.ts';
+import { type DiscardWords, useConfirmDiscard } from './useConfirmDiscard.ts';
 
 /** Asks before any way of leaving drops unsaved changes. Call the result once they are saved, to leave unasked. */
-export const useLeaveGuard = (unsaved: boolean): (() => void) => {
-  const confirmDiscard = useConfirmDiscard();
+export const useLeaveGuard = (unsaved: boolean, words?: DiscardWords): (() => void) => {
+  const confirmDiscard = useConfirmDiscard(words);
   const navigation = useNavigation();
   const released = useRef(false);
 

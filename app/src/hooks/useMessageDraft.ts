@@ -1,15 +1,13 @@
 import { throttle } from 'es-toolkit';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { Attachment } from '../services/messages/messenger.ts';
 import { typingRepeatMs } from '../services/messages/presence.ts';
-import type { UnsentMessage } from '../services/storage/LocalStore.ts';
 import { toast } from '../stores/overlays.ts';
 import { useAccount } from './useAccount.ts';
 import { useLeaveGuard } from './useLeaveGuard.ts';
 import { useMessenger } from './useMessenger.ts';
-
-/** `photo` is the picker's temporary file until the message is sent. */
-export type Attachment = Pick<UnsentMessage, 'photo' | 'look'>;
 
 type MessageDraft = {
   text: string;
@@ -19,35 +17,19 @@ type MessageDraft = {
   send: (text: string) => Promise<void>;
 };
 
-/** Puts a message in the outbox, and tells whether the phone could keep it. */
-export const useSendMessage = (): ((
-  conversationId: string,
-  text: string,
-  attachment?: Attachment,
-) => Promise<boolean>) => {
-  const { t } = useTranslation('messages');
-  const { outbox, photos } = useAccount();
-  return async (conversationId, text, { photo, look } = {}) => {
-    try {
-      await outbox.add({ conversationId, text, look, photo: photo && (await photos.keep(photo)) });
-      return true;
-    } catch {
-      toast(t('notKept'));
-      return false;
-    }
-  };
-};
-
 export const useMessageDraft = (conversationId: string): MessageDraft => {
-  const { link } = useMessenger();
-  const sendMessage = useSendMessage();
+  const { t } = useTranslation('messages');
+  const { link, attachments } = useMessenger();
+  const { outbox, photos } = useAccount();
   const [text, setText] = useState('');
-  const [attachment, attach] = useState<Attachment>();
+  const attachment = useStore(attachments, (all) => all[conversationId]);
+  const attach: MessageDraft['attach'] = (next) => attachments.setState({ [conversationId]: next });
   const showTyping = useMemo(
     () => throttle(() => link.send({ type: 'typing', conversationId }), typingRepeatMs, { edges: ['leading'] }),
     [link, conversationId],
   );
-  useLeaveGuard(text.trim() !== '' || !!attachment);
+  useLeaveGuard(text.trim() !== '' || !!attachment, t('discard', { returnObjects: true }));
+  useEffect(() => () => attachments.setState({ [conversationId]: undefined }), [attachments, conversationId]);
 
   return {
     text,
@@ -60,9 +42,14 @@ export const useMessageDraft = (conversationId: string): MessageDraft => {
     send: async (written) => {
       setText('');
       attach(undefined);
-      if (await sendMessage(conversationId, written, attachment)) return;
-      setText((since) => written + since);
-      attach(attachment);
+      try {
+        const photo = attachment?.photo && (await photos.keep(attachment.photo));
+        await outbox.add({ conversationId, text: written, look: attachment?.look, photo });
+      } catch {
+        toast(t('notKept'));
+        setText((since) => written + since);
+        attach(attachment);
+      }
     },
   };
 };

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+import { getCalendars } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { english } from './english.ts';
@@ -19,3 +21,8 @@ void i18n.use(initReactI18next).init({
   // React draws text as text, so escaping would show as entities.
   interpolation: { escapeValue: false },
 });
+
+// `{{at, time}}` follows the phone's 24-hour switch, which the language alone doesn't tell.
+i18n.services.formatter?.add('time', (at: Date | string) =>
+  dayjs(at).format(getCalendars()[0].uses24hourClock ? 'HH:mm' : 'h:mm A'),
+);

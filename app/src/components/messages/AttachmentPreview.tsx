@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Attachment } from '../../hooks/useMessageDraft.ts';
 import { useRecord } from '../../hooks/useRecords.ts';
+import type { Attachment } from '../../services/messages/messenger.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
@@ -15,11 +15,10 @@ type Props = Attachment & { onRemove: () => void };
 const AttachmentPreview = ({ photo, look, onRemove }: Props): ReactElement => {
   const { t } = useTranslation('messages');
   const outfit = useRecord('outfit', look?.id ?? null);
+  const cover = look?.coverUrl ? <Picture url={look.coverUrl} /> : outfit && <OutfitCover look={outfit} />;
   return (
     <View style={styles.preview}>
-      <View style={styles.thumbnail}>
-        {photo ? <Picture url={photo} fit="cover" /> : outfit && <OutfitCover look={outfit} />}
-      </View>
+      <View style={styles.thumbnail}>{photo ? <Picture url={photo} fit="cover" /> : cover}</View>
       <AppText variant="chip" numberOfLines={2} style={styles.name}>
         {look?.name ?? t('photo')}
       </AppText>

@@ -1,6 +1,5 @@
 import type { Conversation } from '@pleat/core/api/messages';
 import { localDay } from '@pleat/core/dates';
-import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +28,7 @@ const ConversationRow = ({
 
   const whenOf = (stamp: string): string => {
     const day = localDay(new Date(stamp));
-    return day === today ? dayjs(stamp).format(t('timeFormat')) : dayLabel(day);
+    return day === today ? t('time', { at: stamp }) : dayLabel(day);
   };
   const lastLine = (): string => {
     if (!lastMessage) return t('nothingSaid');

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDirectConversation } from '../../hooks/useConversations.ts';
-import { type Attachment, useSendMessage } from '../../hooks/useMessageDraft.ts';
+import { useMessenger } from '../../hooks/useMessenger.ts';
+import { useRecord } from '../../hooks/useRecords.ts';
+import type { Attachment } from '../../services/messages/messenger.ts';
 import Button from '../common/Button.tsx';
 import Notice from '../common/Notice.tsx';
 import Sheet from '../common/Sheet.tsx';
@@ -11,18 +13,22 @@ import ConversationList from './ConversationList.tsx';
 
 type Props = Required<Pick<Attachment, 'look'>>;
 
+/** The look waits in the composer, since a message sent to the wrong person can't be taken back. */
 const SendLookButton = ({ look }: Props): ReactElement => {
   const { t } = useTranslation('messages');
   const navigation = useNavigation();
   const conversationWith = useDirectConversation();
-  const sendMessage = useSendMessage();
+  const { attachments } = useMessenger();
+  const isPrivate = useRecord('outfit', look.id)?.visibility === 'private';
   const [sheet, setSheet] = useState<'conversations' | 'members'>();
   const close = (): void => setSheet(undefined);
   const findMember = (): void => setSheet('members');
 
-  const sendTo = async (id: string | undefined): Promise<void> => {
+  const attachTo = (id: string | undefined): void => {
     close();
-    if (id && (await sendMessage(id, '', { look }))) navigation.navigate('Conversation', { id }, { pop: true });
+    if (!id) return;
+    attachments.setState({ [id]: { look } });
+    navigation.navigate('Conversation', { id }, { pop: true });
   };
 
   return (
@@ -35,14 +41,14 @@ const SendLookButton = ({ look }: Props): ReactElement => {
           onClose={close}
           footer={<Button kind="secondary" icon="magnify" label={t('searchMembers')} onPress={findMember} />}
         >
-          {!look.coverUrl && <Notice icon="lock-outline" message={t('coverOnly')} />}
-          <ConversationList onOpen={(id) => void sendTo(id)} onFindMember={findMember} />
+          {isPrivate && <Notice icon="lock-outline" message={t('coverOnly')} />}
+          <ConversationList onOpen={attachTo} onFindMember={findMember} />
         </Sheet>
       )}
       {sheet === 'members' && (
         <MemberSearchSheet
           title={t('sendLook')}
-          onPick={({ id }) => void conversationWith(id).then(sendTo)}
+          onPick={({ id }) => void conversationWith(id).then(attachTo)}
           onClose={close}
         />
       )}

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -36,7 +35,7 @@ const SentMessage = ({ message, day, startsRun, endsRun, own, named, receipt, on
   const dayLabel = useDayLabel();
   const { text, imageUrl, outfitId, look, sender, createdAt } = message;
   const missing = missingPart(message);
-  const time = dayjs(createdAt).format(t('timeFormat'));
+  const time = t('time', { at: createdAt });
   // Holding also selects the text, so it only offers Report. An id, since the list reuses its rows.
   const [heldId, hold] = useState<string>();
   const held = heldId === message.id;

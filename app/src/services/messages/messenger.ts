@@ -1,17 +1,24 @@
 import type { ServerEvent } from '@pleat/core/api/socket';
 import { noop } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError } from '../api/ApiError.ts';
 import { type ApiClient, noReply } from '../api/client.ts';
+import type { UnsentMessage } from '../storage/LocalStore.ts';
 import type { Account } from '../sync/account.ts';
 import { type Courier, startCourier } from './courier.ts';
 import { createLink, type Link, type LinkParts } from './link.ts';
 import { createPresence, type Presence, presenceKey } from './presence.ts';
 import { createThreads, type Threads } from './threads.ts';
 
+/** `photo` is the picker's temporary file until the message is sent. */
+export type Attachment = Pick<UnsentMessage, 'photo' | 'look'>;
+
 export interface Messenger {
   link: Link;
   threads: Threads;
   presence: Presence;
+  /** What each conversation's composer holds besides text. A look's page can put the look there. */
+  attachments: StoreApi<Record<string, Attachment | undefined>>;
   /** Starts on the outbox, and gives the function that hangs up. */
   start: () => () => void;
 }
@@ -62,6 +69,7 @@ export const createMessenger = ({ api, account, openSocket, backoffMs, onStale }
     link,
     threads,
     presence,
+    attachments: createStore(() => ({})),
     start: () => {
       courier = startCourier({ account, link, backoffMs });
       return () => {
