@@ -45,6 +45,12 @@ test('a match in the laundry stays there, and is not called missing', () => {
   expect(verdicts(recreateLook(stylist, model))[1]).toEqual(['Black trousers', 'inLaundry']);
 });
 
+test('a closet too small for a look still shows the pieces that it has', () => {
+  const recreation = recreateLook(stylistOf(closetOf({ bottom: ['Blue jeans'] })), model);
+  expect(recreation.pieceIds).toEqual([]);
+  expect(verdicts(recreation)[1]).toEqual(['Blue jeans', 'matched']);
+});
+
 test('a banned pair stays apart, and neither piece is called missing', () => {
   const stylist = stylistOf(closet, { feedback: [feedbackOn('banned', ['Blue jeans', 'Brown loafers'])] });
   const { matches } = recreateLook(stylist, model);

@@ -100,7 +100,9 @@ export const recreateLook = (
     pointsForLikeness * shareOfLook[own.category] * Math.max(0, ...wanted.map((garment) => likeness(garment, own)));
   const look = bestLook({ ...search, bias, extras: [] }) ?? [];
 
-  const partners = pairUp(wanted, look);
+  // A closet too small for a look may still hold some of the pieces.
+  const atHand = look.length > 0 ? look : wanted.flatMap((garment) => alike(garment, stylist.wearable, muchTheSame));
+  const partners = pairUp(wanted, atHand);
   const verdictOn = (garment: Garment): PieceMatch['verdict'] => {
     const partner = partners.get(garment);
     if (partner && likeness(garment, partner) >= muchTheSame) return 'matched';
