@@ -2,7 +2,8 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import { tripInputSchema, tripOutputSchema } from '@pleat/core/api/tripStyling';
 import type { Trip, TripEvent } from '@pleat/core/records/trip';
-import { styleTrip } from '@pleat/core/stylist/trip/styleTrip';
+import { tripSteps } from '@pleat/core/stylist/trip/styleTrip';
+import { inTurns } from '../ai/inTurns.ts';
 import { defineAiKind } from '../ai/kind.ts';
 import type { Db } from '../db/database.ts';
 import { ApiError, notFound } from '../http/errors.ts';
@@ -31,7 +32,7 @@ export const tripKind = defineAiKind({
     await tripToStyle(db, ownerId, input.tripId);
     assertCanDress(await loadStylist(db, ownerId));
   },
-  async run(context, { ownerId, input }) {
+  async run(context, { ownerId, input, signal }) {
     const { trip, events } = await tripToStyle(context.db, ownerId, input.tripId);
     const [stylist, forecast] = await Promise.all([
       loadStylist(context.db, ownerId),
@@ -41,10 +42,7 @@ export const tripKind = defineAiKind({
         events.map(({ date }) => date),
       ),
     ]);
-    return styleTrip(
-      stylist,
-      { lat: trip.lat, events: events.map((event) => ({ ...event, weather: forecast.get(event.date) ?? null })) },
-      input,
-    );
+    const itinerary = { lat: trip.lat, events: events.map((event) => ({ ...event, weather: forecast.get(event.date) ?? null })) };
+    return inTurns(tripSteps(stylist, itinerary, input), signal);
   },
 });

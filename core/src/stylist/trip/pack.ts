@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import type { Steps } from '../../steps.ts';
 import { idsOf, isFinishing, type Garment } from '../garment.ts';
 import { leadingLooks, type Search } from '../search.ts';
 import { cheapest, repack, type Slot } from './repack.ts';
@@ -9,6 +10,9 @@ export type Engagement = { search: Search; leg: Leg; kept?: readonly Garment[] }
 
 /** A look is good when its clothes, coat and shoes score within this many points of the event's best. */
 export const goodWithin = 2;
+
+/** After the first round a long trip has found looks enough, and only this many of its events search for more. */
+const mostSearchedAgain = 30;
 
 const lightCost = (shortfall: number): number =>
   0.03 * shortfall + (shortfall > goodWithin ? 2 + 3 * (shortfall - goodWithin) : 0);
@@ -43,19 +47,22 @@ const railFor = (search: Search, suitcase: Suitcase, packLight: boolean): Rail =
  * Clothes, coat and shoes for each event, solved together. Rounds alternate between asking the search for looks that
  * use what is packed so far, and choosing among all the looks found.
  */
-export const packFor = (events: Engagement[], packLight: boolean): (readonly Garment[] | undefined)[] => {
+export function* packFor(events: Engagement[], packLight: boolean): Steps<(readonly Garment[] | undefined)[]> {
   const suitcase = new Suitcase(packLight ? { packing: 1, rewearing: 0 } : { packing: 0, rewearing: 1.5 });
   const railOf = memoize((search: Search) => railFor(search, suitcase, packLight));
   for (const { kept, leg } of events) if (kept) suitcase.add(suitcase.optionOf(kept, 0), leg);
 
   const slots = new Map<Engagement, Slot>();
+  const open = events.filter(({ kept }) => !kept);
+  const stride = Math.ceil(open.length / mostSearchedAgain);
   for (const pull of [0.7, 1.2, 0.9]) {
-    for (const event of events.filter(({ kept }) => !kept)) {
+    for (const [index, event] of open.entries()) {
+      yield;
       const { leg } = event;
       const { options, gather } = railOf(event.search);
       const earlier = slots.get(event)?.chosen;
       if (earlier) suitcase.remove(earlier, leg);
-      gather(16, (garment) => -pull * suitcase.itemCost(suitcase.itemOf(garment), leg));
+      if (!earlier || index % stride === 0) gather(16, (garment) => -pull * suitcase.itemCost(suitcase.itemOf(garment), leg));
       const [first] = options;
       if (!first) continue;
       const chosen = cheapest(suitcase, { leg, options, chosen: first });
@@ -63,7 +70,7 @@ export const packFor = (events: Engagement[], packLight: boolean): (readonly Gar
       slots.set(event, { leg, options, chosen });
     }
     // A step costs more on a long trip, where one piece also matters less.
-    repack(suitcase, [...slots.values()], Math.round(pull * Math.min(700, 10_000 / events.length)));
+    yield* repack(suitcase, [...slots.values()], Math.round(pull * Math.min(700, 10_000 / events.length)));
   }
   return events.map((event) => event.kept ?? slots.get(event)?.chosen.look);
-};
+}

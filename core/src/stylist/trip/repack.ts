@@ -1,3 +1,4 @@
+import type { Steps } from '../../steps.ts';
 import type { Item, Leg, Option, Suitcase } from './suitcase.ts';
 
 /** An event, with the looks that it could wear, cheapest first. */
@@ -24,7 +25,7 @@ export const cheapest = (
  * Ruin and recreate. Changing one look seldom frees a piece, so each step takes a piece out altogether and dresses
  * its events again. Early steps may go uphill, and the best packing seen is the one that stays.
  */
-export const repack = (suitcase: Suitcase, slots: Slot[], steps: number): void => {
+export function* repack(suitcase: Suitcase, slots: Slot[], steps: number): Steps {
   // Seeded, so that the same trip is packed the same way.
   let state = 20_270_107;
   const random = (): number => (state = (state * 48_271) % 0x7fffffff) / 0x7fffffff;
@@ -58,6 +59,7 @@ export const repack = (suitcase: Suitcase, slots: Slot[], steps: number): void =
     }
     if (suitcase.cost < best.cost) best = { cost: suitcase.cost, choices: choicesOf(slots) };
     if (suitcase.cost > before.cost - 0.35 * (1 - step / steps) * Math.log(1 - random())) restore(before.choices);
+    yield;
   }
   restore(best.choices);
-};
+}

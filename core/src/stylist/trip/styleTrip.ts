@@ -3,6 +3,7 @@ import type { TripInput, TripOutput } from '../../api/tripStyling.ts';
 import type { Weather } from '../../api/weather.ts';
 import { seasonOn } from '../../dates.ts';
 import type { TripEvent } from '../../records/trip.ts';
+import { atOnce, type Steps } from '../../steps.ts';
 import { isHistory } from '../../trips/effects.ts';
 import { poolFor } from '../brief.ts';
 import { explain, inDressingOrder } from '../explain.ts';
@@ -13,6 +14,7 @@ import { createScorer } from '../scorer.ts';
 import { bestLook, type Search } from '../search.ts';
 import type { Stylist } from '../stylist.ts';
 import { otherThan, strainAllowance } from '../variety.ts';
+import type { Setting } from '../wardrobe.ts';
 import { finishLooks } from './finish.ts';
 import { packFor } from './pack.ts';
 import { shoesToTake } from './shoes.ts';
@@ -66,7 +68,7 @@ const concessions = (worn: { look: Garment[]; leg: Leg }[], maxShoes: number): s
 };
 
 /** A look for every event, from the smallest suitcase that keeps them good. */
-export const styleTrip = (stylist: Stylist, itinerary: Itinerary, options: TripOptions = {}): TripOutput => {
+export function* tripSteps(stylist: Stylist, itinerary: Itinerary, options: TripOptions): Steps<TripOutput> {
   const { packLight = true, washDate, maxShoes, style, conditions, excludedIds } = options;
   const { lat } = itinerary;
   const settled = new Map([
@@ -76,11 +78,14 @@ export const styleTrip = (stylist: Stylist, itinerary: Itinerary, options: TripO
       .map(({ entry, usedIds }) => [entry.id, usedIds] as const),
   ]);
 
+  const searchIn = (setting: Setting): Search => {
+    const scorer = createScorer(stylist, { ...setting, conditions, lat, style, ignoresRotation: true });
+    return { scorer, pool: poolFor(scorer, excludedIds) };
+  };
   const searches = new Map<string, Search>();
   const events = itinerary.events.map(({ id, date, occasion, weather }) => {
     const key = JSON.stringify([occasion, weather ?? seasonOn(date, lat)]);
-    const scorer = createScorer(stylist, { date, occasion, weather, conditions, lat, style, ignoresRotation: true });
-    const search = searches.get(key) ?? { scorer, pool: poolFor(scorer, excludedIds) };
+    const search = searches.get(key) ?? searchIn({ date, occasion, weather });
     searches.set(key, search);
     const keptIds = settled.get(id);
     const leg: Leg = washDate && date > washDate ? 1 : 0;
@@ -88,33 +93,42 @@ export const styleTrip = (stylist: Stylist, itinerary: Itinerary, options: TripO
   });
 
   const coming = events.flatMap(({ kept }) => kept ?? []);
-  const scorers = events.flatMap(({ kept, search }) => (kept ? [] : search.scorer));
+  const open = events.flatMap(({ kept, search }) => (kept ? [] : search));
+  const scorers = open.map(({ scorer }) => scorer);
   const usable = (garment: Garment): boolean => isWearable(garment.piece) && !excludedIds?.includes(garment.id);
   const shoes = maxShoes
-    ? shoesToTake(scorers, ofCategory(stylist.wearable, 'shoes').filter(usable), coming, maxShoes)
+    ? yield* shoesToTake(scorers, ofCategory(stylist.wearable, 'shoes').filter(usable), coming, maxShoes)
     : null;
   const shown = options.shown?.map(stylist.garments) ?? [];
-  for (const search of searches.values()) Object.assign(search, narrow({ ...search }, shoes, shown));
+  for (const search of new Set(open)) {
+    Object.assign(search, narrow({ ...search }, shoes, shown));
+    yield;
+  }
 
-  const clothes = packFor(events, packLight);
+  const clothes = yield* packFor(events, packLight);
   const dressed = events.map((event, index) => ({ ...event, look: [...(clothes[index] ?? [])] }));
   const worn = dressed.filter(({ look }) => look.length > 0);
-  finishLooks(
+  yield* finishLooks(
     worn.filter(({ kept }) => !kept),
     coming.filter(usable),
     packLight ? finishingPrice : 0,
   );
 
+  const explained = [];
+  for (const { id, weather, search, look } of dressed) {
+    explained.push({ eventId: id, weather, look: look.length > 0 ? explain(search.scorer, look) : undefined });
+    yield;
+  }
+
   return {
-    events: dressed.map(({ id, weather, search, look }) => ({
-      eventId: id,
-      weather,
-      look: look.length > 0 ? explain(search.scorer, look) : undefined,
-    })),
+    events: explained,
     pieceIds: idsOf(inDressingOrder(uniq(worn.flatMap(({ look }) => look)))),
     notes: [
       ...concessions(worn, maxShoes ?? Infinity),
       ...(dressed.some(({ kept, look }) => !kept && look.length === 0) ? [say('missing.ruledOut')] : []),
     ],
   };
-};
+}
+
+export const styleTrip = (stylist: Stylist, itinerary: Itinerary, options: TripOptions = {}): TripOutput =>
+  atOnce(tripSteps(stylist, itinerary, options));
