@@ -9,6 +9,7 @@ import { fillAccount } from './fillAccount.ts';
 import { testLogins, type SeededLogin } from './logins.ts';
 import { seedReports } from './reports.ts';
 import { sampleAuthors } from './sampleAuthors.ts';
+import { seedTrip } from './trip.ts';
 
 const seedLogin = async (context: Context, { sample, ...login }: SeededLogin): Promise<string> => {
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
@@ -22,13 +23,13 @@ const unlessSuspended = (error: unknown): undefined => {
   if (!(error instanceof ApiError && error.code === 'suspended')) throw error;
 };
 
-/** A block or a suspension that was made to try it out refuses a conversation or a report. */
+/** A block or a suspension that was made to try it out refuses an invitation, a conversation or a report. */
 const unlessRefused = (error: unknown): void => {
   if (!(error instanceof ApiError)) throw error;
 };
 
 /**
- * Creates the test logins, the feed, a few chats and a few reports.
+ * Creates the test logins, the feed, a trip, a few chats and a few reports.
  * An account that is in use, or was suspended to try out moderation, is left as it is.
  */
 export const seed = async (context: Context): Promise<void> => {
@@ -42,6 +43,7 @@ export const seed = async (context: Context): Promise<void> => {
       seedAuthor(context, author, compact([fans[author.wearPreference]])).catch(unlessSuspended),
     ),
   );
+  if (fans.womenswear) await seedTrip(context, fans.womenswear, fans.menswear).catch(unlessRefused);
   for (const chat of sampleChats) await seedChat(context, chat).catch(unlessRefused);
   if (fans.menswear) await seedReports(context, fans.menswear).catch(unlessRefused);
 };
