@@ -8,9 +8,19 @@ function* until(isDone) {
 
 test('timers fire while the work goes on', async () => {
   const timer = AbortSignal.timeout(1);
-  expect(await inTurns(until(() => timer.aborted), new AbortController().signal)).toBe('done');
+  expect(
+    await inTurns(
+      until(() => timer.aborted),
+      new AbortController().signal,
+    ),
+  ).toBe('done');
 });
 
 test('work that never ends stops with its signal', async () => {
-  await expect(inTurns(until(() => false), AbortSignal.timeout(1))).rejects.toThrow('aborted');
+  await expect(
+    inTurns(
+      until(() => false),
+      AbortSignal.timeout(1),
+    ),
+  ).rejects.toThrow('aborted');
 });

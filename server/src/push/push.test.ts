@@ -7,6 +7,7 @@ import { eq, sql } from 'drizzle-orm';
 import { afterAll, expect, test } from 'vitest';
 import { startPushReceiver } from '../../../dev/server/pushReceiver.ts';
 import { startTestServer } from '../../../test/support/testServer.ts';
+import { tripClient } from '../../../test/support/tripClient.ts';
 import { wardrobeClient } from '../../../test/support/wardrobeClient.ts';
 import { readSettings } from '../settings.ts';
 import { apnsSender } from './apns.ts';
@@ -41,6 +42,19 @@ test('a phone notifies only whoever signed in on it last, and nobody after sign-
   ]);
   await second.post('/auth/sign-out');
   expect(await server.db.$count(devices, eq(devices.token, token))).toBe(0);
+});
+
+test('an invitation notifies once, however often it is sent, and opens the trip', async () => {
+  const [host, guest] = [await tripClient(server), await server.signIn()];
+  const token = await register(guest);
+  const invite = () => host.put(`${host.path}/companions/${guest.user.id}`);
+  await Promise.all([invite(), invite()]);
+  expect(await pushesTo(token)).toMatchObject([
+    {
+      notification: { title: host.user.displayName, body: 'Invites you to Lisbon' },
+      data: { path: `/shared-trips/${host.trip.id}` },
+    },
+  ]);
 });
 
 test('a dead token is dropped', async () => {

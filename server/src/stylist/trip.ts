@@ -42,7 +42,10 @@ export const tripKind = defineAiKind({
         events.map(({ date }) => date),
       ),
     ]);
-    const itinerary = { lat: trip.lat, events: events.map((event) => ({ ...event, weather: forecast.get(event.date) ?? null })) };
+    const itinerary = {
+      lat: trip.lat,
+      events: events.map((event) => ({ ...event, weather: forecast.get(event.date) ?? null })),
+    };
     return inTurns(tripSteps(stylist, itinerary, input), signal);
   },
 });

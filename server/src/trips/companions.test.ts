@@ -93,6 +93,20 @@ test('a look that a moderator hid is no longer shown to companions', async () =>
   expect((await member.get(coverPath)).body).toEqual({ coverUrl: null });
 });
 
+test('of invitations sent at once, those past the limit are refused until a seat is free', async () => {
+  const host = await tripClient(server);
+  const guests = await Promise.all(Array.from({ length: 31 }, () => server.signIn()));
+  const seats = guests.map(({ user }) => `${host.path}/companions/${user.id}`);
+  const replies = await Promise.all(seats.map((seat) => host.put(seat)));
+  expect(replies.filter(({ status }) => status !== 204)).toMatchObject([
+    { status: 422, body: { message: 'A trip can have 30 companions.' } },
+  ]);
+
+  const refused = replies.findIndex(({ status }) => status === 422);
+  await host.delete(seats.at(refused - 1));
+  expect((await host.put(seats[refused])).status).toBe(204);
+});
+
 test('deleting a trip ends it for its companions, even if an edit brings it back', async () => {
   const host = await tripClient(server);
   const member = await server.signIn();

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { addDays } from '@pleat/core/dates';
@@ -9,6 +10,7 @@ import { startTestServer } from '../../../test/support/testServer.ts';
 import { lisbon, tripClient } from '../../../test/support/tripClient.ts';
 import { createWardrobe, minute } from '../../../test/support/wardrobe.ts';
 import { wardrobeClient } from '../../../test/support/wardrobeClient.ts';
+import { tripEvents } from './tables.ts';
 
 const server = await startTestServer();
 afterAll(server.stop);
@@ -28,6 +30,21 @@ test('an end before the start, a trip past the limit and an event outside the tr
       body: { message: expect.stringContaining(message) },
     });
   }
+});
+
+test('a full trip refuses a new event until one is deleted, and its own can still be edited', async () => {
+  const ana = await tripClient(server);
+  const [row] = await server.db.select().from(tripEvents).where(eq(tripEvents.id, ana.events[0].id));
+  await server.db.insert(tripEvents).values(Array.from({ length: 297 }, () => ({ ...row, id: randomUUID() })));
+  const [own, extra] = [row.id, randomUUID()].map((id) => `${ana.path}/events/${id}`);
+
+  expect(await ana.write(extra, dinner)).toMatchObject({
+    status: 422,
+    body: { message: 'A trip can hold 300 events.' },
+  });
+  expect((await ana.write(own, dinner)).status).toBe(200);
+  await ana.delete(own);
+  expect((await ana.write(extra, dinner)).status).toBe(200);
 });
 
 test('a moved trip takes its plans along, and a shortened one gathers them in', async () => {

@@ -16,6 +16,7 @@ import ButtonRow from '../common/ButtonRow.tsx';
 import EmptyState from '../common/EmptyState.tsx';
 import FloatingBar from '../common/FloatingBar.tsx';
 import IconButton from '../common/IconButton.tsx';
+import Notice from '../common/Notice.tsx';
 import DaySheet from '../plan/DaySheet.tsx';
 import LookPicker from '../plan/LookPicker.tsx';
 import EventRow from './EventRow.tsx';
@@ -34,7 +35,7 @@ const EventsPage = ({ trip, events }: Props): ReactElement => {
   const [editing, setEditing] = useState<{ event?: TripEvent }>();
   const [dressing, setDressing] = useState<TripEvent>();
   const [openDay, setOpenDay] = useState<string>();
-  const room = limits.tripEvents - events.length;
+  const room = Math.max(0, limits.tripEvents - events.length);
   const emptyDays = difference(
     daysOf(trip),
     events.map(({ date }) => date),
@@ -76,6 +77,7 @@ const EventsPage = ({ trip, events }: Props): ReactElement => {
                 message={t('event.emptyMessage')}
               />
             )}
+            {room === 0 && <Notice inline message={t('event.full', { limit: limits.tripEvents })} />}
             <ButtonRow>
               {room > 0 && (
                 <Button kind="secondary" icon="plus" label={t('event.add')} onPress={() => setEditing({})} />

@@ -1,4 +1,5 @@
 import type { PublicMember } from '@pleat/core/api/members';
+import { limits } from '@pleat/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { confirm } from '../../stores/overlays.ts';
 import AppText from '../common/AppText.tsx';
 import Button from '../common/Button.tsx';
 import IconButton from '../common/IconButton.tsx';
+import Notice from '../common/Notice.tsx';
 import QueryState from '../common/QueryState.tsx';
 import Sheet from '../common/Sheet.tsx';
 import MemberRow from '../explore/MemberRow.tsx';
@@ -62,7 +64,11 @@ const PartySheet = ({ tripId, onClose }: Props): ReactElement => {
                 <AppText variant="detail" tone="secondary">
                   {t('party.privacy')}
                 </AppText>
-                <Button icon="account-plus-outline" label={t('party.invite')} onPress={() => setInviting(true)} />
+                {companions.length < limits.tripCompanions ? (
+                  <Button icon="account-plus-outline" label={t('party.invite')} onPress={() => setInviting(true)} />
+                ) : (
+                  <Notice inline message={t('party.full', { limit: limits.tripCompanions })} />
+                )}
               </>
             ) : (
               <Button kind="secondary" label={t('party.leave')} onPress={leave} />
