@@ -7,9 +7,11 @@ import {
   type OutfitOutput,
 } from '@pleat/core/api/stylist';
 import type { Brief } from '@pleat/core/stylist/wardrobe';
-import { isSubset } from 'es-toolkit';
+import { difference, isSubset } from 'es-toolkit';
 import { useState } from 'react';
 import { useAiRequest, type AiRequest } from './useAiRequest.ts';
+import { useLeftAtHome } from './useLeftAtHome.ts';
+import { useTripOn } from './useTripOn.ts';
 
 export type OutfitIdeas = {
   wish: OutfitInput;
@@ -34,12 +36,16 @@ export const useOutfitIdeas = (initial: OutfitInput): OutfitIdeas => {
   const [revised, setRevised] = useState<{ from?: OutfitOutput; looks: Look[] }>();
   const { output, error } = request;
   const looks = (revised?.from === output ? revised?.looks : output?.looks) ?? [];
+  const trip = useTripOn()(wish.date);
+  const leftAtHome = useLeftAtHome(wish.wholeCloset ? undefined : trip?.id);
+  // A swap keeps to the suitcase, and to whatever the answer itself had to take from beyond it.
+  const excludedIds = difference(leftAtHome, output?.looks.flatMap(({ pieceIds }) => pieceIds) ?? []);
 
   return {
     wish,
     request,
     looks,
-    brief: { ...wish, pinnedIds: [], weather: output?.weather },
+    brief: { ...wish, pinnedIds: [], weather: output?.weather, lat: trip?.lat, excludedIds },
     missing: error && missingCategoriesSchema.safeParse({ ...error.details, message: error.message }).data,
     changeWish: (changes) => {
       setWish({ ...wish, ...changes });

@@ -2,20 +2,25 @@ import type { Look } from '@pleat/core/api/stylist';
 import { tripOutputSchema, type TripInput, type TripOutput } from '@pleat/core/api/tripStyling';
 import { lookKey } from '@pleat/core/closet/outfitPieces';
 import type { Trip } from '@pleat/core/records/trip';
+import { missingCategories } from '@pleat/core/stylist/missing';
 import { styleTrip } from '@pleat/core/stylist/trip/styleTrip';
 import type { Brief } from '@pleat/core/stylist/wardrobe';
+import { isUnderWay } from '@pleat/core/trips/days';
 import { isHistory } from '@pleat/core/trips/effects';
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../stores/overlays.ts';
 import { useAiRequest, type AiRequest } from './useAiRequest.ts';
+import { useLeftAtHome } from './useLeftAtHome.ts';
 import { useStylist } from './useStylist.ts';
+import { useToday } from './useToday.ts';
 import { useTripEvents, type DressedEvent } from './useTripEvents.ts';
 
 export type TripWish = Pick<TripInput, 'washDate' | 'maxShoes' | 'conditions'> & {
   packLight: boolean;
   restyle: boolean;
+  wholeCloset?: boolean;
 };
 
 export type Proposal = { event: DressedEvent; look: Look; approved: boolean; weather: Brief['weather'] };
@@ -23,6 +28,8 @@ export type Proposal = { event: DressedEvent; look: Look; approved: boolean; wea
 export type TripStyling = {
   events: DressedEvent[];
   wish: TripWish;
+  /** The trip is under way, and what is clean in its suitcase still makes a look. */
+  hasSuitcase: boolean;
   changeWish: (changes: Partial<TripWish>) => void;
   request: AiRequest<TripOutput>;
   generate: () => Promise<unknown>;
@@ -43,7 +50,11 @@ export const useTripStyling = (trip: Trip): TripStyling => {
   const [wish, setWish] = useState<TripWish>({ packLight: true, restyle: events.every(({ look }) => look) });
   const [revised, setRevised] = useState<{ from?: TripOutput; answer: TripOutput; shown: string[][] }>();
   const { answer = request.output, shown = [] } = revised && revised.from === request.output ? revised : {};
-  const { restyle, ...options } = { ...wish, tripId: trip.id };
+  const leftAtHome = useLeftAtHome(isUnderWay(trip, useToday()) ? trip.id : undefined);
+  const atHand = difference(stylist.wearable, stylist.garments(leftAtHome));
+  const hasSuitcase = leftAtHome.length > 0 && !missingCategories(atHand.map(({ piece }) => piece));
+  const { restyle, wholeCloset, ...chosen } = wish;
+  const options = { ...chosen, tripId: trip.id, excludedIds: hasSuitcase && !wholeCloset ? leftAtHome : [] };
 
   const proposals = events.flatMap((event) => {
     const { look, weather } = answer?.events.find(({ eventId }) => eventId === event.id) ?? {};
@@ -56,6 +67,7 @@ export const useTripStyling = (trip: Trip): TripStyling => {
   return {
     events,
     wish,
+    hasSuitcase,
     request,
     proposals,
     notes: answer?.notes ?? [],
@@ -72,6 +84,7 @@ export const useTripStyling = (trip: Trip): TripStyling => {
       weather: proposal.weather,
       conditions: proposal.weather ? null : wish.conditions,
       lat: trip.lat,
+      excludedIds: options.excludedIds,
       packedIds: uniq(besides(proposal).flatMap(({ look }) => look.pieceIds)),
     }),
     change: ({ event }, look) => {

@@ -17,7 +17,8 @@ import SwitchRow from '../common/SwitchRow.tsx';
 
 type Props = { trip: Trip; styling: TripStyling };
 
-const TripWishForm = ({ trip, styling: { events, wish, changeWish, request, generate } }: Props): ReactElement => {
+const TripWishForm = ({ trip, styling }: Props): ReactElement => {
+  const { events, wish, hasSuitcase, changeWish, request, generate } = styling;
   const { t } = useTranslation(['trips', 'stylist']);
   const online = useOnline();
   const dayLabel = useDayLabel();
@@ -34,6 +35,14 @@ const TripWishForm = ({ trip, styling: { events, wish, changeWish, request, gene
           value={wish.packLight}
           onChange={(packLight) => changeWish({ packLight })}
         />
+        {hasSuitcase && (
+          <SwitchRow
+            label={t('style.fromSuitcase')}
+            hint={t('style.underWay')}
+            value={!wish.wholeCloset}
+            onChange={(packed) => changeWish({ wholeCloset: !packed })}
+          />
+        )}
         {events.some(({ look }) => look) && (
           <SwitchRow
             label={t('style.restyle')}

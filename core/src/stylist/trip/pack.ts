@@ -62,7 +62,8 @@ export function* packFor(events: Engagement[], packLight: boolean): Steps<(reado
       const { options, gather } = railOf(event.search);
       const earlier = slots.get(event)?.chosen;
       if (earlier) suitcase.remove(earlier, leg);
-      if (!earlier || index % stride === 0) gather(16, (garment) => -pull * suitcase.itemCost(suitcase.itemOf(garment), leg));
+      if (!earlier || index % stride === 0)
+        gather(16, (garment) => -pull * suitcase.itemCost(suitcase.itemOf(garment), leg));
       const [first] = options;
       if (!first) continue;
       const chosen = cheapest(suitcase, { leg, options, chosen: first });
