@@ -1,6 +1,7 @@
 import { weekOutputSchema, type Look, type WeekOutput } from '@pleat/core/api/stylist';
 import { addDays } from '@pleat/core/dates';
-import { reviseWeek, tripEntryIds, type ProposedDay } from '@pleat/core/plan/proposedWeek';
+import { isApproved, reviseWeek, tripEntryIds, type ProposedDay } from '@pleat/core/plan/proposedWeek';
+import { pairsOf } from '@pleat/core/stylist/pairMap';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import type { Occasion } from '@pleat/core/vocabulary/terms';
 import dayjs from 'dayjs';
@@ -29,6 +30,9 @@ export type WeekStyling = {
 
 const usualOccasion = (date: string): Occasion => (dayjs(date).day() % 6 === 0 ? 'casual' : 'work');
 
+const breaksABan = (stylist: Stylist, { look }: ProposedDay): boolean =>
+  pairsOf(stylist.garments(look?.pieceIds ?? [])).some(([a, b]) => !stylist.allows(a, b));
+
 export const useWeekStyling = (): WeekStyling => {
   const { t } = useTranslation('stylist');
   const stylist = useStylist();
@@ -39,6 +43,10 @@ export const useWeekStyling = (): WeekStyling => {
   const { output } = request;
   const { days, passedOver } =
     revised && revised.from === output ? revised : { days: output?.days ?? [], passedOver: [] };
+
+  // A pair banned on one day leaves the other days too, each in a render of its own.
+  const spoilt = days.find((day) => breaksABan(stylist, day) && !isApproved(stylist, day));
+  if (spoilt) setRevised({ from: output, days: reviseWeek(stylist, days, { date: spoilt.date }), passedOver });
 
   const wishes = range(7).map((offset) => {
     const date = addDays(start, offset);

@@ -11,7 +11,7 @@ import AppText from '../common/AppText.tsx';
 import Button from '../common/Button.tsx';
 import Sheet from '../common/Sheet.tsx';
 
-type Props = { pieceIds: string[]; onBanned: (pair: string[]) => void; onClose: () => void };
+type Props = { pieceIds: string[]; onBanned?: (pair: string[]) => void; onClose: () => void };
 
 const BanPairSheet = ({ pieceIds, onBanned, onClose }: Props): ReactElement => {
   const { t } = useTranslation('stylist');
@@ -22,7 +22,7 @@ const BanPairSheet = ({ pieceIds, onBanned, onClose }: Props): ReactElement => {
   const ban = async (): Promise<void> => {
     await edits.create('feedback', { kind: 'banned', pieceIds: pair });
     onClose();
-    onBanned(pair);
+    onBanned?.(pair);
     toast(t('ban.done'));
   };
 

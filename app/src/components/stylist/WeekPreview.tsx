@@ -13,6 +13,7 @@ import ScrollPage from '../common/ScrollPage.tsx';
 import Sheet from '../common/Sheet.tsx';
 import ApproveWeekSheet from './ApproveWeekSheet.tsx';
 import LookDetails from './LookDetails.tsx';
+import LookFeedback from './LookFeedback.tsx';
 import WeekDayCard from './WeekDayCard.tsx';
 
 type Props = { week: WeekStyling };
@@ -78,6 +79,7 @@ const WeekPreview = ({ week: { stylist, start, days, request, redo, change } }: 
             brief={{ ...open, excludedIds: usedUpFor(stylist, start, days, open.date) }}
             onChange={(look) => change(open, look)}
           />
+          <LookFeedback pieceIds={open.look.pieceIds} onRejected={() => redo(open)} />
         </Sheet>
       )}
       {confirming && (

@@ -12,6 +12,7 @@ import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import OutfitCover from '../outfit/OutfitCover.tsx';
 import PlanSheet from '../plan/PlanSheet.tsx';
+import LookFeedback from '../stylist/LookFeedback.tsx';
 import WhichPieceSheet from './WhichPieceSheet.tsx';
 
 type Props = {
@@ -19,7 +20,7 @@ type Props = {
   pieceIds: string[];
   occasion: Occasion;
   date?: string;
-  /** The stylist cannot be asked just now. Saving and planning still work. */
+  /** The stylist cannot be asked just now. Saving, planning and turning the look down still work. */
   held: boolean;
   onAsk: (text: string, action: ChatAction) => void;
 };
@@ -34,6 +35,9 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
   const gone = pieceIds.length - pieces.length;
   const look = { pieceIds, occasion, source: 'chat' } as const;
   const saved = savedAs(pieceIds) !== undefined;
+  const askForAnother = (): void => {
+    if (!held) onAsk(t('look.another'), { type: 'another', turnId });
+  };
 
   return (
     <View role="group" aria-label={t('look.label')} style={styles.card}>
@@ -74,7 +78,7 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
           icon="refresh"
           label={t('look.another')}
           disabled={held}
-          onPress={() => onAsk(t('look.another'), { type: 'another', turnId })}
+          onPress={askForAnother}
         />
       </ButtonRow>
       <ButtonRow>
@@ -93,6 +97,7 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
           onPress={() => setSheet('plan')}
         />
       </ButtonRow>
+      {gone === 0 && <LookFeedback kind="plain" pieceIds={pieceIds} onRejected={askForAnother} onBanned={askForAnother} />}
       {sheet === 'swap' && (
         <WhichPieceSheet
           pieces={pieces}
