@@ -35,6 +35,14 @@ describe('three looks', () => {
       expect(pieceIds.some((name) => reasons[0].toLowerCase().includes(name.toLowerCase()))).toBe(true);
   });
 
+  it('do not offer the same dress with other shoes while other clothes are left', () => {
+    const pieces = changing(hers, ['Ribbed knit dress'], { favorite: true, occasions: ['casual'], tags: ['casual'] });
+    const [first] = ask(pieces, { weather: cold }, {}, 1);
+    expect(first.pieceIds).toContain('Ribbed knit dress');
+    const [second] = ask(pieces, { weather: cold, shown: [first.pieceIds] }, {}, 1);
+    expect(second.pieceIds).not.toContain('Ribbed knit dress');
+  });
+
   it('are new on regenerating, and say so once none is left', () => {
     const shown = ask(hers).map(({ pieceIds }) => pieceIds);
     const again = ask(hers, { shown });

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { Look } from '../api/stylist.ts';
 import { searchFor } from './brief.ts';
 import { explain } from './explain.ts';
@@ -31,16 +32,22 @@ const pickLooks = (
   count: number,
   mostStrain: number,
 ): Garment[][] => {
-  const good = (attempt: Search): Garment[] | null => {
+  const good = (attempt: Search, limit = mostStrain): Garment[] | null => {
     // An alternative has to be good, and need not be the very best.
     const look = bestLook({ ...attempt, width: 24 });
-    return look && search.scorer.strain(look) <= mostStrain ? look : null;
+    return look && search.scorer.strain(look) <= limit ? look : null;
   };
   const looks = [...chosen];
+  // A look is known by its top or its dress, so those that were shown wait until the others have had their turn.
+  const known = uniq(shown.flat()).filter(({ category }) => category === 'top' || category === 'dress');
   while (looks.length < count) {
     const different = clearlyDifferent(search, shown, looks);
+    const fresh = awayFrom(awayFrom(different, shown, 0.4), looks, 0.9);
     // Suiting the day outranks variety: pieces come back rather than give way to unsuitable ones.
-    const look = good(awayFrom(awayFrom(different, shown, 0.4), looks, 0.9)) ?? good(different);
+    const look =
+      (known.length > 0 ? good(without(fresh, known), mostStrain - strainAllowance / 2) : null) ??
+      good(fresh) ??
+      good(different);
     if (!look) break;
     looks.push(look);
   }

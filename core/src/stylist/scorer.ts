@@ -1,4 +1,5 @@
 import { memoize, sumBy } from 'es-toolkit';
+import { dressCodes } from '../vocabulary/dressCodes.ts';
 import type { Category } from '../vocabulary/terms.ts';
 import { climateOf, type Climate } from './climate.ts';
 import type { Garment } from './garment.ts';
@@ -87,7 +88,8 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
   };
   const eligibility = eligibilityAmong(stylist.wearable, fitOf);
   const rotation = date && !setting.ignoresRotation ? rotationOn(stylist, date, eligibility) : null;
-  const rotationWeight = preferences.aims.includes('variety') ? 1.25 : 1;
+  const { strict } = dressCodes[occasion];
+  const rotationWeight = (strict ? 0.2 : 1) * (preferences.aims.includes('variety') ? 1.25 : 1);
 
   // Suiting the day comes first: faults count extra, and all that is personal can add only so much.
   const piece = memoize((garment: Garment) => {
@@ -102,7 +104,7 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
     );
   });
   const pairsWith = memoize((a: Garment) =>
-    memoize((b: Garment) => harmony(a, b) + pairHabit(habits, a, b) + (rotation?.pair(a, b) ?? 0)),
+    memoize((b: Garment) => harmony(a, b) + pairHabit(habits, a, b) + (strict ? 0 : (rotation?.pair(a, b) ?? 0))),
   );
   const layering = (look: readonly Garment[]): number => (climate ? layeringFit(look, climate) : 0);
   const whole = (look: readonly Garment[]): number => composition(look) + layering(look);

@@ -9,6 +9,8 @@ export type DressCode = {
   categories?: Partial<Record<Category, number>>;
   /** Degrees by which a cold day feels warmer under the coat, because the time is spent indoors or on the move. */
   shelter?: number;
+  /** The right piece matters more than whose turn it is: there is one shirt for a funeral, and one shoe for a run. */
+  strict?: true;
   /** Tags by which members say that a piece is for this occasion. */
   tags: string[];
 };
@@ -63,6 +65,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
       blazer: 0.8,
     },
     shelter: 6,
+    strict: true,
     tags: ['interview', 'office', 'business'],
   },
   date: {
@@ -115,6 +118,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
     within: { dress: { ...rate(-5, 'white', 'cream'), black: -0.5 }, bottom: rate(-2.5, 'white', 'cream') },
     categories: { dress: 0.4 },
     shelter: 10,
+    strict: true,
     tags: ['wedding'],
   },
   formal: {
@@ -131,6 +135,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
     within: { top: { white: 0.4 } },
     categories: { dress: 0.4 },
     shelter: 10,
+    strict: true,
     tags: ['formal', 'evening', 'black tie'],
   },
   funeral: {
@@ -149,6 +154,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
       accessory: { dot: 0.6, stripe: 0.6 },
     },
     shelter: 5,
+    strict: true,
     tags: ['funeral'],
   },
   sport: {
@@ -156,7 +162,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
     opinions: {
       ...specialist,
       ...rate(1, 'sports top', 'sports shorts', 'running shoes', 'leggings', 'duffel bag'),
-      ...rate(0.6, 'joggers', 't-shirt', 'tank top', 'sneakers', 'athletic', 'cap'),
+      ...rate(0.6, 'joggers', 't-shirt', 'tank top', 'athletic', 'cap'),
       ...rate(
         -2.5,
         'denim',
@@ -188,6 +194,7 @@ export const dressCodes: Record<Occasion, DressCode> = {
     within: { accessory: { leather: -1 } },
     categories: { dress: -2 },
     shelter: 6,
+    strict: true,
     tags: ['sport', 'gym', 'running', 'yoga'],
   },
   outdoors: {
