@@ -100,6 +100,11 @@ test('a saved outfit is scored and improved with one tap, and a photo is scored 
   await expect(page.getByRole('button', { name: 'Use a photo' }).locator('img')).toBeVisible();
   await tap(page, 'Check this outfit');
   await expect(page.getByText('Navy striped shirt, Blue jeans')).toBeVisible();
+  await page
+    .getByRole('button', { name: /(Add|for) your/ })
+    .first()
+    .click();
+  await expect(page.getByText('With these from your closet')).toBeVisible();
 });
 
 test('a pair is banned from a look, and what was learned is seen and cleared', async ({ page, phone, server }) => {

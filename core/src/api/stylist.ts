@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { daysBetween } from '../dates.ts';
 import { limits } from '../limits.ts';
 import { day, id, mediaUrl, text } from '../records/fields.ts';
+import { pieceSchema } from '../records/piece.ts';
 import { categories, conditions, occasions } from '../vocabulary/terms.ts';
 import { weatherSchema } from './weather.ts';
 
@@ -101,16 +102,27 @@ export const checkInputSchema = z
   .refine((input) => !input.pieceIds !== !input.imageUrl, 'Give either pieceIds or imageUrl');
 export type CheckInput = z.infer<typeof checkInputSchema>;
 
-/** A swap, an addition (nothing removed) or a removal (nothing added). An item of a photo has no id to remove. */
+/** A swap, an addition (nothing removed) or a removal (nothing added). */
 export const suggestionSchema = z.object({
   text: z.string(),
   removePieceId: z.uuid().nullable(),
   addPieceId: z.uuid().nullable(),
-  /** The outfit's closet pieces after this one change, and the score it then earns. */
+  /** The outfit's pieces after this one change, and the score it then earns. */
   pieceIds: z.array(z.uuid()),
   score: z.number(),
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;
+
+/** Something that the lens found in a photo. Its id belongs to no closet. */
+const seenPieceSchema = pieceSchema.pick({
+  id: true,
+  name: true,
+  category: true,
+  subcategory: true,
+  colors: true,
+  pattern: true,
+});
+export type SeenPiece = z.infer<typeof seenPieceSchema>;
 
 export const checkOutputSchema = z.object({
   /** From 1 to 10, to one decimal. */
@@ -123,5 +135,7 @@ export const checkOutputSchema = z.object({
   suggestions: z.array(suggestionSchema),
   /** The names of the items that were judged. */
   items: z.array(z.string()),
+  /** A photo's items, so that the phone can score the suggestions that the member tries. */
+  seen: z.array(seenPieceSchema).optional(),
 });
 export type CheckOutput = z.infer<typeof checkOutputSchema>;

@@ -16,7 +16,10 @@ import type { Stylist } from './stylist.ts';
 import { rankAdditions, standInsFor } from './swaps.ts';
 import type { StylePiece } from './wardrobe.ts';
 
-type CheckSetting = Pick<CheckInput, 'occasion' | 'weather' | 'conditions'>;
+type CheckSetting = Pick<CheckInput, 'occasion' | 'weather' | 'conditions'> & {
+  /** Shoes are often out of a photo's frame or under a hem, so their absence is no fault. */
+  isPhoto?: boolean;
+};
 type Judgement = { scorer: Scorer; merit: number };
 type Change = { removed?: Garment; added?: Garment };
 
@@ -24,16 +27,16 @@ type Change = { removed?: Garment; added?: Garment };
 const tempered = (score: number, strain: number): number => 2.5 * Math.tanh((score + strain) / 3.5) - strain;
 
 /** The score, less what the search never has to count: missing pieces, and pairs that the rules keep apart. */
-const meritOf = (scorer: Scorer, look: readonly Garment[]): number =>
+const meritOf = (scorer: Scorer, look: readonly Garment[], isPhoto = false): number =>
   tempered(scorer.score(look), scorer.strain(look)) -
   (isClothed(look) ? 0 : 3) -
-  (holds(look, 'shoes') ? 0 : 1) -
+  (isPhoto || holds(look, 'shoes') ? 0 : 1) -
   3 * pairsOf(look).filter(([a, b]) => !scorer.stylist.allows(a, b)).length;
 
 /** Judges looks for the given occasion, or else for the one that each suits best. */
 export const createJudge = (
   stylist: Stylist,
-  { occasion, weather, conditions }: CheckSetting,
+  { occasion, weather, conditions, isPhoto }: CheckSetting,
 ): ((look: readonly Garment[]) => Judgement) => {
   // An outfit is no better for having been saved, and no worse for having been worn yesterday.
   const impartial = { ...stylist, habits: habitsOf([], [], stylist.garments) };
@@ -46,8 +49,11 @@ export const createJudge = (
   const first = scorerFor();
   return (look) =>
     others
-      .map((scorer) => ({ scorer, merit: meritOf(scorer, look) - 0.5 }))
-      .reduce((best, next) => (next.merit > best.merit ? next : best), { scorer: first, merit: meritOf(first, look) });
+      .map((scorer) => ({ scorer, merit: meritOf(scorer, look, isPhoto) - 0.5 }))
+      .reduce((best, next) => (next.merit > best.merit ? next : best), {
+        scorer: first,
+        merit: meritOf(first, look, isPhoto),
+      });
 };
 
 /** From 1 to 10, on the scale that the training script fits. */
@@ -98,15 +104,16 @@ export const checkOutfit = (
     const changed = inDressingOrder([...look.filter((garment) => garment !== removed), ...(added ? [added] : [])]);
     return {
       text: wordChange(change),
-      removePieceId: stylist.garments(removed ? [removed.id] : [])[0]?.id ?? null,
+      removePieceId: removed?.id ?? null,
       addPieceId: added?.id ?? null,
-      pieceIds: idsOf(stylist.garments(idsOf(changed))),
+      pieceIds: idsOf(changed),
       score: gradeOf(judge(changed).merit),
     };
   };
   const worthMaking = changesTo(scorer, look)
     .map((change) => ({ change, suggestion: suggest(change) }))
     .filter(({ suggestion }) => suggestion.score - score > (score < 3 ? 0.05 : 0.15));
+  const bestFirst = orderBy(worthMaking, [({ suggestion }) => suggestion.score], ['desc']);
   const strengths = reasonsFor(scorer, look).slice(0, 4);
   const anchors = orderBy(look, [(garment) => scorer.piece(garment)], ['desc']).slice(0, 1);
 
@@ -116,9 +123,9 @@ export const checkOutfit = (
     occasion: scorer.setting.occasion,
     strengths:
       strengths.length > 0 ? strengths : anchors.map((anchor) => say('strength.anchor', { piece: mention(anchor) })),
-    notes: faultsOf(scorer, look),
+    notes: faultsOf(scorer, look, setting.isPhoto),
     suggestions: uniqBy(
-      orderBy(worthMaking, [({ suggestion }) => suggestion.score], ['desc']),
+      uniqBy(bestFirst, ({ change }) => change.added ?? change.removed),
       ({ change }) => change.removed ?? change.added,
     )
       .slice(0, 3)

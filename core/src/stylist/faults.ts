@@ -35,14 +35,14 @@ const pieceFaults = ({ stylist, climate }: Scorer, garment: Garment): Fault[] =>
 };
 
 /** What holds a look back, the worst first. It speaks only of the clothes. */
-export const faultsOf = (scorer: Scorer, look: Garment[]): string[] => {
+export const faultsOf = (scorer: Scorer, look: Garment[], isPhoto = false): string[] => {
   const lacking = categoriesLacking(look);
   const faults = [
     ...pairsOf(look).flatMap(([a, b]) => pairFaults(scorer, a, b)),
     ...look.flatMap((garment) => pieceFaults(scorer, garment)),
   ];
   return uniq([
-    ...(lacking.length > 0 ? [say('fault.lack', { lack: nameLack(lacking) })] : []),
+    ...(lacking.length > 0 ? [say(isPhoto ? 'fault.unseen' : 'fault.lack', { lack: nameLack(lacking) })] : []),
     ...orderBy(
       faults.filter(({ cost }) => cost >= 0.5),
       ['cost'],

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { checkInputSchema, checkOutputSchema } from '@pleat/core/api/stylist';
+import { checkInputSchema, checkOutputSchema, type SeenPiece } from '@pleat/core/api/stylist';
 import { checkOutfit } from '@pleat/core/stylist/check';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import type { StylePiece } from '@pleat/core/stylist/wardrobe';
@@ -18,7 +18,7 @@ const ownPieces = (stylist: Stylist, pieceIds: string[]): StylePiece[] => {
 };
 
 /** What the lens finds in a photo, as pieces that belong to no closet. */
-const seenPieces = async (context: Context, photo: Parameters<typeof readPhoto>[1]): Promise<StylePiece[]> => {
+const seenPieces = async (context: Context, photo: Parameters<typeof readPhoto>[1]): Promise<SeenPiece[]> => {
   const { items } = await readPhoto(context, photo);
   const pieces = items.flatMap(({ name, category, subcategory, colors, pattern }) =>
     category ? [{ id: randomUUID(), name: name || category, category, subcategory, colors, pattern }] : [],
@@ -43,7 +43,8 @@ export const checkKind = defineAiKind({
   async run(context, { ownerId, input, signal }) {
     const { imageUrl, pieceIds = [] } = input;
     const stylist = await loadStylist(context.db, ownerId);
-    const pieces = imageUrl ? await seenPieces(context, { ownerId, imageUrl, signal }) : ownPieces(stylist, pieceIds);
-    return checkOutfit(stylist, pieces, await withWeather(context, stylist.profile, input));
+    const seen = imageUrl ? await seenPieces(context, { ownerId, imageUrl, signal }) : undefined;
+    const setting = await withWeather(context, stylist.profile, { ...input, isPhoto: !!seen });
+    return { ...checkOutfit(stylist, seen ?? ownPieces(stylist, pieceIds), setting), seen };
   },
 });

@@ -9,7 +9,10 @@ afterAll(server.stop);
 test('a member’s own photo is checked through the lens, and one without clothes is free', async () => {
   const [ana, ben] = [await server.signIn(), await server.signIn()];
   const imageUrl = await ana.uploadPhoto();
-  expect((await ana.ai('check', { imageUrl })).output.items).toEqual(['Navy striped shirt', 'Blue jeans']);
+  expect((await ana.ai('check', { imageUrl })).output).toMatchObject({
+    items: ['Navy striped shirt', 'Blue jeans'],
+    notes: ['The photo doesn’t show shoes.'],
+  });
   expect((await ben.post('/ai/check', { imageUrl })).status).toBe(422);
 
   vision.answer = () => [];

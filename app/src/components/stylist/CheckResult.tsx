@@ -1,12 +1,12 @@
 import type { CheckOutput } from '@pleat/core/api/stylist';
 import { checkOutfit } from '@pleat/core/stylist/check';
 import type { Occasion } from '@pleat/core/vocabulary/terms';
-import { useNavigation } from '@react-navigation/native';
-import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLookActions } from '../../hooks/useLookActions.ts';
+import { usePieces } from '../../hooks/usePieces.ts';
 import { useStylist } from '../../hooks/useStylist.ts';
+import PieceStrip from '../closet/PieceStrip.tsx';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import FloatingBar from '../common/FloatingBar.tsx';
@@ -28,7 +28,6 @@ type Props = {
 /** A check, and the swaps tried since. Those are scored on the phone, so they are free. */
 const CheckResult = ({ subject, occasion, answer, onRestart }: Props): ReactElement => {
   const { t } = useTranslation(['stylist', 'common']);
-  const navigation = useNavigation();
   const stylist = useStylist();
   const { savedAs, save } = useLookActions();
   const [tries, setTries] = useState<{ pieceIds: string[]; check: CheckOutput }[]>([]);
@@ -36,11 +35,14 @@ const CheckResult = ({ subject, occasion, answer, onRestart }: Props): ReactElem
   const check = tried?.check ?? answer;
   const isPhoto = 'photo' in subject;
   const saved = !!tried && savedAs(tried.pieceIds) !== undefined;
-  const [offers, advice] = partition(check.suggestions, ({ addPieceId }) => !isPhoto || !!addPieceId);
+  const owned = usePieces(tried?.pieceIds ?? []);
 
   const tryOut = (pieceIds: string[]): void => {
-    const pieces = stylist.garments(pieceIds).map(({ piece }) => piece);
-    setTries([...tries, { pieceIds, check: checkOutfit(stylist, pieces, { occasion }) }]);
+    const pieces = [
+      ...(answer.seen ?? []).filter(({ id }) => pieceIds.includes(id)),
+      ...stylist.garments(pieceIds).map(({ piece }) => piece),
+    ];
+    setTries([...tries, { pieceIds, check: checkOutfit(stylist, pieces, { occasion, isPhoto }) }]);
   };
 
   return (
@@ -49,30 +51,23 @@ const CheckResult = ({ subject, occasion, answer, onRestart }: Props): ReactElem
         <ScoreCard check={check}>
           {isPhoto ? <Picture url={subject.photo} fit="cover" /> : <OutfitCover look={tried ?? subject} />}
         </ScoreCard>
-        {offers.length > 0 && (
-          <Section title={t('check.suggestions')} hint={t(isPhoto ? 'check.fromCloset' : 'check.tapToTry')}>
-            {offers.map((offer) => (
-              <SuggestionCard
-                key={offer.text}
-                suggestion={offer}
-                onPress={() =>
-                  isPhoto && offer.addPieceId
-                    ? navigation.navigate('Piece', { id: offer.addPieceId })
-                    : tryOut(offer.pieceIds)
-                }
-              />
+        {isPhoto && owned.length > 0 && (
+          <Section title={t('check.fromCloset')}>
+            <PieceStrip pieces={owned} />
+          </Section>
+        )}
+        {check.suggestions.length > 0 && (
+          <Section title={t('check.suggestions')} hint={t('check.tapToTry')}>
+            {check.suggestions.map((offer) => (
+              <SuggestionCard key={offer.text} suggestion={offer} onPress={() => tryOut(offer.pieceIds)} />
             ))}
           </Section>
         )}
         <TipsCard title={t('check.strengths')} lines={check.strengths} />
-        {check.notes.length + advice.length > 0 && (
-          <TipsCard
-            title={t('check.notes')}
-            icon="lightbulb-outline"
-            lines={[...check.notes, ...advice.map(({ text }) => text)]}
-          />
+        {check.notes.length > 0 && <TipsCard title={t('check.notes')} icon="lightbulb-outline" lines={check.notes} />}
+        {isPhoto && (
+          <TipsCard title={t(tried ? 'check.scored' : 'check.seen')} icon="hanger" lines={[check.items.join(', ')]} />
         )}
-        {isPhoto && <TipsCard title={t('check.seen')} icon="hanger" lines={[check.items.join(', ')]} />}
         {check.suggestions.length === 0 && <TipsCard title={t('check.suggestions')} lines={[t('check.noBetter')]} />}
         <Button kind="secondary" label={t('check.another')} onPress={onRestart} />
       </ScrollPage>
@@ -80,11 +75,13 @@ const CheckResult = ({ subject, occasion, answer, onRestart }: Props): ReactElem
         <FloatingBar>
           <ButtonRow>
             <Button icon="undo" label={t('common:undo')} onPress={() => setTries(tries.slice(0, -1))} />
-            <Button
-              label={t(saved ? 'outfit.saved' : 'check.save')}
-              disabled={saved}
-              onPress={() => save({ pieceIds: tried.pieceIds, occasion: check.occasion, source: 'ai' })}
-            />
+            {!isPhoto && (
+              <Button
+                label={t(saved ? 'outfit.saved' : 'check.save')}
+                disabled={saved}
+                onPress={() => save({ pieceIds: tried.pieceIds, occasion: check.occasion, source: 'ai' })}
+              />
+            )}
           </ButtonRow>
         </FloatingBar>
       )}

@@ -7,6 +7,7 @@ import { useOnline } from '../../hooks/useOnline.ts';
 import type { OutfitIdeas } from '../../hooks/useOutfitIdeas.ts';
 import AiStatus from '../ai/AiStatus.tsx';
 import OpenInCanvasButton from '../canvas/OpenInCanvasButton.tsx';
+import AppText from '../common/AppText.tsx';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import DetailRow from '../common/DetailRow.tsx';
@@ -33,6 +34,7 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
 
   const proposal = { pieceIds: look.pieceIds, occasion: wish.occasion, source: 'ai' } as const;
   const saved = savedAs(look.pieceIds) !== undefined;
+  const found = ideas.request.output?.looks.length ?? 0;
   const weather = wish.conditions ? t(`conditions.${wish.conditions}`) : !brief.weather && t('common:weather.unknown');
 
   return (
@@ -45,6 +47,11 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
           onPress={ideas.request.reset}
         />
         <LookChoices looks={looks} index={index} onChange={setWanted} />
+        {found < 3 && (
+          <AppText variant="caption" tone="secondary">
+            {t('outfit.fewLooks', { count: found })}
+          </AppText>
+        )}
         <OpenInCanvasButton look={proposal} />
         <LookDetails look={look} brief={brief} onChange={(replacement) => ideas.replace(look, replacement)} />
         <LookFeedback pieceIds={look.pieceIds} onRejected={() => ideas.replace(look, null)} onBanned={ideas.dropPair} />
