@@ -45,6 +45,8 @@ const understoodSchema = z.object({
   forecast: forecastSchema.nullable(),
   include: z.array(wishSchema),
   exclude: z.array(wishSchema),
+  /** The suitcase, on a day of a trip. */
+  packedIds: z.array(z.uuid()).optional(),
 });
 export type Understood = z.infer<typeof understoodSchema>;
 
@@ -57,6 +59,8 @@ const replySchema = z.object({
   pieceIds: z.array(z.uuid()).optional(),
   /** What keeps the closet from making a look. */
   lack: missingCategoriesSchema.optional(),
+  /** The screen that does what was asked for. */
+  link: z.enum(['week', 'trip', 'check']).optional(),
   /** Messages that the member might send next. */
   suggestions: z.array(z.string()).optional(),
 });

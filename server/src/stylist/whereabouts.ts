@@ -1,5 +1,6 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
+import type { Trip } from '@pleat/core/records/trip';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import type { Brief } from '@pleat/core/stylist/wardrobe';
 import { isDuring } from '@pleat/core/trips/days';
@@ -25,6 +26,17 @@ const suitcaseOf = async (db: Db, ownerId: string, stylist: Stylist, tripId: str
   ]);
 };
 
+/** The trip that the member is on that day, if any, with what they packed for it. */
+export const tripOn = async (
+  db: Db,
+  ownerId: string,
+  stylist: Stylist,
+  date: string,
+): Promise<(Trip & { packedIds: string[] }) | undefined> => {
+  const trip = (await allRecords(db, 'trip', ownerId)).find((dates) => isDuring(date, dates));
+  return trip && { ...trip, packedIds: await suitcaseOf(db, ownerId, stylist, trip.id) };
+};
+
 /** The brief for where the member is on its date: at home, or on a trip, with its weather and what they packed. */
 export const withWhereabouts = async <T extends Brief & { date: string; wholeCloset?: boolean }>(
   context: Context,
@@ -32,8 +44,8 @@ export const withWhereabouts = async <T extends Brief & { date: string; wholeClo
   stylist: Stylist,
   brief: T,
 ): Promise<T & Required<Pick<Brief, 'weather'>>> => {
-  const trip = (await allRecords(context.db, 'trip', ownerId)).find((dates) => isDuring(brief.date, dates));
+  const trip = await tripOn(context.db, ownerId, stylist, brief.date);
   if (!trip) return withWeather(context, stylist.profile, brief);
-  const packedIds = brief.wholeCloset ? [] : await suitcaseOf(context.db, ownerId, stylist, trip.id);
+  const packedIds = brief.wholeCloset ? [] : trip.packedIds;
   return withWeather(context, trip, { ...brief, lat: trip.lat, packedIds });
 };

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit';
 import type { ChatInput, ChatOutput, ChatReply } from '@pleat/core/api/stylistChat';
 import { missingCategories } from '@pleat/core/stylist/missing';
 import type { AiRun } from '../ai/kind.ts';
@@ -7,15 +8,17 @@ import { loadStylist } from '../stylist/wardrobe.ts';
 import type { Conversation } from './conversation.ts';
 import { readWithModel } from './languageModel/read.ts';
 import { wordWithModel } from './languageModel/word.ts';
+import { findErrand } from './reader/errands.ts';
 import { readMessage } from './reader/read.ts';
 import { blankReading, intentOf, isClosetTopic, type Reading } from './reader/reading.ts';
 import { answerCloset } from './replies/closet.ts';
+import { errandAnswers } from './replies/errands.ts';
 import { proposeLook } from './replies/look.ts';
 import { wordProposal } from './replies/proposal.ts';
 import { answerForecast, askWhatIsMeant, smallTalk } from './replies/smallTalk.ts';
 import { proposeRemoval, proposeSwap } from './replies/swap.ts';
 import { assertOwnThread, recentReplies } from './threads.ts';
-import { understand } from './understand.ts';
+import { understand, type Request } from './understand.ts';
 
 type ChatRun = AiRun<ChatInput, ChatOutput>;
 
@@ -29,11 +32,14 @@ const recall = async ({ db }: Context, { ownerId, input: { threadId, action } }:
     throw invalid('action', 'That piece is not in this look.');
   }
   return {
+    ownerId,
     stylist,
     // Sweden writes days as YYYY-MM-DD.
     today: new Date().toLocaleDateString('sv', { timeZone: stylist.profile.timeZone }),
     current: look && understood ? { look, understood } : null,
-    shown: replies.flatMap((reply) => (reply.look ? [reply.look.pieceIds] : [])),
+    offers: replies.flatMap((reply) =>
+      reply.look && reply.understood ? { look: reply.look, understood: reply.understood } : [],
+    ),
   };
 };
 
@@ -57,15 +63,18 @@ export const converse = async (context: Context, run: ChatRun): Promise<ChatRepl
   const conversation = await recall(context, run);
   const reading = await read(context, conversation, run);
   const { goal } = reading;
-  const { action } = run.input;
+  const { action, text } = run.input;
+  const dayAndPlace = (): Promise<Request> =>
+    understand(context, conversation, { ...blankReading(goal), ...pick(reading, ['day', 'place', 'unclearDay']) });
+
+  const errand = action ? undefined : findErrand(text);
+  const answer = errand && errandAnswers[errand](conversation, (await dayAndPlace()).understood, reading);
+  if (answer) return answer;
 
   const saysEnough = goal === 'outfit' && reading.occasion !== null;
   if (!reading.sure && !saysEnough && !reading.takesOff) return askWhatIsMeant(conversation);
   if (isClosetTopic(goal)) return answerCloset(conversation, goal, reading.include);
-  if (goal === 'forecast') {
-    const question = { ...blankReading(goal), day: reading.day, place: reading.place, unclearDay: reading.unclearDay };
-    return answerForecast(conversation, await understand(context, conversation, question));
-  }
+  if (goal === 'forecast') return answerForecast(conversation, await dayAndPlace());
   if (intentOf(goal) === 'other') return smallTalk(conversation, goal);
 
   const lack = missingCategories(conversation.stylist.closet.map(({ piece }) => piece));

@@ -42,10 +42,11 @@ const groupsFor = (stylist: Stylist, wish: Wish): Garment[][] => {
 
 /** What was understood, as the search takes it. */
 export const briefFor = (stylist: Stylist, understood: Understood): Brief => {
-  const { occasion, date, place, conditions, celsius, forecast, include, exclude } = understood;
+  const { occasion, date, place, conditions, celsius, forecast, include, exclude, packedIds } = understood;
   return {
     occasion: occasion ?? 'casual',
     date,
+    packedIds,
     lat: place?.lat,
     weather: celsius === null ? forecast : { high: celsius, low: celsius, rainChance: 0 },
     conditions: conditions.find((condition) => condition !== 'rain'),

@@ -6,6 +6,7 @@ import { ApiError } from '../http/errors.ts';
 import { foldName } from '../places/fold.ts';
 import { searchPlaces } from '../places/search.ts';
 import { withWeather } from '../stylist/wardrobe.ts';
+import { tripOn } from '../stylist/whereabouts.ts';
 import type { Conversation } from './conversation.ts';
 import { meantBy } from './matching.ts';
 import type { Reading } from './reader/reading.ts';
@@ -53,15 +54,19 @@ const mergeWishes = (
 
 /** A message adds to the request before it, unless it names another occasion, which starts afresh. */
 export const understand = async (context: Context, conversation: Conversation, reading: Reading): Promise<Request> => {
-  const { stylist, today } = conversation;
+  const { ownerId, stylist, today } = conversation;
   const last = conversation.current?.understood;
   const startsAfresh =
     reading.goal === 'outfit' && reading.occasion && last?.occasion && reading.occasion !== last.occasion;
   const earlier = startsAfresh ? undefined : last;
 
   const town = reading.place ? await findTown(context, reading.place) : null;
-  const place = town ?? earlier?.place ?? null;
   const date = reading.day ?? (earlier && earlier.date >= today ? earlier.date : today);
+  const trip = await tripOn(context.db, ownerId, stylist, date);
+  const destination = trip && { name: trip.destination, lat: trip.lat, lon: trip.lon };
+  // A place holds for the next message too, but not on the way into or out of a trip.
+  const staysPut = earlier?.date === date || !(trip ?? earlier?.packedIds);
+  const place = town ?? (staysPut ? earlier?.place : null) ?? destination ?? null;
   const sameSky = earlier?.date === date && !town && reading.conditions.length === 0;
   const { conditions, celsius } = sameSky ? earlier : reading;
   const stated = conditions.find((condition) => condition !== 'rain');
@@ -77,6 +82,7 @@ export const understand = async (context: Context, conversation: Conversation, r
       conditions,
       celsius,
       forecast: weather && context.weather ? { ...weather, source: context.weather.credit } : null,
+      ...(trip && { packedIds: trip.packedIds }),
       ...mergeWishes(stylist, earlier, { include: owned, exclude: reading.exclude }),
     },
     remarks: [

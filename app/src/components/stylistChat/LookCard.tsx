@@ -73,13 +73,7 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
           disabled={held || pieces.length === 0}
           onPress={() => setSheet('swap')}
         />
-        <Button
-          kind="secondary"
-          icon="refresh"
-          label={t('look.another')}
-          disabled={held}
-          onPress={askForAnother}
-        />
+        <Button kind="secondary" icon="refresh" label={t('look.another')} disabled={held} onPress={askForAnother} />
       </ButtonRow>
       <ButtonRow>
         <Button
@@ -97,7 +91,9 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
           onPress={() => setSheet('plan')}
         />
       </ButtonRow>
-      {gone === 0 && <LookFeedback kind="plain" pieceIds={pieceIds} onRejected={askForAnother} onBanned={askForAnother} />}
+      {gone === 0 && (
+        <LookFeedback kind="plain" pieceIds={pieceIds} onRejected={askForAnother} onBanned={askForAnother} />
+      )}
       {sheet === 'swap' && (
         <WhichPieceSheet
           pieces={pieces}

@@ -11,13 +11,14 @@ import PieceStrip from '../closet/PieceStrip.tsx';
 import MissingPieces from '../stylist/MissingPieces.tsx';
 import WeatherLine from '../weather/WeatherLine.tsx';
 import LookCard from './LookCard.tsx';
+import ReplyLink from './ReplyLink.tsx';
 import ReplyText from './ReplyText.tsx';
 import UnderstoodChips from './UnderstoodChips.tsx';
 
 type Props = { turn: ChatTurn; held: boolean; onAsk: (text: string, action: ChatAction) => void };
 
 const StylistTurn = ({
-  turn: { id, text, understood, look, pieceIds = [], lack },
+  turn: { id, text, understood, look, pieceIds = [], lack, link },
   held,
   onAsk,
 }: Props): ReactElement => {
@@ -50,6 +51,7 @@ const StylistTurn = ({
         />
       )}
       {listed.length > 0 && <PieceStrip pieces={listed} />}
+      {link && <ReplyLink link={link} />}
     </View>
   );
 };

@@ -23,6 +23,7 @@ const blank = {
   nudge: null,
   include: [],
   exclude: [],
+  keep: [],
   swap: null,
   takesOff: false,
 };

@@ -22,6 +22,7 @@ const answer = z.object({
   nudge: z.enum(nudges).nullable(),
   include: z.array(phrase).max(8),
   exclude: z.array(phrase).max(8),
+  keep: z.array(phrase).max(8),
   swap: phrase.nullable(),
   takesOff: z.boolean(),
 });
@@ -38,6 +39,7 @@ weather: those of ${conditions.join(', ')} that the message states.
 nudge: one of ${nudges.join(', ')}, if the look should move that way.
 include: the clothes or colours wanted or asked about, each in a few English words, such as "black jeans".
 exclude: the clothes or colours not wanted.
+keep: the pieces of the current look that another look should hold too.
 swap: the piece of the current look to replace.
 takesOff: true if that piece should go with nothing in its place, otherwise false.`;
 
@@ -60,7 +62,7 @@ export const readWithModel = async (
   const input = { today: dayjs(today).format('dddd YYYY-MM-DD'), currentLook, message };
 
   try {
-    const { day, weather, include, exclude, swap, ...said } = await chatModel(
+    const { day, weather, include, exclude, keep, swap, ...said } = await chatModel(
       { name: 'reading', instructions, input, answer },
       signal,
     );
@@ -72,6 +74,7 @@ export const readWithModel = async (
       celsius: findCelsius(message, stylist.profile.temperatureUnit),
       include: compact(include).flatMap(wishesIn),
       exclude: compact(exclude).flatMap(wishesIn),
+      keep: compact(keep).flatMap(wishesIn),
       swap: (swap ? wishesIn(swap)[0] : null) ?? null,
     };
   } catch (error) {

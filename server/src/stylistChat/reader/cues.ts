@@ -22,7 +22,7 @@ const occasionNames = phraseTable<Occasion>({
     a ball, premiere`,
   date: 'date, date night, anniversary, valentines, valentine, romantic dinner, tinder, bumble, my crush',
   party: `party, parties, clubbing, nightclub, night out, housewarming, hen do, stag do, bachelorette, new years eve,
-    nye, rave, leaving do, christmas do, girls night`,
+    nye, rave, leaving do, christmas do, girls night, gallery opening`,
   travel: `flight, flying, airport, plane, road trip, travel, traveling, travelling, long haul, red eye, layover,
     train ride, train journey, long drive, bus ride, car ride, overnight train`,
   beach: 'beach, pool, poolside, seaside, sunbathing, snorkeling, snorkelling, water park, lido',
@@ -33,7 +33,7 @@ const occasionNames = phraseTable<Occasion>({
     around the house, not leaving the house, not going out, not going anywhere, going nowhere, loungewear, home office, duvet day`,
   work: `office, business casual, casual friday, for work, to work in, at work, workday, work day, client, clients,
     conference, presentation, boardroom, work outfit, work clothes, work appropriate, work look, go to work,
-    going to work, back to work, wear to work, off to work, new job, networking`,
+    going to work, back to work, wear to work, off to work, new job, networking, corporate, wrk`,
   casual:
     'casual, casually, errands, everyday, brunch, groceries, grocery, school run, supermarket, post office, coffee run',
 });
@@ -52,7 +52,8 @@ const occasionHints = phraseTable<Occasion>({
   outdoors: 'outdoors, mountain, mountains, forest, woods, countryside, national park, tent, hills',
   home: 'home, lounging, netflix, lazy, indoors',
   work: 'work, meeting with, meetings, a meeting, boss, job, shift, teach, teaching, colleagues, internship, presenting',
-  casual: 'coffee, lunch, shopping, hanging out, hang out, pub, market, dog walk, in laws, lectures, campus',
+  casual:
+    'coffee, lunch, shopping, hanging out, hang out, pub, market, dog walk, in laws, lectures, campus, concert, gig',
 });
 
 const conditionNames = phraseTable<Conditions>({
@@ -60,7 +61,7 @@ const conditionNames = phraseTable<Conditions>({
     warm out, warm outside, warm day, warm weather, warm evening, warm night, is warm, very warm, really warm, tropical,
     sizzling, stifling, melting, hottest, triple digits, like an oven, like a sauna, sweaty weather`,
   mild: 'mild, cool out, cool outside, breezy',
-  cold: `cold, colder, coldest, freezing, chilly, frost, frosty, icy, snow, snowing, snowy, snowstorm, blizzard, sleet,
+  cold: `cold, colder, coldest, freezing, chilly, frost, frosty, icy, snow, snows, snowing, snowy, snowstorm, blizzard, sleet,
     nippy, below zero, sub zero, subzero, frigid, arctic, wintry, baltic`,
   rain: `rain, rains, raining, rainy, drizzle, drizzling, drizzly, pouring, downpour, showers, wet, storm, storms,
     stormy, thunderstorm, thunderstorms, monsoon, chucking it down, tipping it down, bucketing, soggy`,
@@ -73,6 +74,9 @@ const nudgeNames = phraseTable<Nudge>({
     dress it down, comfier, more comfortable`,
   warmer: 'warmer, cosier, cozier, more layers, something warm, me warm, stay warm, keep warm, not warm enough',
   lighter: 'lighter, cooler, fewer layers, too warm, too heavy',
+  bolder: `bolder, brighter, less boring, more fun, more interesting, more colour, more color, more colourful,
+    more colorful, some colour, some color, pop of colour, pop of color`,
+  quieter: 'quieter, subtler, tone it down, too loud, too bright, less colour, less color, more neutral, monochrome',
 });
 
 const placesOnTheBody = phraseTable<Category>({
@@ -97,6 +101,7 @@ export const cues: ReadonlyMap<string, Cue> = new Map([
   ...nudgeNames.map((pair) => entry(pair, { nudge: pair[1] })),
   ...[...idioms].map((phrase): [string, Cue] => [phrase, {}]),
   ['my black tie', { clothing: { category: 'accessory', subcategory: 'tie', color: 'black' } }],
+  ['smart casual', { occasion: 'casual', nudge: 'dressier' }],
   ['hot date', { occasion: 'date' }],
   ...placesOnTheBody.map((pair) => entry(pair, { clothing: { category: pair[1] } })),
 ]);

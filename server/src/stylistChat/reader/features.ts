@@ -4,6 +4,8 @@ import { covers, type Message, type Word } from './message.ts';
 import { phraseSet } from './phraseTable.ts';
 import { isName } from './wishes.ts';
 
+const asksForALook = phraseSet('wear, outfit, clothes, look');
+
 /** The message with each known phrase replaced by its kind, so that "swap the hat" teaches "swap the boots". */
 const outline = ({ words, cues }: Message, mentions: Mention[]): string[] =>
   words
@@ -11,7 +13,8 @@ const outline = ({ words, cues }: Message, mentions: Mention[]): string[] =>
       const wish = mentions.find((mention) => covers(mention, at))?.value;
       if (wish) return wish.category || isName(wish) ? '#piece' : '#color';
       const cue = cues.find((found) => covers(found, at))?.value;
-      if (cue?.occasion ?? cue?.hint) return '#occasion';
+      // In "wear to work" and "work outfit", one word names the occasion and another asks for a look.
+      if ((cue?.occasion ?? cue?.hint) && !asksForALook.has(word.text)) return '#occasion';
       if (cue?.condition) return '#weather';
       if (cue?.nudge) return '#nudge';
       return word.tags.has('WeekDay') ? 'tomorrow' : word.text;

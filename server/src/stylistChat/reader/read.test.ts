@@ -13,6 +13,10 @@ const pieceNames = ['Old Faithful', 'Date night', 'Dad’s jacket', 'Black jeans
 const read = (text, context = {}) =>
   readMessage(text, { today: '2027-03-10', temperatureUnit: 'C', pieceNames, ...context }, wordsAlone);
 
+test.each(['what should I wear to work?', 'work outfit please'])('“%s” asks for a work look', async (text) => {
+  expect(await read(text)).toMatchObject({ goal: 'outfit', occasion: 'work' });
+});
+
 test.each([
   ['gym tomorow', '2027-03-11'],
   ['dinner on Friday at 8', '2027-03-12'],

@@ -7,10 +7,18 @@ import { goalFeatures, situationOf } from './features.ts';
 import { findMentions, type Mention } from './mentions.ts';
 import { parseMessage, type Message, type Span, type Word } from './message.ts';
 import { phraseSet } from './phraseTable.ts';
-import { intentOf, isClosetTopic, type Goal, type Reading, type ReadingContext } from './reading.ts';
+import { blankReading, intentOf, isClosetTopic, type Goal, type Reading, type ReadingContext } from './reading.ts';
 import { findRefused } from './refusals.ts';
 import weights from './reader.weights.json' with { type: 'json' };
-import { goesWithoutSaying, lookWishes, swapWishes, takesOff } from './wishes.ts';
+import {
+  goesWithoutSaying,
+  keptWishes,
+  lookWishes,
+  refusesDresses,
+  swapWishes,
+  takesOff,
+  type Wishes,
+} from './wishes.ts';
 
 /** One sentence embedding for each text, or null while the model is not there. */
 export type Embed = (texts: string[]) => Promise<Float32Array[] | null>;
@@ -72,13 +80,21 @@ const sortCues = ({ words, cues }: Message, mentions: Mention[]): [Cue[], Cue[]]
   return [denied.map(({ value }) => value), stated.map(({ value }) => value)];
 };
 
-const wishesFor = (goal: Goal, words: Word[], mentions: Mention[]): Pick<Reading, 'include' | 'exclude' | 'swap'> => {
+const wishesFor = (goal: Goal, words: Word[], mentions: Mention[]): Wishes => {
   // "Have I never worn my boots" refuses nothing: a question's pieces are its subject.
   if (isClosetTopic(goal)) return lookWishes(mentions, new Set());
   const refused = findRefused(words, mentions);
   if (goal === 'swap') return swapWishes(words, mentions, refused);
   const wishes = lookWishes(mentions, refused);
   return { ...wishes, include: wishes.include.filter((wish) => !goesWithoutSaying(wish)) };
+};
+
+/** No one exchange does "keep the shoes, change the rest" or "not a dress". */
+const isBeyondASwap = (words: Word[], mentions: Mention[]): boolean => {
+  const refused = findRefused(words, mentions);
+  const { include } = swapWishes(words, mentions, refused);
+  const namesOnlyKept = mentions.length > 0 && keptWishes(words, mentions).length === mentions.length;
+  return namesOnlyKept || (include.length === 0 && refusesDresses(words, refused));
 };
 
 const conditionAt = (celsius: number): Conditions => {
@@ -94,7 +110,11 @@ export const readMessage = async (text: string, context: ReadingContext, embed: 
   const [whole = null, setting = null] = (await embed(situation ? [message.text, situation] : [message.text])) ?? [];
 
   const [denied, stated] = sortCues(message, mentions);
-  const { goal, sure } = chooseGoal({ features: goalFeatures(message, mentions), meaning: whole });
+  const nudge = stated.find((cue) => cue.nudge)?.nudge ?? null;
+  const likely = chooseGoal({ features: goalFeatures(message, mentions), meaning: whole });
+  const onlyNudges = nudge !== null && mentions.length === 0 && (!likely.sure || likely.goal === 'swap');
+  const { goal, sure } =
+    onlyNudges || (likely.goal === 'swap' && isBeyondASwap(words, mentions)) ? blankReading('another') : likely;
   const celsius = findCelsius(message.text, context.temperatureUnit);
 
   return {
@@ -108,7 +128,8 @@ export const readMessage = async (text: string, context: ReadingContext, embed: 
       ...(celsius === null ? [] : [conditionAt(celsius)]),
     ]),
     celsius,
-    nudge: stated.find((cue) => cue.nudge)?.nudge ?? null,
+    nudge,
+    keep: keptWishes(words, mentions),
     ...wishesFor(goal, words, mentions),
     takesOff: takesOff(words, mentions),
   };

@@ -30,7 +30,7 @@ export const isClosetTopic = (goal: Goal): goal is ClosetTopic => closetTopics.s
 export const intentOf = (goal: Goal): Intent =>
   stylingGoals.find((styling) => styling === goal) ?? (isClosetTopic(goal) ? 'closet_question' : 'other');
 
-export const nudges = ['dressier', 'plainer', 'warmer', 'lighter'] as const;
+export const nudges = ['dressier', 'plainer', 'warmer', 'lighter', 'bolder', 'quieter'] as const;
 export type Nudge = (typeof nudges)[number];
 
 /** What one message says. Null and empty mean that it does not say. */
@@ -47,8 +47,12 @@ export type Reading = {
   nudge: Nudge | null;
   include: Wish[];
   exclude: Wish[];
+  /** Pieces of the current look that the next one holds too. */
+  keep: Wish[];
   /** The piece to replace. */
   swap: Wish | null;
+  /** Further pieces to replace, in turn. */
+  alsoSwap?: Wish[];
   /** The pieces turned down should go with nothing in their place: "lose the scarf". */
   takesOff: boolean;
 };
@@ -65,6 +69,7 @@ export const blankReading = (goal: Goal): Reading => ({
   nudge: null,
   include: [],
   exclude: [],
+  keep: [],
   swap: null,
   takesOff: false,
 });

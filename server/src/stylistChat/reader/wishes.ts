@@ -5,7 +5,7 @@ import { covers, phrasesIn, textOf, type Word } from './message.ts';
 import { phraseSet, phraseTable } from './phraseTable.ts';
 import type { Reading } from './reading.ts';
 
-type Wishes = Pick<Reading, 'include' | 'exclude' | 'swap'>;
+export type Wishes = Pick<Reading, 'include' | 'exclude' | 'swap' | 'alsoSwap'>;
 
 export const isName = (wish: Wish): boolean => !(wish.category ?? wish.color ?? wish.pattern ?? wish.material);
 
@@ -78,9 +78,31 @@ export const swapWishes = (words: Word[], mentions: Mention[], refused: Set<Ment
   return {
     include,
     exclude: changesKind ? [leaving, ...alsoLeaving] : alsoLeaving.filter(isSpecific),
+    alsoSwap: changesKind ? [] : alsoLeaving.filter((wish) => !isSpecific(wish)),
     swap: leaving ?? (category && !words.some(({ text }) => text === 'add') ? { category, words: category } : null),
   };
 };
+
+const keepers = phraseSet('keep, keeping, same');
+const beforeKept = phraseSet('the, that, those, these, this, my, and');
+
+/** The pieces that are to stay: "keep the shoes and the bag". */
+export const keptWishes = (words: Word[], mentions: Mention[]): Wish[] =>
+  wishesOf(
+    mentions.filter((mention) => {
+      const lead = words
+        .slice(0, mention.start)
+        .findLast((word, at) => !beforeKept.has(word.text) && !mentions.some((other) => covers(other, at)));
+      return keepers.has(lead?.text ?? '') && lead?.clause === words[mention.start]?.clause;
+    }),
+  );
+
+/** "Not a dress" turns them all down, where "not the dress" asks for another one. */
+export const refusesDresses = (words: Word[], refused: Set<Mention>): boolean =>
+  [...refused].some(
+    ({ start, value }) =>
+      value.category === 'dress' && !isSpecific(value) && leadIns.get(words[start - 1]?.text ?? '') !== 'points',
+  );
 
 const removals = phraseSet('no, without, lose, drop, ditch, remove, skip, off, rid, out');
 const aroundRemovals = phraseSet(

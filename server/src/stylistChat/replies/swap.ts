@@ -39,13 +39,13 @@ const whichLeave = ({ allows }: Stylist, worn: Garment[], swap: Wish | null, arr
 
 /** One for one. It prefers a piece worn in the same spot, and never goes back to a look while there are new ones. */
 const exchange = (
-  { stylist, shown }: Conversation,
+  { stylist, offers }: Conversation,
   brief: Brief,
   worn: Garment[],
   leaving: Garment,
 ): Look | undefined => {
-  const seen = new Set(shown.map(lookKey));
-  const swaps = rankSwaps(stylist, brief, idsOf(worn), leaving.id, 12 + shown.length);
+  const seen = new Set(offers.map(({ look }) => lookKey(look.pieceIds)));
+  const swaps = rankSwaps(stylist, brief, idsOf(worn), leaving.id, 12 + offers.length);
   const alike = swaps.filter(({ pieceId }) => stylist.garments([pieceId])[0]?.spot === leaving.spot);
   const looks = (alike.length > 0 ? alike : swaps).map(({ look }) => look);
   return looks.find(({ pieceIds }) => !seen.has(lookKey(pieceIds))) ?? looks[0];
@@ -72,7 +72,7 @@ const askWhich = (choices: Garment[]): ChatReply => ({
 });
 
 /** The current look with one piece changed, while the rest stays. */
-export const proposeSwap = (
+const swapOne = (
   conversation: Conversation,
   asked: Understood,
   { swap, include: [wish] }: Reading,
@@ -117,6 +117,24 @@ export const proposeSwap = (
     remarks: [],
   };
 };
+
+/** Each swap that a message asks for, made on the result of the one before. */
+export const proposeSwap = (
+  conversation: Conversation,
+  asked: Understood,
+  reading: Reading,
+  pieceId?: string,
+): Proposal | ChatReply =>
+  (reading.alsoSwap ?? []).reduce(
+    (made, swap) => {
+      if (!('opening' in made)) return made;
+      const next = swapOne({ ...conversation, current: made }, made.understood, { ...reading, swap, include: [] });
+      return 'opening' in next
+        ? { ...next, opening: `${made.opening} ${next.opening}` }
+        : { ...made, remarks: [...made.remarks, `I couldn’t swap the ${swap.words}.`] };
+    },
+    swapOne(conversation, asked, reading, pieceId),
+  );
 
 /** The current look without some pieces, or null if that is not asked for or would leave no look. */
 export const proposeRemoval = (
