@@ -114,7 +114,8 @@ export const checkOutfit = (
     .map((change) => ({ change, suggestion: suggest(change) }))
     .filter(({ suggestion }) => suggestion.score - score > (score < 3 ? 0.05 : 0.15));
   const bestFirst = orderBy(worthMaking, [({ suggestion }) => suggestion.score], ['desc']);
-  const strengths = reasonsFor(scorer, look).slice(0, 4);
+  // Praise for the details of a look that fails outright would ring false.
+  const strengths = score < 2.5 ? [] : reasonsFor(scorer, look).slice(0, 4);
   const anchors = orderBy(look, [(garment) => scorer.piece(garment)], ['desc']).slice(0, 1);
 
   return {

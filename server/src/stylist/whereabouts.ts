@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit';
 import type { Trip } from '@pleat/core/records/trip';
 import type { Stylist } from '@pleat/core/stylist/stylist';
 import type { Brief } from '@pleat/core/stylist/wardrobe';
-import { isDuring } from '@pleat/core/trips/days';
+import { tripOnDay } from '@pleat/core/trips/days';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
 import { allRecords, recordsWhere } from '../sync/read.ts';
@@ -33,7 +33,7 @@ export const tripOn = async (
   stylist: Stylist,
   date: string,
 ): Promise<(Trip & { packedIds: string[] }) | undefined> => {
-  const trip = (await allRecords(db, 'trip', ownerId)).find((dates) => isDuring(date, dates));
+  const trip = tripOnDay(await allRecords(db, 'trip', ownerId), date);
   return trip && { ...trip, packedIds: await suitcaseOf(db, ownerId, stylist, trip.id) };
 };
 
