@@ -22,7 +22,11 @@ export const cpuSessions =
       },
     });
     return async (inputs: Inputs) => {
-      const start = performance.now();
+      // The runtime starts each run from setImmediate. Starting the clock there too leaves out the wait for others.
+      let start = 0;
+      setImmediate(() => {
+        start = performance.now();
+      });
       const outputs = await session.run(mapValues(inputs, ({ data, dims }) => new Tensor(data, dims)));
       onRun?.(performance.now() - start);
       return mapValues(outputs, ({ data, dims }) => ({ data, dims })) as Record<Output, Tensor>;

@@ -62,7 +62,7 @@ export const boxOf = ({ data, width, height }: Size & { data: ArrayLike<number> 
 };
 
 /** The part of a mask under `box`, which may reach beyond it, on another grid. */
-export const resampled = (mask: Mask, size: Size, [left, top, across, down]: Box = wholeBox): Mask => {
+export const resampled = (mask: Mask, size: Size, [left, top, across, down] = wholeBox): Mask => {
   const { data: source, width, height } = mask;
   const data = new Float32Array(size.width * size.height);
   for (let row = 0; row < size.height; row++) {
@@ -86,7 +86,7 @@ export const resampled = (mask: Mask, size: Size, [left, top, across, down]: Box
 };
 
 /** Like `resampled`, for a much coarser grid: each cell is the mean of sixteen samples. */
-export const averaged = (mask: Mask, size: Size, box: Box = wholeBox): Mask => {
+export const averaged = (mask: Mask, size: Size, box = wholeBox): Mask => {
   const fine = resampled(mask, { width: size.width * 4, height: size.height * 4 }, box);
   return maskOf(size, (cell) => {
     const corner = Math.floor(cell / size.width) * 4 * fine.width + (cell % size.width) * 4;
