@@ -9,10 +9,13 @@ import type { Scorer } from './scorer.ts';
 /** Something to know before leaving the house, or nothing. */
 type Note = (scorer: Scorer, look: Garment[], climate: Climate) => string | undefined;
 
+const isAtHand = ({ setting: { packedIds = [] } }: Scorer, { id }: Garment): boolean =>
+  packedIds.length === 0 || packedIds.includes(id);
+
 /** The clean coat or knit that would do most for the look in this climate. */
 const layerToTake = (scorer: Scorer, look: Garment[], climate: Climate, layers: Garment[]): Garment | undefined =>
   maxBy(
-    layers.filter((layer) => look.every((worn) => scorer.stylist.allows(worn, layer))),
+    layers.filter((layer) => isAtHand(scorer, layer) && look.every((worn) => scorer.stylist.allows(worn, layer))),
     (layer) =>
       occasionFit(layer, scorer.setting.occasion) +
       weatherFit(layer, climate) +

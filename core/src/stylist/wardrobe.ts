@@ -33,6 +33,8 @@ export type Setting = {
   style?: string | null;
   /** Leaves out of the score what was worn lately. */
   ignoresRotation?: boolean;
+  /** The suitcase. Looks come from it alone while it can make one, and swaps from it come first. */
+  packedIds?: readonly string[];
 };
 
 /** A request for looks. */
@@ -42,6 +44,4 @@ export type Brief = Setting & {
   oneOf?: readonly (readonly string[])[];
   excludedIds?: readonly string[];
   shown?: readonly (readonly string[])[];
-  /** The suitcase. Looks come from it alone while it can make one, and swaps from it come first. */
-  packedIds?: readonly string[];
 };
