@@ -2,8 +2,9 @@ import { memoize } from 'es-toolkit';
 import type { Steps } from '../../steps.ts';
 import { idsOf, isFinishing, type Garment } from '../garment.ts';
 import { leadingLooks, type Search } from '../search.ts';
+import { strainAllowance } from '../variety.ts';
 import { cheapest, repack, type Slot } from './repack.ts';
-import { Suitcase, type Leg, type Option } from './suitcase.ts';
+import { isOverworn, Suitcase, type Leg, type Option } from './suitcase.ts';
 
 /** Events in the same setting share one `search`, and with it the work. */
 export type Engagement = { search: Search; leg: Leg; kept?: readonly Garment[] };
@@ -43,6 +44,12 @@ const railFor = (search: Search, suitcase: Suitcase, packLight: boolean): Rail =
   return { options, gather };
 };
 
+/** A rail's looks without those that are plainly wrong for the setting, such as a gown at work. */
+const suitableOn = ({ options }: Rail, { scorer }: Search): Option[] => {
+  const most = scorer.strain(options[0]?.look ?? []) + strainAllowance;
+  return options.filter(({ look }) => scorer.strain(look) <= most);
+};
+
 /**
  * Clothes, coat and shoes for each event, solved together. Rounds alternate between asking the search for looks that
  * use what is packed so far, and choosing among all the looks found.
@@ -55,6 +62,8 @@ export function* packFor(events: Engagement[], packLight: boolean): Steps<(reado
   const slots = new Map<Engagement, Slot>();
   const open = events.filter(({ kept }) => !kept);
   const stride = Math.ceil(open.length / mostSearchedAgain);
+  // A step costs more on a long trip, where one piece also matters less.
+  const steps = Math.min(700, 10_000 / events.length);
   for (const pull of [0.7, 1.2, 0.9]) {
     for (const [index, event] of open.entries()) {
       yield;
@@ -70,8 +79,20 @@ export function* packFor(events: Engagement[], packLight: boolean): Steps<(reado
       suitcase.add(chosen, leg);
       slots.set(event, { leg, options, chosen });
     }
-    // A step costs more on a long trip, where one piece also matters less.
-    yield* repack(suitcase, [...slots.values()], Math.round(pull * Math.min(700, 10_000 / events.length)));
+    yield* repack(suitcase, [...slots.values()], Math.round(pull * steps));
+  }
+
+  // Where the limits on wear cannot be kept anyway, nothing unsuitable is worn for their sake.
+  if ([...slots.values()].some(({ chosen }) => chosen.items.some(isOverworn))) {
+    const suitable = memoize((search: Search) => suitableOn(railOf(search), search));
+    for (const [{ search }, slot] of slots) {
+      suitcase.remove(slot.chosen, slot.leg);
+      slot.options = suitable(search);
+      slot.chosen = cheapest(suitcase, slot);
+      suitcase.add(slot.chosen, slot.leg);
+      yield;
+    }
+    yield* repack(suitcase, [...slots.values()], steps);
   }
   return events.map((event) => event.kept ?? slots.get(event)?.chosen.look);
 }

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, it } from 'vitest';
 import { brokenRules, fillableDays } from '../../../../bench/stylist/audit.ts';
 import { randomCase } from '../../../../bench/stylist/properties.ts';
+import { womenswear } from '../../../../dev/seed/womenswear.ts';
 import {
   closetOf,
   entryOn,
@@ -82,4 +83,29 @@ it('wears a single outfit to every event rather than leave one bare', () => {
   const { events, notes } = styleTrip(stylistOf(closetOf({ dress: ['Dress'], shoes: ['Flats'] })), itinerary);
   expect(looksOf(events)).toHaveLength(10);
   expect(notes).toHaveLength(2);
+});
+
+const hers = stylistOf(womenswear.map((piece) => ({ ...piece, id: piece.name })));
+const daysAt = (high, count) => ({
+  lat: 40,
+  events: range(count).map((day) => ({
+    id: `${day}`,
+    date: addDays(monday, day),
+    occasion: 'casual' as const,
+    weather: { high, low: high - 6, rainChance: 0 },
+  })),
+});
+
+it('wears summer clothes again on a long hot trip, and leaves the gown and the knits at home', () => {
+  const { pieceIds, notes } = styleTrip(hers, daysAt(31, 60));
+  expect(pieceIds.filter((name) => /gown|knit/.test(name))).toEqual([]);
+  expect(notes.join()).toMatch(/more often than usual/);
+});
+
+it('advises a coat from the suitcase for a kept look that has none', () => {
+  const kept = [
+    { eventId: '0', pieceIds: ['Breton top', 'Straight jeans', 'Trench coat', 'Red ballet flats'] },
+    { eventId: '1', pieceIds: ['Silk camisole', 'Black trousers', 'Black pumps'] },
+  ];
+  expect(styleTrip(hers, daysAt(5, 2), { kept }).events[1].look.notes.join()).toMatch(/trench coat/);
 });

@@ -7,7 +7,7 @@ import { atOnce, type Steps } from '../../steps.ts';
 import { isHistory } from '../../trips/effects.ts';
 import { poolFor } from '../brief.ts';
 import { explain, inDressingOrder } from '../explain.ts';
-import { idsOf, ofCategory, type Garment } from '../garment.ts';
+import { holds, idsOf, ofCategory, type Garment } from '../garment.ts';
 import { isWearable } from '../rules.ts';
 import { listOf, mention, say } from '../say.ts';
 import { createScorer } from '../scorer.ts';
@@ -18,7 +18,7 @@ import type { Setting } from '../wardrobe.ts';
 import { finishLooks } from './finish.ts';
 import { packFor } from './pack.ts';
 import { shoesToTake } from './shoes.ts';
-import { Suitcase, type Leg } from './suitcase.ts';
+import { isOverworn, Suitcase, type Leg } from './suitcase.ts';
 
 export type Itinerary = {
   lat: number;
@@ -52,7 +52,7 @@ const concessions = (worn: { look: Garment[]; leg: Leg }[], maxShoes: number): s
     return option;
   });
   const items = uniq(options.flatMap((option) => option.items));
-  const overworn = items.filter(({ wears, cap }) => Math.max(...wears) > cap).map(({ garment }) => mention(garment));
+  const overworn = items.filter(isOverworn).map(({ garment }) => mention(garment));
   const named =
     overworn.length > 4 ? [...overworn.slice(0, 3), say('trip.others', { total: overworn.length - 3 })] : overworn;
   return [
@@ -114,15 +114,19 @@ export function* tripSteps(stylist: Stylist, itinerary: Itinerary, options: Trip
     packLight ? finishingPrice : 0,
   );
 
+  const packed = uniq(worn.flatMap(({ look }) => look));
+  // A note that advises a coat names one that is coming anyway.
+  const atHand = holds(packed, 'outerwear') ? { ...stylist, wearable: packed } : stylist;
   const explained = [];
   for (const { id, weather, search, look } of dressed) {
-    explained.push({ eventId: id, weather, look: look.length > 0 ? explain(search.scorer, look) : undefined });
+    const scorer = { ...search.scorer, stylist: atHand };
+    explained.push({ eventId: id, weather, look: look.length > 0 ? explain(scorer, look) : undefined });
     yield;
   }
 
   return {
     events: explained,
-    pieceIds: idsOf(inDressingOrder(uniq(worn.flatMap(({ look }) => look)))),
+    pieceIds: idsOf(inDressingOrder(packed)),
     notes: [
       ...concessions(worn, maxShoes ?? Infinity),
       ...(dressed.some(({ kept, look }) => !kept && look.length === 0) ? [say('missing.ruledOut')] : []),

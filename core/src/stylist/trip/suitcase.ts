@@ -19,6 +19,8 @@ const repeating = 10;
 
 export const isPacked = ({ wears }: Item): boolean => wears[0] + wears[1] > 0;
 
+export const isOverworn = ({ wears, cap }: Item): boolean => Math.max(...wears) > cap;
+
 /** The pieces that a trip's looks use so far, and what one more look would cost. */
 export class Suitcase {
   cost = 0;
