@@ -5,6 +5,7 @@ import { toast } from '../stores/overlays.ts';
 import { useAccount } from './useAccount.ts';
 import { useApi } from './useApi.ts';
 import { useErrorMessage } from './useErrorMessage.ts';
+import { useAskToNotify } from './usePush.ts';
 
 export const useSharedTrips = (): UseQueryResult<SharedTrip[]> => {
   const api = useApi();
@@ -36,6 +37,8 @@ export const usePartyActions = (tripId: string): PartyActions => {
   const api = useApi();
   const client = useQueryClient();
   const messageOf = useErrorMessage();
+  const askToNotify = useAskToNotify();
+  const offerPush = (): void => void askToNotify?.();
 
   const send = async (call: Promise<void>): Promise<boolean> => {
     try {
@@ -50,8 +53,8 @@ export const usePartyActions = (tripId: string): PartyActions => {
   };
 
   return {
-    invite: (memberId) => send(api.put(`/trips/${tripId}/companions/${memberId}`, {}, noReply)),
+    invite: (memberId) => send(api.put(`/trips/${tripId}/companions/${memberId}`, {}, noReply).then(offerPush)),
     part: (memberId) => send(api.delete(`/trips/${tripId}/companions/${memberId}`)),
-    accept: () => send(api.post(`/shared-trips/${tripId}/accept`, {}, noReply)),
+    accept: () => send(api.post(`/shared-trips/${tripId}/accept`, {}, noReply).then(offerPush)),
   };
 };

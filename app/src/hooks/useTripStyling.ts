@@ -35,6 +35,7 @@ export type TripStyling = {
   generate: () => Promise<unknown>;
   /** The answer, with the member's swaps and redone looks. */
   proposals: Proposal[];
+  /** About the whole trip, among them what holds for every one of its looks. */
   notes: string[];
   /** For a swap, which prefers what the other looks pack anyway. */
   briefFor: (proposal: Proposal) => Brief;
@@ -62,6 +63,9 @@ export const useTripStyling = (trip: Trip): TripStyling => {
     const approved = isHistory(event.look?.entry) || lookKey(look.pieceIds) === lookKey(event.look?.pieceIds ?? []);
     return [{ event, look, weather, approved }];
   });
+  const commonNotes = (proposals[0]?.look.notes ?? []).filter((note) =>
+    proposals.every(({ look }) => look.notes.includes(note)),
+  );
   const besides = ({ event }: Proposal): Proposal[] => proposals.filter((other) => other.event.id !== event.id);
 
   return {
@@ -70,7 +74,7 @@ export const useTripStyling = (trip: Trip): TripStyling => {
     hasSuitcase,
     request,
     proposals,
-    notes: answer?.notes ?? [],
+    notes: [...(answer?.notes ?? []), ...commonNotes],
     changeWish: (changes) => setWish({ ...wish, ...changes }),
     generate: () => {
       const kept = events.flatMap(({ id, look }) =>

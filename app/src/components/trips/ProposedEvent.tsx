@@ -1,4 +1,5 @@
 import { isHistory } from '@pleat/core/trips/effects';
+import { difference } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePieces } from '../../hooks/usePieces.ts';
@@ -18,15 +19,16 @@ const ProposedEvent = ({ proposal, styling, onApprove }: Props): ReactElement =>
   const { event, look, approved } = proposal;
   const names = usePieces(look.pieceIds).map(({ name }) => name);
   const [swapping, setSwapping] = useState(false);
+  const notes = difference(look.notes, styling.notes);
   const row = { event, cover: <OutfitCover look={look} />, detail: names.join(', ') };
 
   if (isHistory(event.look?.entry)) return <EventRow {...row} />;
   return (
     <>
       <EventRow {...row} onPress={() => setSwapping(true)} />
-      {look.notes.length > 0 && (
+      {notes.length > 0 && (
         <AppText variant="caption" tone="accentText">
-          {look.notes.join(' ')}
+          {notes.join(' ')}
         </AppText>
       )}
       <ButtonRow>
