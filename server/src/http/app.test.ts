@@ -59,6 +59,6 @@ test('health lists an unset service as unavailable', async () => {
 test('the OpenAPI document gives each route its schemas and its need of a token', async () => {
   const { paths } = (await server.nobody.get('/openapi.json')).body;
   const { security, requestBody } = paths['/auth/verify'].post;
-  expect([security, requestBody.content['application/json'].schema.required]).toEqual([[], ['email', 'code']]);
+  expect([security, requestBody.content['application/json'].schema.required]).toEqual([[], ['code']]);
   expect(paths['/pieces/{id}'].put.security).toEqual([{ bearer: [] }]);
 });
