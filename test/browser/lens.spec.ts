@@ -1,6 +1,6 @@
 import { plainPhoto } from '../support/apiClient.ts';
 import { cannedJeans, cannedShirt, cannedVision } from '../support/cannedVision.ts';
-import { button, givePieces, storedPieces } from './harness/closet.ts';
+import { button, givePieces, storedPieces, tile } from './harness/closet.ts';
 import { expect, test } from './harness/fixtures.ts';
 import { confirmTopAndBottom, importPhotos } from './harness/lens.ts';
 
@@ -64,10 +64,21 @@ test('without the lens the app says so first, and a typed name is enough to add 
   await expect.poll(() => storedPieces(member)).toMatchObject([{ category: 'top', colors: ['navy'] }]);
 });
 
-test('a cutout is made later, and turning it off shows the intact photo', async ({ page, member }) => {
-  const [{ id, imageUrl }] = await givePieces(member, [{ name: 'White shirt' }]);
-  await page.goto(`/pieces/${id}`);
+test('a cutout is made later though the member leaves the page, and turning it off shows the intact photo', async ({
+  page,
+  member,
+}) => {
+  const [{ imageUrl }] = await givePieces(member, [{ name: 'White shirt' }]);
+  let answer = () => {};
+  const answered = new Promise<void>((resolve) => (answer = resolve));
+  vision.answer = () => answered.then(() => [cannedShirt]);
+  await page.goto('/closet');
+  await tile(page, 'White shirt').click();
   await button(page, 'Make cutout').click();
+  await button(page, 'Back').click();
+  await tile(page, 'White shirt').click();
+  await expect(page.getByText('Removing the background')).toBeVisible();
+  answer();
   await page.getByRole('switch', { name: 'Remove background', checked: true }).click();
   await expect
     .poll(() => storedPieces(member))

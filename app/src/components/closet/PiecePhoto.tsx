@@ -28,7 +28,7 @@ const PiecePhoto = ({ piece }: Props): ReactElement => {
       <PieceHero
         url={pictureOf(piece)}
         label={piece.name}
-        working={cutout.request.status === 'waiting' ? t('lens:cutout.working') : undefined}
+        working={cutout.status === 'waiting' ? t('lens:cutout.working') : undefined}
       >
         <IconButton
           icon="camera-retake-outline"

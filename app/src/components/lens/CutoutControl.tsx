@@ -5,21 +5,26 @@ import type { Cutout } from '../../hooks/useCutout.ts';
 import { useEdits } from '../../hooks/useEdits.ts';
 import AiStatus from '../ai/AiStatus.tsx';
 import Button from '../common/Button.tsx';
+import Notice from '../common/Notice.tsx';
 import SwitchRow from '../common/SwitchRow.tsx';
 
 type Props = { piece: Piece; cutout: Cutout };
 
-const CutoutControl = ({ piece, cutout: { possible, make, request } }: Props): ReactElement | null => {
-  const { t } = useTranslation('lens');
+const CutoutControl = ({ piece, cutout: { possible, make, status, error } }: Props): ReactElement | null => {
+  const { t } = useTranslation(['lens', 'common']);
   const edits = useEdits();
 
   if (piece.cutoutUrl) {
     const show = (showCutout: boolean): Promise<void> => edits.update('piece', piece.id, { showCutout });
     return <SwitchRow label={t('cutout.show')} value={piece.showCutout} onChange={show} />;
   }
-  if (request.status === 'failed') return <AiStatus request={request} />;
+  if (status === 'failed') return <AiStatus request={{ kind: 'lens', status, error, retry: make }} />;
+  if (status === 'notFound') {
+    const retry = { label: t('common:retry'), onPress: make };
+    return <Notice inline icon="image-search-outline" message={t('cutout.notFound')} action={retry} />;
+  }
   if (!possible) return null;
-  const busy = request.status === 'waiting';
+  const busy = status === 'waiting';
   return <Button kind="secondary" icon="content-cut" label={t('cutout.make')} busy={busy} onPress={make} />;
 };
 

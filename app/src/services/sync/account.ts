@@ -2,6 +2,7 @@ import type { Change } from '@pleat/core/sync/registry';
 import { attemptAsync, once } from 'es-toolkit';
 import type { ApiClient } from '../api/client.ts';
 import type { Device } from '../device/Device.ts';
+import { createCutouts, type Cutouts } from '../lens/cutouts.ts';
 import { createImports, type Imports } from '../lens/imports.ts';
 import { createOutbox, type Outbox } from '../messages/outbox.ts';
 import { createKeptPhotos, type KeptPhotos } from '../photos/keptPhotos.ts';
@@ -25,6 +26,7 @@ export interface Account {
   status: SyncStatusStore;
   photos: KeptPhotos;
   imports: Imports;
+  cutouts: Cutouts;
   outbox: Outbox;
   replies: LocalStore['replies'];
   /** How many edits, messages and unreviewed pieces exist only on this phone. */
@@ -127,6 +129,7 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     status,
     photos,
     imports,
+    cutouts: createCutouts({ api, records: ledger.replica, edit, signal }),
     outbox,
     replies: store.replies,
     unsentCount: () =>
