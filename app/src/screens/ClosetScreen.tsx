@@ -4,19 +4,17 @@ import { useTranslation } from 'react-i18next';
 import BulkActions from '../components/closet/BulkActions.tsx';
 import ClosetBrowser from '../components/closet/ClosetBrowser.tsx';
 import ClosetFilters from '../components/closet/ClosetFilters.tsx';
+import EmptyCloset from '../components/closet/EmptyCloset.tsx';
 import AddMenu from '../components/common/AddMenu.tsx';
 import CameraNotice from '../components/common/CameraNotice.tsx';
-import EmptyState from '../components/common/EmptyState.tsx';
 import GridHeader from '../components/common/GridHeader.tsx';
 import IconButton from '../components/common/IconButton.tsx';
-import Loading from '../components/common/Loading.tsx';
 import Screen from '../components/common/Screen.tsx';
 import ImportStrip from '../components/lens/ImportStrip.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
 import { useAddPhotos } from '../hooks/useAddPhotos.ts';
 import { useClosetView } from '../hooks/useClosetView.ts';
 import { useSelection } from '../hooks/useSelection.ts';
-import { useFirstPullDone } from '../hooks/useSyncStatus.ts';
 
 const ClosetScreen = (): ReactElement => {
   const { t } = useTranslation('closet');
@@ -24,7 +22,6 @@ const ClosetScreen = (): ReactElement => {
   const view = useClosetView();
   const selection = useSelection(view.shown);
   const addActions = useAddPhotos();
-  const loaded = useFirstPullDone();
 
   return (
     <Screen>
@@ -46,18 +43,7 @@ const ClosetScreen = (): ReactElement => {
           onPress: () => (selection.active ? selection.toggle(id) : navigation.navigate('Piece', { id })),
           onLongPress: () => selection.toggle(id),
         })}
-        empty={
-          loaded ? (
-            <EmptyState
-              icon="hanger"
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{ label: t('empty.action'), onPress: () => navigation.navigate('AddPiece') }}
-            />
-          ) : (
-            <Loading />
-          )
-        }
+        empty={<EmptyCloset />}
       />
       {selection.active ? (
         <BulkActions selection={selection} />
