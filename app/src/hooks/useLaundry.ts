@@ -3,6 +3,7 @@ import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '../stores/overlays.ts';
+import { doubleTapMs } from '../styles/metrics.ts';
 import { usePieceActions } from './usePieceActions.ts';
 import { useRecords } from './useRecords.ts';
 
@@ -19,8 +20,6 @@ type LaundryBasket = {
   canAdvance: boolean;
   advance: () => Promise<void>;
 };
-
-const doubleTapMs = 500;
 
 export const useLaundry = (): LaundryBasket => {
   const { t } = useTranslation(['closet', 'common']);

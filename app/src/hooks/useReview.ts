@@ -1,9 +1,10 @@
 import type { Repeat } from '@pleat/core/api/lens';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isComplete, type Proposal } from '../services/lens/proposal.ts';
 import { confirm, toast } from '../stores/overlays.ts';
+import { doubleTapMs } from '../styles/metrics.ts';
 import { useAccount } from './useAccount.ts';
 import { useImports } from './useImports.ts';
 import { useRecordMap } from './useRecords.ts';
@@ -19,13 +20,16 @@ export interface ReviewItem {
 export interface Review {
   items: ReviewItem[];
   chosenCount: number;
-  toggle: (item: ReviewItem) => void;
+  toggle: (item: ReviewItem) => Promise<void>;
   addChosen: () => Promise<void>;
   drop: (proposal: Proposal) => Promise<void>;
   dropAll: () => Promise<void>;
   readAgain: (proposal: Proposal) => Promise<void>;
   setShowCutouts: (show: boolean) => void;
 }
+
+/** Longer than a toast offers its Undo. */
+const undoMs = 10_000;
 
 /** Every complete proposal starts out chosen, unless it is a repeat. */
 export const useReview = (): Review => {
@@ -35,28 +39,37 @@ export const useReview = (): Review => {
   const { proposals } = useImports();
   const pieces = useRecordMap('piece');
   const showingFailure = useShownFailure();
-  const [choices, setChoices] = useState<Record<string, boolean>>({});
+  const droppedAt = useRef(-Infinity);
 
   const proposed = new Set(proposals.map(({ id }) => id));
+  const asItIsNow = (twin: Repeat): Repeat | undefined => {
+    const piece = pieces.get(twin.id);
+    if (piece) return { kind: 'piece', id: piece.id, name: piece.name, imageUrl: piece.imageUrl };
+    return proposed.has(twin.id) ? twin : undefined;
+  };
   const items = proposals.map((proposal) => {
-    const twin = proposal.repeats;
-    const repeats = twin && (proposed.has(twin.id) || pieces.has(twin.id)) ? twin : undefined;
-    return { proposal, repeats, chosen: isComplete(proposal) && (choices[proposal.id] ?? !repeats) };
+    const repeats = proposal.repeats ? asItIsNow(proposal.repeats) : undefined;
+    return { proposal, repeats, chosen: isComplete(proposal) && (proposal.chosen ?? !repeats) };
   });
   const chosen = items.filter((item) => item.chosen).map(({ proposal }) => proposal);
 
   return {
     items,
     chosenCount: chosen.length,
-    toggle: (item) => setChoices((before) => ({ ...before, [item.proposal.id]: !item.chosen })),
+    toggle: (item) => showingFailure(imports.choose(item.proposal.id, !item.chosen)),
     addChosen: async () => {
       await showingFailure(imports.accept(chosen));
       toast(t('review.added', { count: chosen.length }));
       if (chosen.length === proposals.length) navigation.navigate('Tabs', { screen: 'Closet' }, { pop: true });
     },
-    drop: (proposal) => {
+    drop: async (proposal) => {
+      // The next card moves under the finger at once, and a double tap must not drop that one too.
+      if (performance.now() - droppedAt.current < doubleTapMs) return;
+      droppedAt.current = performance.now();
       const undo = { label: t('common:undo'), onPress: () => showingFailure(imports.restore(proposal)) };
-      return showingFailure(imports.drop([proposal]).then(() => toast(t('review.dropped'), undo)));
+      await showingFailure(imports.drop([proposal], undoMs));
+      const { name } = proposal.fields;
+      toast(name ? t('review.droppedNamed', { name }) : t('review.dropped'), undo);
     },
     dropAll: async () => {
       const question = { title: t('dropAll.title', { count: proposals.length }), message: t('dropAll.message') };

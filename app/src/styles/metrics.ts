@@ -10,3 +10,6 @@ export const rowHeight = 52;
 
 /** Room at the end of a list for the add button or a floating bar. */
 export const floatingClearance = 104;
+
+/** Two taps this close together are one gesture. */
+export const doubleTapMs = 500;

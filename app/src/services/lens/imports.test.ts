@@ -139,3 +139,28 @@ it('does not propose a piece that the member described while the lens was readin
   expect(proposals()).toEqual([]);
   expect(phone.list('piece')).toHaveLength(1);
 });
+
+it('really reads a photo again when the member asks, and does not show the old failure', async () => {
+  const { imports, proposals, read, statuses } = await importing([1]);
+  vision.answer = () => Promise.reject(new Error('The lens broke down'));
+  await read();
+  expect(statuses()).toEqual(['failed']);
+
+  vision.answer = () => [cannedShirt];
+  await imports().readAgain(proposals()[0]);
+  await read();
+  expect(statuses()).toEqual(['done']);
+});
+
+it('keeps a proposal whose drop was undone, with its tick and its repeats, across a restart', async () => {
+  const { phone, imports, proposals, read } = await importing([1]);
+  await read();
+  await imports().choose(proposals()[0].id, false);
+  const [first] = proposals();
+  await imports().drop([first], 1000);
+  await imports().restore(first);
+  await imports().add([uriOf(await plainPhoto('navy', 1, 4))]);
+  await read();
+  await phone.restart();
+  expect(proposals()).toMatchObject([{ id: first.id, chosen: false }, { repeats: { id: first.id } }]);
+});

@@ -1,5 +1,5 @@
 import type { PieceFields } from '@pleat/core/records/piece';
-import { noop } from 'es-toolkit';
+import { delay, differenceBy, noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client.ts';
 import type { KeptPhotos } from '../photos/keptPhotos.ts';
@@ -19,7 +19,9 @@ export interface Imports {
   add: (pickedUris: string[]) => Promise<Proposal[]>;
   /** Adds them to the closet as they stand, or as the member described them. */
   accept: (proposals: Proposal[], described?: Partial<PieceFields>) => Promise<void>;
-  drop: (proposals: Proposal[]) => Promise<void>;
+  choose: (id: string, chosen: boolean) => Promise<void>;
+  /** The server hears of it only once the time for an undo has passed. */
+  drop: (proposals: Proposal[], undoMs?: number) => Promise<void>;
   /** Undoes a drop. */
   restore: (proposal: Proposal) => Promise<void>;
   readAgain: (proposal: Proposal) => Promise<void>;
@@ -70,9 +72,12 @@ export const createImports = (parts: ImportParts): Imports => {
       }),
   });
 
-  const drop = async (proposals: Proposal[]): Promise<void> => {
+  const drop = async (proposals: Proposal[], undoMs = 0): Promise<void> => {
     await change(() => ({ remove: proposals }));
-    withdraw(proposals.filter(({ status }) => status === 'done')).catch(noop);
+    const items = proposals.filter(({ status }) => status === 'done');
+    delay(undoMs, { signal })
+      .then(() => withdraw(differenceBy(items, state.getState().proposals, ({ id }) => id)))
+      .catch(noop);
   };
 
   const restore = async (proposal: Proposal): Promise<void> => {
@@ -116,8 +121,10 @@ export const createImports = (parts: ImportParts): Imports => {
         if (seen.length === 1) await drop(seen);
       }
     },
+    choose: (id, chosen) =>
+      change((proposals) => ({ put: proposals.filter((one) => one.id === id).map((one) => ({ ...one, chosen })) })),
     drop,
     restore,
-    readAgain: (proposal) => restore({ ...proposal, status: 'pending', message: undefined }),
+    readAgain: (proposal) => restore({ ...proposal, status: 'pending', message: undefined, askedAgain: true }),
   };
 };

@@ -25,6 +25,10 @@ export interface Proposal {
   message?: string;
   fields: Pick<LensItem, (typeof seenFields)[number]> & { cutoutUrl: string | null };
   repeats?: Repeat | null;
+  /** The member's own tick, once they have set or cleared it. */
+  chosen?: boolean;
+  /** The member wants a new reading, so the answer of a finished session won't do. */
+  askedAgain?: boolean;
 }
 
 export const isUnread = ({ status }: Proposal): boolean => status === 'pending';

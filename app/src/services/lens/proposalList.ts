@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { takeTurns } from '../storage/inTurn.ts';
 import type { LocalStore } from '../storage/LocalStore.ts';
@@ -33,9 +33,13 @@ export interface ProposalList {
 
 export const createProposalList = (store: LocalStore, stored: Proposal[]): ProposalList => {
   const inTurn = takeTurns();
+  const readEarlier = uniqBy(
+    stored.filter((one) => !isUnread(one)),
+    ({ photo }) => photo,
+  );
   const state = createStore<ImportState>(() => ({
     proposals: sortBy(stored, ['order']),
-    read: 0,
+    read: stored.some(isUnread) ? readEarlier.length : 0,
     pause: undefined,
     preparing: undefined,
     showCutouts: true,

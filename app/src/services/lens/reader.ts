@@ -74,9 +74,12 @@ export const createReader = (parts: ReaderParts): (() => Promise<void>) => {
     if (uploaded.length === 0) return undefined;
     const { items } = await api.get('/sessions', aiHistorySchema, { query: { kind: 'lens' }, signal });
     return items
-      .map(({ id, input }) => {
+      .map(({ id, input, status }) => {
         const asked = lensInputSchema.safeParse(input).data?.imageUrls ?? [];
-        return { sessionId: id, waiting: new Map(uploaded.filter(([url]) => asked.includes(url))) };
+        const open = uploaded.filter(
+          ([url, { askedAgain }]) => asked.includes(url) && !(askedAgain && status === 'done'),
+        );
+        return { sessionId: id, waiting: new Map(open) };
       })
       .find(({ waiting }) => waiting.size > 0);
   };
