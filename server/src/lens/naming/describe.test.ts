@@ -28,3 +28,9 @@ it('takes seasons from warmth', () => {
   expect(seasonsFor(phrases.kinds.gloves)).toEqual(['autumn', 'winter']);
   expect(seasonsFor(phrases.kinds.sandals)).toEqual(['spring', 'summer']);
 });
+
+it('names stripes on white by their own colour', () => {
+  const kind = { category: 'top', subcategory: 'shirt', confidence: 1 } as const;
+  expect(nameOf(kind, ['white', 'navy'], 'stripe')).toBe('Navy striped shirt');
+  expect(nameOf(kind, ['white', 'navy'], 'graphic')).toBe('White graphic shirt');
+});

@@ -38,8 +38,14 @@ export const seasonsOf = ({ category, subcategory }: Kind): Season[] => {
   return category === 'outerwear' ? ['spring', 'autumn'] : [...seasons];
 };
 
-export const nameOf = ({ category, subcategory }: Kind, [color]: ColorName[], pattern: Pattern | null): string => {
+export const nameOf = (
+  { category, subcategory }: Kind,
+  [main, second]: ColorName[],
+  pattern: Pattern | null,
+): string => {
   const kind = subcategory ?? category;
+  // Stripes and checks on white go by their own colour.
+  const color = main === 'white' && (pattern === 'stripe' || pattern === 'check') ? (second ?? main) : main;
   return kind ? upperFirst(compact([color, pattern && patternWords[pattern], nouns[kind] ?? kind]).join(' ')) : '';
 };
 
