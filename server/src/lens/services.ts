@@ -1,4 +1,5 @@
 import { type ModelSet, modelSet } from '../models/modelSet.ts';
+import { runnableModels } from '../models/runnableModels.ts';
 import { createRunner, type Runner } from '../models/runner.ts';
 import type { ModelSettings } from '../models/settings.ts';
 import { childEntry } from '../paths.ts';
@@ -12,8 +13,8 @@ export type Vision = ModelSet & Runner<VisionRequest, Sighting>;
 export type LensServices = { vision: Vision };
 
 export const lensServices = (settings: ModelSettings): LensServices => ({
-  vision: {
-    ...modelSet(settings, lensFiles),
-    ...createRunner({ file: childEntry('lens/vision'), args: [settings.MODEL_DIR], concurrency: photosAtOnce }),
-  },
+  vision: runnableModels(
+    modelSet(settings, lensFiles),
+    createRunner({ file: childEntry('lens/vision'), args: [settings.MODEL_DIR], concurrency: photosAtOnce }),
+  ),
 });
