@@ -51,7 +51,9 @@ export const useTripStyling = (trip: Trip): TripStyling => {
   const [wish, setWish] = useState<TripWish>({ packLight: true, restyle: events.every(({ look }) => look) });
   const [revised, setRevised] = useState<{ from?: TripOutput; answer: TripOutput; shown: string[][] }>();
   const { answer = request.output, shown = [] } = revised && revised.from === request.output ? revised : {};
-  const leftAtHome = useLeftAtHome(isUnderWay(trip, useToday()) ? trip.id : undefined);
+  const today = useToday();
+  const underWay = isUnderWay(trip, today);
+  const leftAtHome = useLeftAtHome(underWay ? trip.id : undefined);
   const atHand = difference(stylist.wearable, stylist.garments(leftAtHome));
   const hasSuitcase = leftAtHome.length > 0 && !missingCategories(atHand.map(({ piece }) => piece));
   const { restyle, wholeCloset, ...chosen } = wish;
@@ -77,10 +79,12 @@ export const useTripStyling = (trip: Trip): TripStyling => {
     notes: [...(answer?.notes ?? []), ...commonNotes],
     changeWish: (changes) => setWish({ ...wish, ...changes }),
     generate: () => {
-      const kept = events.flatMap(({ id, look }) =>
+      // A day gone by may not be marked yet, and its look is the only record of what was worn.
+      const staying = restyle ? events.filter(({ date }) => underWay && date < today) : events;
+      const kept = staying.flatMap(({ id, look }) =>
         look?.pieceIds.length ? [{ eventId: id, pieceIds: look.pieceIds }] : [],
       );
-      return request.ask({ ...options, kept: restyle ? [] : kept });
+      return request.ask({ ...options, kept });
     },
     briefFor: (proposal) => ({
       occasion: proposal.event.occasion,
