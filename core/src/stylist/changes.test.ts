@@ -74,7 +74,7 @@ describe('an outfit check', () => {
   it('suggests only changes that earn the higher score they promise', () => {
     const random = seeded(1);
     let suggested = 0;
-    for (const _trial of range(60)) {
+    for (let trial = 0; trial < 60; trial++) {
       const pieces = randomCloset(random, 50);
       const setting = { occasion: random.pick([null, 'work', 'casual']), weather: random.pick([null, mild]) };
       const ids = ['top', 'bottom', 'shoes', 'bag'].map(

@@ -46,7 +46,7 @@ const ProposalCard = ({ item, review, showCutout }: Props): ReactElement => {
               role="checkbox"
               aria-label={name}
               aria-checked={chosen}
-              onPress={() => review.toggle(item)}
+              onPress={() => void review.toggle(item)}
               style={styles.square}
             >
               <CheckCircle checked={chosen} />

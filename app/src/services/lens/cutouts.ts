@@ -52,7 +52,10 @@ export const createCutouts = ({ api, records, edit, signal }: CutoutParts): Cuto
         onUpdate: (update) => (sessionId = update.sessionId),
       });
       const item = photos[0]?.items[0];
-      if (!item) return show({ status: 'notFound' });
+      if (!item) {
+        show({ status: 'notFound' });
+        return;
+      }
       // Meanwhile the piece may have been deleted, or given another photo.
       if (records.find('piece', id)?.imageUrl === imageUrl) {
         const fields = { cutoutUrl: item.cutoutUrl, showCutout: true, fromPerson: item.fromPerson };
