@@ -75,4 +75,8 @@ describe.skipIf(lacksSharedData || lacksWeights(lensFiles))(title, () => {
   it('says that a landscape has no clothing', async () => {
     expect(await read('formats/gps.jpg')).toMatchObject({ status: 'no_clothing', items: [] });
   });
+
+  it('takes no clothing from a far figure in a landscape', async () => {
+    expect(await read('formats/orientation-1.jpg')).toMatchObject({ status: 'no_clothing', items: [] });
+  });
 });

@@ -17,6 +17,7 @@ import {
   without,
 } from '../pixels/mask.ts';
 import type { Raster } from '../pixels/raster.ts';
+import { boundsOf } from '../pixels/shape.ts';
 import { outlineOf, withoutSpecks } from './outline.ts';
 import type { Person } from './person.ts';
 import { partsOf, roleScores } from './roles.ts';
@@ -25,6 +26,9 @@ import { type WornRegion, type WornRegions, wornRegions, type WornRole } from '.
 
 /** Its place on the body vouches for a garment, but hair is taken for a hat and a hand for a clutch. */
 const leastAgreement: Partial<Record<WornRole, number>> = { hat: 0.6, scarf: 0.6, bag: 0.05 };
+
+/** Someone whose box takes less of the photo than this is part of the scenery. */
+const leastFigure = 0.04;
 
 /** Everything named as head, and whatever head-shaped thing SAM finds at the face. */
 const headOf = async ({ view, shape }: Person, { head, face }: WornRegions): Promise<Mask> => {
@@ -59,6 +63,9 @@ const outlined = async (view: View, regions: WornRegion[]): Promise<WornRegion[]
 
 /** What a person wears and carries, largest first, with their head left out of every item. */
 export const findWorn = async (networks: Networks, photo: Raster, person: Person): Promise<Found[]> => {
+  const [, , width, height] = boundsOf(person.shape);
+  if (width * height < leastFigure) return [];
+
   const { view } = person;
   const rough = wornRegions(await partsOf(networks, view, await networks.siglip(view.picture)), {
     person: person.shape.mask,
