@@ -34,6 +34,17 @@ const references = mapValues(shades, (more, name) => [swatches[name], ...more].f
 const difference = differenceCiede2000(1.4);
 const metals: ColorName[] = ['gold', 'silver'];
 
+/** Log odds. Shade drains colour, so black, grey and olive are seen more often than they are worn. */
+const leanings: Partial<Scores<ColorName>> = {
+  navy: 1.1,
+  blue: 0.4,
+  green: 0.4,
+  white: 0.4,
+  olive: -0.2,
+  black: -0.3,
+  grey: -0.6,
+};
+
 const shadowOf: Partial<Record<ColorName, ColorName>> = { white: 'grey', cream: 'beige', navy: 'black' };
 
 const nameChances = (color: Lab): Scores<ColorName> =>
@@ -55,7 +66,8 @@ export const colorsOf = (palette: Swatch[], meaning: Vector, { isPlain, isCloth 
   const seen = colorScores(meaning);
   const scores = mapValues(
     colorShares(palette),
-    (share, name) => Math.log(share + 0.004) + 0.7 * seen[name] - (isCloth && metals.includes(name) ? 3 : 0),
+    (share, name) =>
+      1.1 * Math.log(share + 0.004) + seen[name] + (leanings[name] ?? 0) - (isCloth && metals.includes(name) ? 3 : 0),
   );
   const [main, chance] = likeliest(chancesOf(scores));
   const anchor = maxBy(palette, ({ color, share }) => share * nameChances(color)[main]);
@@ -64,6 +76,8 @@ export const colorsOf = (palette: Swatch[], meaning: Vector, { isPlain, isCloth 
   const rest = colorShares(palette.filter(({ color }) => colorGap(color, anchor.color) > (isPlain ? 30 : 20)));
   // Narrow white stripes and dots take on some of the colour beside them.
   rest.white += rest.silver + (isPlain || anchor.color.l > 50 ? 0 : rest.grey / 2);
+  // Narrow dark ones on white lose their hue, so SigLIP says whether they are navy.
+  if (main === 'white' && !isPlain && Math.max(seen.navy, seen.blue) > seen.black) rest.navy += rest.black;
   const others = colorNames
     .filter((name) => name !== main && !metals.includes(name) && rest[name] > (isPlain ? 0.16 : 0.08))
     .sort((a, b) => rest[b] - rest[a]);

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { meanDirection, unpackVector } from '../vectors.ts';
+import { colorsOf } from './colors.ts';
 import { describe, nameOf } from './describe.ts';
 import { kindOf } from './kind.ts';
 import { toLab } from './palette.ts';
@@ -33,4 +34,13 @@ it('names stripes on white by their own colour', () => {
   const kind = { category: 'top', subcategory: 'shirt', confidence: 1 } as const;
   expect(nameOf(kind, ['white', 'navy'], 'stripe')).toBe('Navy striped shirt');
   expect(nameOf(kind, ['white', 'navy'], 'graphic')).toBe('White graphic shirt');
+});
+
+it.each([
+  ['blue', 'navy'],
+  ['black', 'black'],
+] as const)('calls dark stripes on a white shirt that looks %s %s', (looks, stripes) => {
+  const meaning = between(phrases.colors.white, phrases.colors[looks]);
+  const palette = [swatch('#f4f4f4', 0.8), swatch('#111111', 0.2)];
+  expect(colorsOf(palette, meaning, { isPlain: false, isCloth: true })).toEqual(['white', stripes]);
 });

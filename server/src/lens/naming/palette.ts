@@ -24,7 +24,10 @@ const pixelsUnder = (photo: Raster, [left, top, across, down]: Box, mask: Mask):
   });
 };
 
-/** Gains that undo part of a room's dim or warm light, when the brightest things around the item are nearly white. */
+/**
+ * Gains that undo part of a room's light. A photo with no true white in it is brightened, and half of its colour cast
+ * is removed when the brightest things around the item are nearly white.
+ */
 const lightGains = (photo: Raster, shape: Shape, own: Rgb[]): Rgb => {
   const brightest = (pixels: Rgb[]): Rgb => {
     const top = pixels.toSorted((p, q) => Math.min(...q) - Math.min(...p)).slice(0, Math.ceil(pixels.length / 10));
@@ -32,9 +35,9 @@ const lightGains = (photo: Raster, shape: Shape, own: Rgb[]): Rgb => {
   };
   const white = brightest(pixelsUnder(photo, wholeBox, inverse(maskIn(shape, wholeBox, { width: 48, height: 48 }))));
   const level = Math.max(...white);
-  if (level < 130 || Math.min(...white) < level * 0.8) return [1, 1, 1];
-  const exposure = Math.max(1, 235 / Math.max(level, ...brightest(own)));
-  return white.map((channel) => Math.sqrt((exposure * mean(white)) / channel)) as Rgb;
+  const isNeutral = level >= 130 && Math.min(...white) >= level * 0.8;
+  const exposure = Math.min(1.2, 255 / Math.max(Math.min(...white), ...brightest(own)));
+  return white.map((channel) => exposure * (isNeutral ? Math.sqrt(mean(white) / channel) : 1)) as Rgb;
 };
 
 /** Folds and shadows change lightness most, so it counts for less. */
