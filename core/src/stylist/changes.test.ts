@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { womenswear } from '../../../dev/seed/womenswear.ts';
 import {
