@@ -10,10 +10,12 @@ test.use({ serverOptions: { services: { vision: cannedVision(() => [cannedShirt,
 
 const tap = (within: Page | Locator, name: string | RegExp) =>
   within.getByRole('button', { name, exact: true }).click();
-const spares = [
-  ...['Navy chinos', 'Black jeans', 'Beige chinos', 'Navy trousers'].map((name) => ({ name, category: 'bottom' })),
-  ...['Navy top', 'Cream top', 'Grey top'].map((name) => ({ name, category: 'top' })),
-];
+// Enough that a redo has another suitable look in any season.
+const spares = ['Navy', 'Cream', 'Grey', 'Black', 'White', 'Beige', 'Brown'].flatMap((color) => [
+  { name: `${color} crew sweater`, category: 'top' },
+  { name: `${color} cotton tee`, category: 'top' },
+  { name: `${color} slim chinos`, category: 'bottom' },
+]);
 
 test('a week is previewed, changed and approved, replacing only what the member confirms', async ({
   page,
