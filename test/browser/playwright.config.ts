@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './harness/globalSetup.ts',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
