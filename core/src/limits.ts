@@ -20,4 +20,5 @@ export const limits = {
   tripEvents: 300,
   tripCompanions: 30,
   trips: 2000,
+  catalogBytes: 500 * 1024 * 1024,
 } as const;
