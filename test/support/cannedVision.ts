@@ -3,6 +3,9 @@ import type { Vision } from '@pleat/server/lens/services';
 import type { SeenItem, Sighting, VisionRequest } from '@pleat/server/lens/sighting';
 import { packVector, unit } from '@pleat/server/lens/vectors';
 import type { ModelStatus } from '@pleat/server/models/modelSet';
+import { drawPreview } from '@pleat/server/tryon/preview/drawPreview';
+import type { Fitting } from '@pleat/server/tryon/preview/preview';
+import { cannedBody } from './cannedBody.ts';
 
 type Canned = Partial<SeenItem>;
 type Answer = (request: VisionRequest, signal?: AbortSignal) => Canned[] | Promise<Canned[]>;
@@ -47,8 +50,8 @@ const itemFrom = ({ photo, pictures }: VisionRequest, canned: Canned): SeenItem 
 };
 
 /**
- * A lens with no models, for `startTestServer({ services: { vision } })`. `answer` and `current` may be changed at any
- * time. The same item in the same photo counts as a repeat.
+ * A lens with no models, for `startTestServer({ services: { vision } })`. `answer`, `current` and `findBody` may be
+ * changed at any time. The same item in the same photo counts as a repeat.
  */
 export const cannedVision = (answer: Answer = () => [cannedShirt]) => {
   const vision = {
@@ -58,6 +61,8 @@ export const cannedVision = (answer: Answer = () => [cannedShirt]) => {
     status: (): ModelStatus => vision.current,
     prepare: async () => {},
     stop: () => {},
+    findBody: cannedBody as Fitting['findBody'],
+    drawPreview: drawPreview as Fitting['drawPreview'],
     call: async (request: VisionRequest, signal?: AbortSignal): Promise<Sighting> => {
       vision.requests.push(request);
       const items = (await vision.answer(request, signal)).map((canned) => itemFrom(request, canned));
