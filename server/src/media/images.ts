@@ -17,7 +17,7 @@ import { media, type MediaRow } from './tables.ts';
 
 export type ImageStorage = Pick<Context, 'mediaStore'> & { db: Queries };
 
-const fileKey = (id: string, size: MediaSize): string => `${id}-${size}.webp`;
+export const fileKey = (id: string, size: MediaSize): string => `${id}-${size}.webp`;
 
 export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> =>
   (await db.select().from(media).where(eq(media.id, id)))[0];
