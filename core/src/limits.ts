@@ -14,6 +14,7 @@ export const limits = {
   aiDeadlineSeconds: 45,
   lensPhotos: 20,
   lensItems: 10,
+  budget: 100_000,
   following: 2000,
   messageLength: 4000,
   tripDays: 120,

@@ -8,6 +8,7 @@ import { folderStore } from './media/folderStore.ts';
 import type { MediaStore } from './media/store.ts';
 import { type PushServices, pushServices } from './push/services.ts';
 import type { Settings } from './settings.ts';
+import { type ShopServices, shopServices } from './shop/services.ts';
 import { type StylistChatServices, stylistChatServices } from './stylistChat/services.ts';
 import { openMeteo } from './weather/openMeteo.ts';
 import type { WeatherSource } from './weather/source.ts';
@@ -15,6 +16,7 @@ import type { WeatherSource } from './weather/source.ts';
 /** Everything outside the process. The server is a function of these. */
 export type Services = LensServices &
   PushServices &
+  ShopServices &
   StylistChatServices & {
     settings: Settings;
     log: Logger;
@@ -36,5 +38,6 @@ export const servicesFrom = (settings: Settings): Services => ({
   identityProviders: settings.OIDC_PROVIDERS.map(openIdProvider),
   ...pushServices(settings),
   ...lensServices(settings),
+  ...shopServices(),
   ...stylistChatServices(settings),
 });

@@ -1,0 +1,5 @@
+import { type Download, guardedDownload, publicInternet } from './download.ts';
+
+export type ShopServices = { downloadPicture: Download };
+
+export const shopServices = (): ShopServices => ({ downloadPicture: guardedDownload(publicInternet) });
