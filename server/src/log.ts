@@ -1,5 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { noop, pick } from 'es-toolkit';
+import { type DestinationStream, levels, type Logger, type LoggerOptions, pino } from 'pino';
+import type { CrashReports } from './crashes/reports.ts';
 
 /** A failed query's message quotes its parameters, and other errors carry requests, so only known parts are kept. */
 const describeError = (error: unknown): unknown => {
@@ -9,10 +11,32 @@ const describeError = (error: unknown): unknown => {
   return { type: name, message, code: 'code' in error ? error.code : undefined, stack, cause: describeError(cause) };
 };
 
-export const createLog = (level: string, destination?: DestinationStream): Logger =>
-  pino(
+/** The fields of a log line that name a part of the program, and never a member or their data. */
+const tagNames = ['route', 'job', 'kind'];
+
+/** Reports each `log.error({ err }, summary)`, and the same for `fatal`. */
+const reportingTo = (report: CrashReports['report']): LoggerOptions['hooks'] => ({
+  logMethod(line, write, level) {
+    const [fields, summary] = line as unknown[];
+    const isFault = ['error', 'fatal'].includes(levels.labels[level] ?? '');
+    if (isFault && fields instanceof Object && 'err' in fields) {
+      const { err } = fields;
+      // Libraries log an error under its own message.
+      const isOurs =
+        typeof summary === 'string' && !(err instanceof Error && err.message && summary.includes(err.message));
+      report(err, isOurs ? summary : 'A library failed', pick(fields as Record<string, string>, tagNames));
+    }
+    write.apply(this, line);
+  },
+});
+
+export const createLog = (level: string, destination?: DestinationStream, report?: CrashReports['report']): Logger => {
+  // A silent logger calls no hook.
+  if (report && level === 'silent') return createLog('error', { write: noop }, report);
+  return pino(
     {
       level,
+      ...(report && { hooks: reportingTo(report) }),
       // At the trace level, the upload parser logs its options, and the request's headers are among them.
       serializers: { err: describeError, busboyOptions: () => undefined },
       // Queries hold socket tokens, coordinates and searches.
@@ -20,3 +44,4 @@ export const createLog = (level: string, destination?: DestinationStream): Logge
     },
     destination,
   );
+};

@@ -1,10 +1,5 @@
 import { runUntilStopped } from './lifecycle.ts';
-import { createServer } from './server.ts';
-import { servicesFrom } from './services.ts';
+import { serve } from './serve.ts';
 import { loadEnvironment, readSettings } from './settings.ts';
 
-await runUntilStopped(async () => {
-  const server = await createServer(servicesFrom(readSettings(loadEnvironment())));
-  await server.start();
-  return server.stop;
-});
+await runUntilStopped(() => serve(readSettings(loadEnvironment())));

@@ -14,6 +14,8 @@ import { SetupError } from './settings.ts';
 export type Server = {
   app: App;
   context: Context;
+  /** Starts the features and the workers, and opens no port. */
+  startWork: () => Promise<void>;
   /** Starts the features, the workers and the listener, and gives the address. */
   start: () => Promise<string>;
   /** Lets requests and jobs in flight finish, then lets go of everything. */
@@ -31,13 +33,17 @@ export const createServer = async (services: Services, features = allFeatures): 
   const context: Context = { ...services, db, events, features, stopping: shutdown.signal };
   const app = await createApp(context);
   let workers: Workers | undefined;
+  const startWork = async (): Promise<void> => {
+    for (const feature of features) await feature.start?.(context);
+    if (settings.RUN_WORKERS) workers = await startWorkers(context);
+  };
 
   return {
     app,
     context,
+    startWork,
     start: async () => {
-      for (const feature of features) await feature.start?.(context);
-      if (settings.RUN_WORKERS) workers = await startWorkers(context);
+      await startWork();
       return app.listen({ host: settings.HOST, port: settings.PORT }).catch((error: unknown) => {
         throw new SetupError(
           `The server cannot listen (${(error as Error).message}): free the port, or change HOST or PORT.`,

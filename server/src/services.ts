@@ -5,6 +5,7 @@ import { type LensServices, lensServices } from './lens/services.ts';
 import { createLog } from './log.ts';
 import { type Mailer, smtpMailer } from './mail/mailer.ts';
 import { folderStore } from './media/folderStore.ts';
+import { s3Store } from './media/s3Store.ts';
 import type { MediaStore } from './media/store.ts';
 import { type PushServices, pushServices } from './push/services.ts';
 import type { Settings } from './settings.ts';
@@ -32,7 +33,7 @@ export const servicesFrom = (settings: Settings): Services => ({
   settings,
   log: createLog(settings.LOG_LEVEL),
   mail: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-  mediaStore: folderStore(settings.MEDIA_DIR),
+  mediaStore: settings.MEDIA_DIR === undefined ? s3Store(settings) : folderStore(settings.MEDIA_DIR),
   weather: settings.WEATHER_URL ? openMeteo(settings.WEATHER_URL) : undefined,
   sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : undefined,
   identityProviders: settings.OIDC_PROVIDERS.map(openIdProvider),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '../records/fields.ts';
+import { id, mediaUrl } from '../records/fields.ts';
 
 /** Try-on media is its owner's alone, and no piece, outfit or message may point at it. */
 export const mediaPurposes = ['general', 'tryon'] as const;
@@ -13,6 +13,13 @@ export const mediaPixels: Record<MediaSize, number> = { full: 1600, thumb: 400 }
 
 export const storedImageSchema = z.object({ id, url: z.string(), width: z.int(), height: z.int() });
 export type StoredImage = z.infer<typeof storedImageSchema>;
+
+export const reclaimedAtOnce = 50;
+export const reclaimSchema = z.object({
+  images: z.array(z.object({ url: mediaUrl, purpose: z.enum(mediaPurposes) })).max(reclaimedAtOnce),
+});
+export type Reclaim = z.infer<typeof reclaimSchema>;
+export const reclaimedSchema = z.object({ missing: z.array(z.string()) });
 
 export const mediaUrlOf = (mediaId: string): string => `/media/${mediaId}`;
 

@@ -2,7 +2,7 @@ import { EventEmitter } from 'node:events';
 import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Queries } from './database.ts';
+import { connectionTo, type Queries } from './database.ts';
 
 const channel = 'pleat_events';
 const reconnectMs = 1000;
@@ -37,7 +37,7 @@ export const listenForEvents = async (url: string, log: Logger): Promise<Events>
     retry = setTimeout(() => void connect().catch(report), reconnectMs);
   };
   const connect = async (): Promise<void> => {
-    client = new pg.Client({ connectionString: url, keepAlive: true });
+    client = new pg.Client(connectionTo(url));
     client.on('error', report).once('end', reconnect);
     client.on('notification', (message) => {
       const { topic, payload } = JSON.parse(message.payload ?? '{}') as { topic: string; payload: unknown };

@@ -20,7 +20,7 @@ const refusalFor = (error: FastifyError): ApiError | undefined => {
 export const handleError = (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
   let refusal = refusalFor(error);
   if (!refusal) {
-    request.log.error({ err: error }, 'A request failed');
+    request.log.error({ err: error, route: `${request.method} ${request.routeOptions.url ?? ''}` }, 'A request failed');
     refusal = new ApiError(500, 'server_error', 'Something went wrong on our side. Please try again.');
   }
   const { resetAt } = refusal.reply;

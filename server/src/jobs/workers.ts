@@ -3,8 +3,9 @@ import { type CronItem, parseCronItems, type Task } from 'graphile-worker';
 import { aiJobName } from '../ai/accept.ts';
 import { runSession } from '../ai/run.ts';
 import type { Context } from '../context.ts';
-import { openPool } from '../db/database.ts';
+import { databaseOn, openPool } from '../db/database.ts';
 import type { Job } from '../feature.ts';
+import { keepBeating } from './heartbeat.ts';
 import { queueLogger } from './queueLogger.ts';
 import { supervise, type Workers } from './supervise.ts';
 
@@ -30,15 +31,19 @@ export const startWorkers = async (context: Context): Promise<Workers> => {
 
   // A pool of its own, so that a burst of requests can't keep the queue from being read.
   const pgPool = openPool(settings.DATABASE_URL, log, concurrency.styling);
+  const runnerIds = new Set<string>();
   const start = (handlers: Record<string, Job>, atOnce: number, schedule: CronItem[] = []): Promise<Workers> =>
-    supervise({
-      pgPool,
-      logger: queueLogger(log),
-      noHandleSignals: true,
-      concurrency: atOnce,
-      taskList: mapValues(handlers, asTask),
-      parsedCronItems: parseCronItems(schedule),
-    });
+    supervise(
+      {
+        pgPool,
+        logger: queueLogger(log),
+        noHandleSignals: true,
+        concurrency: atOnce,
+        taskList: mapValues(handlers, asTask),
+        parsedCronItems: parseCronItems(schedule),
+      },
+      runnerIds,
+    );
 
   const runners = await Promise.all([
     start({ [aiJobName('styling')]: runSession }, concurrency.styling),
@@ -46,9 +51,14 @@ export const startWorkers = async (context: Context): Promise<Workers> => {
     ...(Object.keys(jobs).length > 0 ? [start(jobs, concurrency.background, cron)] : []),
   ]);
 
+  const stopped = new AbortController();
+  const beating = keepBeating(databaseOn(pgPool), log, runnerIds, stopped.signal);
+
   return {
     stop: async () => {
       await Promise.all(runners.map((runner) => runner.stop()));
+      stopped.abort();
+      await beating;
       await pgPool.end();
     },
   };

@@ -14,10 +14,15 @@ export const mediaFeature: Feature = {
   jobs: { sweepMedia, removeImageFiles: (context, payload) => removeImageFiles(context, removal.parse(payload).ids) },
   cron: { sweepMedia: '30 3 * * *' },
   // Better that the operator finds out now than a member at the first upload.
-  start: async ({ mediaStore }) => {
+  start: async ({ mediaStore, settings, log }) => {
     const key = `${randomUUID()}-probe`;
     await mediaStore.put(key, Buffer.alloc(0)).catch((error: unknown) => {
-      throw new SetupError(`Photos cannot be stored (${(error as Error).message}): check MEDIA_DIR.`);
+      const { code, message } = error as NodeJS.ErrnoException;
+      const suspects = settings.MEDIA_DIR ? 'MEDIA_DIR' : 'the S3_ settings';
+      if (code !== 'ENOSPC')
+        throw new SetupError(`Photos cannot be stored (${message || String(code)}): check ${suspects}.`);
+      // Everything but uploading works on a full disk, and that includes deleting photos.
+      log.error({ err: error }, 'The media folder is full');
     });
     await mediaStore.remove(key);
   },

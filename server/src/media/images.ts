@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, inArray } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
 import {
   mediaIdOf,
   type MediaPurpose,
@@ -31,9 +32,17 @@ export const storeImage = async (
 ): Promise<StoredImage> => {
   const { width, height, files } = await encodeImage(file);
   const id = randomUUID();
-  // The row comes first, so that the sweep finds whatever a failed write leaves behind.
+  // The row comes first, so that the sweep finds whatever a crash leaves behind.
   await db.insert(media).values({ id, ownerId, purpose, width, height });
-  await Promise.all(mediaSizes.map((size) => mediaStore.put(fileKey(id, size), files[size])));
+  const writes = mediaSizes.map((size) => mediaStore.put(fileKey(id, size), files[size]));
+  await Promise.all(writes).catch(async (error: unknown) => {
+    // On a full disk, the remains of each retry would take whatever room is made.
+    await Promise.allSettled(writes);
+    await removeImageFiles({ mediaStore }, [id])
+      .then(() => db.delete(media).where(eq(media.id, id)))
+      .catch(noop);
+    throw error;
+  });
   return { id, url: mediaUrlOf(id), width, height };
 };
 
@@ -66,7 +75,7 @@ export const deleteImages = async (tx: Tx, ownerId: string, urls: string[]): Pro
   if (deleted.length > 0) await addJob(tx, 'removeImageFiles', { ids: deleted.map(({ id }) => id) });
 };
 
-export const removeImageFiles = async ({ mediaStore }: Context, ids: string[]): Promise<void> => {
+export const removeImageFiles = async ({ mediaStore }: Pick<Context, 'mediaStore'>, ids: string[]): Promise<void> => {
   for (const id of ids) await Promise.all(mediaSizes.map((size) => mediaStore.remove(fileKey(id, size))));
 };
 

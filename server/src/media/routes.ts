@@ -1,7 +1,7 @@
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { mediaPurposes, mediaSizes, storedImageSchema } from '@pleat/core/api/media';
+import { mediaPurposes, mediaSizes, reclaimedSchema, reclaimSchema, storedImageSchema } from '@pleat/core/api/media';
 import { limits } from '@pleat/core/limits';
 import { assertMayChange, imageSeenBy } from '../access/gate.ts';
 import type { Context } from '../context.ts';
@@ -10,6 +10,7 @@ import { ApiError, invalid } from '../http/errors.ts';
 import { type RateLimit, spend } from '../http/rateLimit.ts';
 import { idParams, noContent } from '../http/schemas.ts';
 import { eraseImage, findImage, readImageFile, storeImage } from './images.ts';
+import { reclaimImages } from './reclaim.ts';
 import type { MediaRow } from './tables.ts';
 
 const uploads: RateLimit = {
@@ -49,6 +50,15 @@ export const mediaRoutes = async (app: App, context: Context): Promise<void> => 
     async (request) => {
       await spend(context, uploads, request.member.id);
       return storeImage(context, request.member.id, await receiveFile(request), request.query.purpose);
+    },
+  );
+
+  app.post(
+    '/media/reclaim',
+    { schema: { body: reclaimSchema, response: { 200: reclaimedSchema } } },
+    async ({ member, body }) => {
+      await spend(context, uploads, member.id);
+      return { missing: await reclaimImages(context, member.id, body.images) };
     },
   );
 

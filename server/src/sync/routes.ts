@@ -1,13 +1,16 @@
 import { sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { deletionQuery, listQuery, pullQuery, pullSchema, writeSchema } from '@pleat/core/api/sync';
 import { registry, type SyncedType, syncedTypes } from '@pleat/core/sync/registry';
+import { type Seen, seenHeader, seenSchema } from '@pleat/core/sync/seen';
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
-import { notFound } from '../http/errors.ts';
+import { invalid, notFound } from '../http/errors.ts';
 import { idParams, noContent } from '../http/schemas.ts';
 import { pull } from './pull.ts';
 import { findRecord, listRecords } from './read.ts';
+import { assertRemembered, rememberPull } from './readers.ts';
 import { saveDeletion, saveEdit, writeAs } from './write.ts';
 
 const recordRoutes = (app: App, context: Context, type: SyncedType): void => {
@@ -55,9 +58,23 @@ const recordRoutes = (app: App, context: Context, type: SyncedType): void => {
   );
 };
 
+const seenBy = ({ headers }: FastifyRequest): Seen | undefined => {
+  if (headers[seenHeader] === undefined) return undefined;
+  const { data } = seenSchema.safeParse(headers[seenHeader]);
+  if (!data) throw invalid(seenHeader, 'Pleat-Seen must be a UUID, a version and, optionally, a writeId.');
+  return data;
+};
+
 export const syncRoutes = (app: App, context: Context): void => {
+  app.addHook('preHandler', async (request) => {
+    const seen = seenBy(request);
+    if (seen) await assertRemembered(context.db, request.member.id, seen);
+  });
   for (const type of syncedTypes) recordRoutes(app, context, type);
-  app.get('/sync', { schema: { querystring: pullQuery, response: { 200: pullSchema } } }, ({ member, query }) =>
-    pull(context.db, member.id, query),
-  );
+  app.get('/sync', { schema: { querystring: pullQuery, response: { 200: pullSchema } } }, async (request) => {
+    const page = await pull(context.db, request.member.id, request.query);
+    const seen = seenBy(request);
+    if (seen) await rememberPull(context.db, request.member.id, seen, page.version);
+    return page;
+  });
 };

@@ -1,7 +1,7 @@
 import { bigint, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import type { SyncedType } from '@pleat/core/sync/registry';
 import { userId } from '../auth/tables.ts';
-import { createdAt } from '../db/columns.ts';
+import { createdAt, moment } from '../db/columns.ts';
 
 /** One row a member, which each of their writes locks. */
 export const syncStates = pgTable('sync_states', {
@@ -15,4 +15,16 @@ export const appliedWrites = pgTable(
   'applied_writes',
   { ownerId: userId(), writeId: uuid().notNull(), createdAt: createdAt() },
   (table) => [primaryKey({ columns: [table.ownerId, table.writeId] })],
+);
+
+/** The highest version that each phone has been given. */
+export const syncReaders = pgTable(
+  'sync_readers',
+  {
+    ownerId: userId(),
+    reader: uuid().notNull(),
+    version: bigint({ mode: 'number' }).notNull(),
+    pulledAt: moment().notNull().defaultNow(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.reader] })],
 );

@@ -105,7 +105,7 @@ export const saveDeletion = async (
   { id, updatedAt, writeId }: { id: string; updatedAt?: string; writeId?: string },
 ): Promise<void> => {
   const before = await heldRecord(writing, type, id);
-  if (!before || (await isRepeat(writing, writeId))) return;
+  if ((await isRepeat(writing, writeId)) || !before) return;
 
   const now = new Date();
   const at = updatedAt ? clampStamp(updatedAt, now, before.updatedAt) : stampAfter(now, before.updatedAt);
