@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Subcategory } from '@pleat/core/vocabulary/subcategories';
 import type { Category, ColorName, Material, Pattern, WearPreference } from '@pleat/core/vocabulary/terms';
@@ -27,7 +28,20 @@ export const products = pgTable(
     /** False once the product has sold out or left its feed. */
     available: boolean().notNull(),
   },
-  (table) => [index().on(table.source)],
+  (table) => [
+    index().on(table.source),
+    // Shopping walks the kinds and colours on sale, and takes each by price.
+    index('products_on_sale')
+      .on(
+        table.currency,
+        table.wearPreference,
+        table.category,
+        sql`coalesce(subcategory, '')`,
+        sql`coalesce(colors[1], '')`,
+        table.price,
+      )
+      .where(sql`available`),
+  ],
 );
 export type Product = typeof products.$inferSelect;
 

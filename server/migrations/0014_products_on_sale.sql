@@ -1,0 +1,1 @@
+CREATE INDEX "products_on_sale" ON "products" USING btree ("currency","wear_preference","category",coalesce(subcategory, ''),coalesce(colors[1], ''),"price") WHERE available;
