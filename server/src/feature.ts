@@ -24,6 +24,8 @@ export type Feature = {
   mediaInUse?: SQL[];
   /** Whether this feature shows the member an image that someone else owns. */
   grantsMedia?: (context: Context, member: Member, image: { url: string; ownerId: string }) => Promise<boolean>;
+  /** The URLs of the images that were made from one that its owner deletes, and that go with it. */
+  mediaMadeFrom?: (tx: Tx, url: string) => Promise<string[]>;
   /** Runs inside the transaction in which an owner deletes an image. */
   onMediaErased?: (tx: Tx, image: { url: string; ownerId: string }) => Promise<void>;
   /** Runs once a message is stored. The recipients leave out its sender, and anyone blocked or suspended. */

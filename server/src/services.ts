@@ -11,6 +11,7 @@ import { type PushServices, pushServices } from './push/services.ts';
 import type { Settings } from './settings.ts';
 import { type ShopServices, shopServices } from './shop/services.ts';
 import { type StylistChatServices, stylistChatServices } from './stylistChat/services.ts';
+import { type TryOnServices, tryOnServices } from './tryon/services.ts';
 import { openMeteo } from './weather/openMeteo.ts';
 import type { WeatherSource } from './weather/source.ts';
 
@@ -18,7 +19,8 @@ import type { WeatherSource } from './weather/source.ts';
 export type Services = LensServices &
   PushServices &
   ShopServices &
-  StylistChatServices & {
+  StylistChatServices &
+  TryOnServices & {
     settings: Settings;
     log: Logger;
     mail: Mailer;
@@ -41,4 +43,5 @@ export const servicesFrom = (settings: Settings): Services => ({
   ...lensServices(settings),
   ...shopServices(),
   ...stylistChatServices(settings),
+  ...tryOnServices(settings),
 });

@@ -49,6 +49,8 @@ export const tryOnPageSchema = pageOf(tryOnSchema);
 export const tryOnQuery = pageQuery.extend({ outfitId: id.optional() });
 export type TryOnQuery = z.infer<typeof tryOnQuery>;
 
+export const tryOnOutfitSchema = z.object({ outfitId: id.nullable() });
+
 export const tryOnsDeletedAtOnce = 1000;
 export const tryOnIdsSchema = z.object({ ids: z.array(id).min(1).max(tryOnsDeletedAtOnce) });
 

@@ -16,6 +16,8 @@ export type AiRun<Input, Output> = AiRequest<Input> & {
   partial: Output | undefined;
   /** Keeps the work so far for the app and for a retry. Throws once the attempt has ended. */
   savePartial: (output: Output, progress?: AiProgress) => Promise<void>;
+  /** The same, for work that has nothing to show until it is done. */
+  saveProgress: (progress: AiProgress) => Promise<void>;
 };
 
 /** One `POST /ai/:kind`. An ApiError from any step reaches the member as it is. */

@@ -40,14 +40,16 @@ const rejectOnAbort = async (signal: AbortSignal): Promise<void> => {
 const complete = async (context: Context, session: AiSessionRow, signal: AbortSignal): Promise<void> => {
   const kind = kindOf(context, session);
   const request = { sessionId: session.id, ownerId: session.ownerId, input: session.input };
+  const save = async (change: Partial<AiSessionRow>): Promise<void> => {
+    signal.throwIfAborted();
+    if (!(await record(context.db, session, change))) throw timedOut();
+  };
   const running = kind.run(context, {
     ...request,
     signal,
     partial: session.output ?? undefined,
-    savePartial: async (partial, progress) => {
-      signal.throwIfAborted();
-      if (!(await record(context.db, session, { output: kind.output.parse(partial), progress }))) throw timedOut();
-    },
+    savePartial: async (partial, progress) => save({ output: kind.output.parse(partial), progress }),
+    saveProgress: (progress) => save({ progress }),
   });
   // A kind that ignores its signal must not hold the worker.
   const output = kind.output.parse(await Promise.race([running, rejectOnAbort(signal)]));

@@ -79,13 +79,26 @@ export const removeImageFiles = async ({ mediaStore }: Pick<Context, 'mediaStore
   for (const id of ids) await Promise.all(mediaSizes.map((size) => mediaStore.remove(fileKey(id, size))));
 };
 
+/** Like `deleteImages`, for one image and all that were made from it. Gives their ids. */
+export const deleteWithDerived = async (
+  { features }: Context,
+  tx: Tx,
+  ownerId: string,
+  url: string,
+): Promise<string[]> => {
+  const urls = [url];
+  for (const feature of features) urls.push(...((await feature.mediaMadeFrom?.(tx, url)) ?? []));
+  await deleteImages(tx, ownerId, urls);
+  return urls.flatMap((deleted) => mediaIdOf(deleted) ?? []);
+};
+
 /** Deletes an image at its owner's request, with whatever the features keep of it. */
 export const eraseImage = async (context: Context, { id, ownerId }: MediaRow): Promise<void> => {
   const url = mediaUrlOf(id);
-  await context.db.transaction(async (tx) => {
+  const ids = await context.db.transaction(async (tx) => {
     for (const feature of context.features) await feature.onMediaErased?.(tx, { url, ownerId });
-    await deleteImages(tx, ownerId, [url]);
+    return deleteWithDerived(context, tx, ownerId, url);
   });
   // Someone who deletes a photo of themselves is told that it is gone only once it is.
-  await removeImageFiles(context, [id]);
+  await removeImageFiles(context, ids);
 };

@@ -5,8 +5,10 @@ import type { OwnerLock } from './ownerLock.ts';
 
 export type Writing = OwnerLock & { context: Context };
 
-/** What a type adds to a write. Both hooks run in its transaction, and refuse it by throwing. */
+/** What a type adds to a write. The hooks run in its transaction, and refuse it by throwing. */
 export type Hooks<T extends SyncedType> = {
+  /** Sees every edit, also one that lost to a later one and changes nothing. */
+  afterMerge?: (writing: Writing, merged: RecordOf<T>, edit: Edit<T>) => Promise<void>;
   /** Fills in the server's own fields of an edited record. */
   settle?: (
     writing: Writing,

@@ -86,6 +86,7 @@ export const saveEdit = async <T extends SyncedType>(
   const now = new Date();
   const edit = { ...sent, updatedAt: clampStamp(sent.updatedAt, now, before?.updatedAt) };
   const merged = mergeEdit(type, before, edit);
+  await hooks[type]?.afterMerge?.(writing, merged, edit);
   if (isEqual(before, merged)) return merged;
 
   await assertNewMediaOwned(writing, type, before, merged);

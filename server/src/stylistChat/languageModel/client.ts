@@ -1,22 +1,18 @@
 import { once, retry } from 'es-toolkit';
 import { z } from 'zod';
+import { apiBaseOf, type ModelServer } from '../../models/modelServer.ts';
 
 export type ModelQuestion<Answer> = { name: string; instructions: string; input: unknown; answer: z.ZodType<Answer> };
 
 /** Asks for one JSON object, and throws unless it fits the schema. */
 export type ChatModel = <Answer>(question: ModelQuestion<Answer>, signal: AbortSignal) => Promise<Answer>;
 
-/** The address may be the server's own, or end in /v1 or /v1/chat/completions. */
-const baseOf = (url: string): string => {
-  const base = url.replace(/\/+$/, '').replace(/\/chat\/completions$/, '');
-  return new URL(base).pathname === '/' ? `${base}/v1` : base;
-};
-
-export const connectChatModel = ({ url, name, key }: { url: string; name?: string; key?: string }): ChatModel => {
+export const connectChatModel = ({ url, name, key }: ModelServer): ChatModel => {
   const connect = once(async () => {
     const { OpenAI } = await import('openai');
+    const baseURL = apiBaseOf(url, '/chat/completions');
     // Every option is given, or the library would take it from the environment and send it along.
-    const options = { baseURL: baseOf(url), apiKey: key ?? 'none', organization: null, project: null, maxRetries: 0 };
+    const options = { baseURL, apiKey: key ?? 'none', organization: null, project: null, maxRetries: 0 };
     const isStarting = (error: unknown): boolean =>
       error instanceof OpenAI.APIConnectionError || (error instanceof OpenAI.APIError && error.status === 503);
     return { client: new OpenAI(options), isStarting };
