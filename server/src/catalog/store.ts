@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
-import { getTableColumns, max, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { snakeCase } from 'es-toolkit';
-import type { Db, Queries, Tx } from '../db/database.ts';
+import type { Db, Tx } from '../db/database.ts';
 import { takeTurn } from '../db/locks.ts';
-import { catalogVersions, type Product, products } from './tables.ts';
+import { type Product, products } from './tables.ts';
 
 /** A product on sale. `key` is what its source knows it by. */
 export type Listing = Omit<Product, 'id' | 'available'> & { key: string };
@@ -16,12 +16,6 @@ const batchSize = 1000;
 export const productId = ({ source, key }: Pick<Listing, 'source' | 'key'>): string => {
   const hex = hash('sha256', `${source}\n${key}`);
   return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(12, 15)}-8${hex.slice(15, 18)}-${hex.slice(18, 30)}`;
-};
-
-/** Grows whenever the catalogue changes, and is 0 before the first import. */
-export const catalogVersion = async (db: Queries): Promise<number> => {
-  const [latest] = await db.select({ version: max(catalogVersions.version) }).from(catalogVersions);
-  return latest?.version ?? 0;
 };
 
 const details = Object.keys(getTableColumns(products)).filter((name) => name !== 'id');
@@ -60,7 +54,5 @@ export const storeListings = (db: Db, listings: Iterable<Listing>, sources: Iter
       where available and not exists (select from listed where listed.id = products.id)
         and source in (select source from listed union select unnest(${sql.param([...sources])}::text[]))`);
 
-    const changes = { written: written.rowCount ?? 0, withdrawn: withdrawn.rowCount ?? 0 };
-    if (changes.written + changes.withdrawn > 0) await tx.insert(catalogVersions).values({});
-    return changes;
+    return { written: written.rowCount ?? 0, withdrawn: withdrawn.rowCount ?? 0 };
   });

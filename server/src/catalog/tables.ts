@@ -1,8 +1,7 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { Subcategory } from '@pleat/core/vocabulary/subcategories';
 import type { Category, ColorName, Material, Pattern, WearPreference } from '@pleat/core/vocabulary/terms';
-import { createdAt } from '../db/columns.ts';
 
 /** A row is never deleted, so that favourites and past suggestions outlive every import. */
 export const products = pgTable(
@@ -44,9 +43,3 @@ export const products = pgTable(
   ],
 );
 export type Product = typeof products.$inferSelect;
-
-/** One row for each import that changed a product. */
-export const catalogVersions = pgTable('catalog_versions', {
-  version: integer().primaryKey().generatedAlwaysAsIdentity(),
-  createdAt: createdAt(),
-});

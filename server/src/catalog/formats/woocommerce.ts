@@ -38,7 +38,7 @@ export const woocommerce: Format = {
       shelf: get('Categories'),
       tags: get('Tags'),
       unpublished: !published,
- hidden: get('Visibility in catalog').toLowerCase() === 'hidden',
+      hidden: get('Visibility in catalog').toLowerCase() === 'hidden',
       intangible: type.includes('virtual'),
     };
     // Variations may name their parent either way. The name that none uses gathers no variant, and is dropped.
