@@ -25,6 +25,15 @@ const mayNotImport = (folder, workspaces, more = []) => ({
   },
 });
 
+/** Browsers and Node have these, and the phones' JavaScript engine does not. */
+const notInHermes = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((name) => ({ ...name, message: 'Phones do not have it.' }));
+
 export default defineConfig([
   globalIgnores([
     '**/dist',
@@ -63,6 +72,7 @@ export default defineConfig([
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },
+  { files: ['app/**', 'core/**'], ignores: tests, rules: { 'no-restricted-properties': ['error', ...notInHermes] } },
   mayNotImport('app', ['server']),
   mayNotImport('server', ['app']),
   mayNotImport('core', ['app', 'server'], [{ regex: '^node:', message: 'core does no I/O.' }]),

@@ -36,8 +36,10 @@ export const createApp = async (context: Context): Promise<App> => {
     body === '' ? done(null) : parseJson(request, body, done),
   );
 
-  // A connection that is kept alive after its last answer would hold up the shutdown.
   app.addHook('onSend', (_request, reply, _payload, done) => {
+    // A phone's HTTP cache would otherwise keep each reply on disk, messages included, long after a sign-out.
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // A connection that is kept alive after its last answer would hold up the shutdown.
     if (context.stopping.aborted) reply.header('connection', 'close');
     done();
   });

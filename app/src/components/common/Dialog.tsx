@@ -1,24 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Question } from '../../stores/overlays.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from './AppText.tsx';
 import Button from './Button.tsx';
+import ModalLayer from './ModalLayer.tsx';
 
 type Props = { question: Question; onAnswer: (confirmed: boolean) => void };
 
 const Dialog = ({ question, onAnswer }: Props): ReactElement => {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onAnswer(false)}
-      aria-label={question.title}
-    >
+    <ModalLayer label={question.title} onRequestClose={() => onAnswer(false)}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -35,7 +30,7 @@ const Dialog = ({ question, onAnswer }: Props): ReactElement => {
           <Button kind="secondary" label={question.cancelLabel ?? t('cancel')} onPress={() => onAnswer(false)} />
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 };
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { colors } from '../../styles/colors.ts';
 import { gutter, radius, space } from '../../styles/metrics.ts';
 import AppText from './AppText.tsx';
 import IconButton from './IconButton.tsx';
+import ModalLayer from './ModalLayer.tsx';
 import Overlays from './Overlays.tsx';
 
 type Props = {
@@ -30,7 +31,7 @@ const Sheet = ({ title, onClose, children, footer, tall }: Props): ReactElement 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose} aria-label={title}>
+    <ModalLayer label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, tall && styles.scrimDeep]}>
         <Pressable
           aria-hidden
@@ -56,7 +57,7 @@ const Sheet = ({ title, onClose, children, footer, tall }: Props): ReactElement 
         </Animated.View>
       </KeyboardAvoidingView>
       <Overlays />
-    </Modal>
+    </ModalLayer>
   );
 };
 

@@ -1,6 +1,6 @@
 import type { MediaSize } from '@pleat/core/api/media';
 import { useCallback, type ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import { useImageSource } from '../../hooks/useImageSource.ts';
 import { useLocalPhoto } from '../../hooks/useLocalPhoto.ts';
 
@@ -13,7 +13,9 @@ const SnapshotPicture = ({ url, size, onLoad }: Props): ReactElement | undefined
   const report = useCallback(() => onLoad(url), [onLoad, url]);
   return (
     source && (
-      <Image source={source} resizeMode="contain" fadeDuration={0} onLoad={report} style={StyleSheet.absoluteFill} />
+      <Image
+// Android sends the bearer header only for a source in a list, and a browser takes no list.
+source={Platform.OS === 'android' ? [source] : source} resizeMode="contain" fadeDuration={0} onLoad={report} style={StyleSheet.absoluteFill} />
     )
   );
 };

@@ -1,9 +1,14 @@
 import { mediaPixels } from '@pleat/core/api/media';
+import { delay } from 'es-toolkit';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import type { PickedPhoto, PickRequest, PickResult } from './Device.ts';
 
 const longestSide = mediaPixels.full;
+
+// iOS answers while its picker is still sliding away. A sheet that closes under it in that time stays, frozen.
+const pickerExitMs = Platform.OS === 'ios' ? 700 : 0;
 
 const isHeic = ({ mimeType = '' }: ImagePicker.ImagePickerAsset): boolean => /^image\/hei[cf]/.test(mimeType);
 
@@ -30,6 +35,7 @@ export const pickPhotos = async ({ source, multiple = false, onProgress }: PickR
   const { assets } = await launch({ mediaTypes: ['images'], allowsMultipleSelection: multiple, quality: 1 });
   if (!assets) return { status: 'cancelled' };
 
+  const pickerGone = delay(pickerExitMs);
   const photos: PickedPhoto[] = [];
   // One at a time: a decoded photo takes 50 MB or more.
   for (const [done, asset] of assets.entries()) {
@@ -41,5 +47,6 @@ export const pickPhotos = async ({ source, multiple = false, onProgress }: PickR
       if (isHeic(asset)) photos.push({ uri: asset.uri, width: asset.width, height: asset.height });
     }
   }
+  await pickerGone;
   return { status: 'picked', photos, unreadable: assets.length - photos.length };
 };

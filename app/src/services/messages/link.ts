@@ -40,9 +40,12 @@ export const createLink = (parts: LinkParts, onEvent: (event: ServerEvent) => vo
   const hangUp = (): void => {
     clearTimeout(timer);
     if (!socket) return;
-    socket.onopen = socket.onmessage = socket.onclose = null;
-    socket.close();
+    const unwanted = socket;
     socket = undefined;
+    unwanted.onmessage = unwanted.onclose = null;
+    // Android ignores `close` while a socket is connecting, and lets it open.
+    unwanted.onopen = () => unwanted.close();
+    unwanted.close();
   };
 
   const drop = (): void => {
