@@ -17,5 +17,10 @@ await mark(1024).flatten({ background: accent }).toFile(asset('icon.png'));
 await mark(704)
   .extend({ top: 160, bottom: 160, left: 160, right: 160, background: 'transparent' })
   .toFile(asset('adaptive-icon.png'));
+// Android's status bar draws only an icon's outline, edge to edge.
+await mark(132)
+  .extract({ left: 18, top: 18, width: 96, height: 96 })
+  .linear(0, 255)
+  .toFile(asset('notification-icon.png'));
 await (await badge(1024)).toFile(asset('splash.png'));
 await (await badge(96)).toFile(asset('favicon.png'));

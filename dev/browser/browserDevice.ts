@@ -24,6 +24,7 @@ export const createBrowserDevice = (): Device => {
   return {
     apiUrl,
     linkPrefixes: [location.origin],
+    legalPages: [],
     vault: {
       read: () => Promise.resolve(localStorage.getItem(sessionKey(apiUrl))),
       write: (secret) => {

@@ -11,6 +11,7 @@ export const createMemoryDevice = (apiUrl: string) => {
   return {
     apiUrl,
     linkPrefixes: ['pleat://'],
+    legalPages: [{ kind: 'privacy', url: 'https://pleat.test/privacy' }],
     vault: { read: async () => secret, write: async (next) => void (secret = next) },
     photos: phonePhotos,
     images: phoneImages,

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import LegalLinks from '../components/auth/LegalLinks.tsx';
 import Avatar from '../components/common/Avatar.tsx';
 import ChoiceRow from '../components/common/ChoiceRow.tsx';
 import CurrencyRow from '../components/common/CurrencyRow.tsx';
@@ -66,6 +67,7 @@ const SettingsScreen = (): ReactElement => {
           </View>
         </Section>
         <AccountSection />
+        <LegalLinks />
       </ScrollPage>
       {choosingAvatar && (
         <PhotoSourceSheet

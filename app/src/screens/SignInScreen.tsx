@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AddressForm from '../components/auth/AddressForm.tsx';
 import CodeForm from '../components/auth/CodeForm.tsx';
+import LegalLinks from '../components/auth/LegalLinks.tsx';
 import OtherMethods from '../components/auth/OtherMethods.tsx';
 import Welcome from '../components/auth/Welcome.tsx';
 import AppText from '../components/common/AppText.tsx';
@@ -34,6 +35,7 @@ const SignInScreen = (): ReactElement => {
             <AppText variant="caption" tone="secondary" centered>
               {t('note')}
             </AppText>
+            <LegalLinks />
           </>
         )}
       </ScrollPage>

@@ -7,7 +7,12 @@ type Props = { layers: Layers };
 
 const InnerLayers = ({ layers }: Props): ReactNode =>
   Object.entries(useStore(layers)).map(([id, content], index, all) => (
-    <View key={id} collapsable={false} accessibilityViewIsModal={index === all.length - 1} style={StyleSheet.absoluteFill}>
+    <View
+      key={id}
+      collapsable={false}
+      accessibilityViewIsModal={index === all.length - 1}
+      style={StyleSheet.absoluteFill}
+    >
       {content}
     </View>
   ));

@@ -14,8 +14,13 @@ const SnapshotPicture = ({ url, size, onLoad }: Props): ReactElement | undefined
   return (
     source && (
       <Image
-// Android sends the bearer header only for a source in a list, and a browser takes no list.
-source={Platform.OS === 'android' ? [source] : source} resizeMode="contain" fadeDuration={0} onLoad={report} style={StyleSheet.absoluteFill} />
+        // Android sends the bearer header only for a source in a list, and a browser takes no list.
+        source={Platform.OS === 'android' ? [source] : source}
+        resizeMode="contain"
+        fadeDuration={0}
+        onLoad={report}
+        style={StyleSheet.absoluteFill}
+      />
     )
   );
 };

@@ -85,6 +85,8 @@ export interface Device {
   /** The server's address, with no trailing slash. */
   apiUrl: string;
   linkPrefixes: string[];
+  /** The publisher's own pages, which the stores want linked from inside the app. */
+  legalPages: { kind: 'terms' | 'privacy'; url: string }[];
   vault: Vault;
   photos: PhotoFiles;
   images: ImageCache;

@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import type { PhotoFiles } from './Device.ts';
 import { localPhotoAddress, localPhotoName } from './localPhoto.ts';
 
+const sharedFolder = 'shared';
 const photoFolder = (): Directory => new Directory(Paths.document, 'photos');
 const fileOf = (address: string): File => new File(photoFolder(), localPhotoName(address));
 
@@ -16,8 +17,7 @@ const copyInto = async (folder: Directory, uri: string): Promise<File> => {
     file.write(uri.slice(dataHeader[0].length), { encoding: 'base64' });
     return file;
   }
-  // On iOS, view-shot returns a bare path.
-  const original = new File(uri.startsWith('/') ? `file://${uri}` : uri);
+  const original = new File(uri);
   const file = new File(folder, randomUUID() + original.extension);
   await original.copy(file);
   return file;
@@ -41,6 +41,14 @@ export const phonePhotos: PhotoFiles = {
 };
 
 export const shareFromPhone = async (uri: string): Promise<void> => {
-  const file = await copyInto(new Directory(Paths.cache, 'shared'), uri);
+  const file = await copyInto(new Directory(Paths.cache, sharedFolder), uri);
   await shareAsync(file.uri, { mimeType: file.type });
+};
+
+/** The picker leaves a full-size copy of each chosen photo, location included, and the resizer leaves another. */
+export const clearScratchPhotos = (): void => {
+  for (const name of ['ImagePicker', 'ImageManipulator', sharedFolder]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 };

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { ImageCache, ImageSource } from './Device.ts';
+import { clearScratchPhotos } from './phoneFiles.ts';
 
 // expo-image's own disk cache expires and is purged by the system, so offline copies are kept among the documents.
 const folder = once(() => {
@@ -48,6 +49,7 @@ export const phoneImages: ImageCache = {
     storedUris().clear();
     folder().delete();
     folder().create();
+    clearScratchPhotos();
     await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
