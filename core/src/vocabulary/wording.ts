@@ -25,8 +25,8 @@ export type Found<T> = { start: number; end: number; value: T };
 
 /** Lower-case words without accents, apostrophes or punctuation. */
 export const wordsOf = (text: string): string[] => {
-  // Most names are plain ASCII, and a closet's thousands are read at once.
-  if (/^[A-Za-z0-9 -]*$/.test(text)) return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+  // Most names are plain ASCII with no apostrophe, and a closet's thousands are read at once.
+  if (/^[ -&(-~]*$/.test(text)) return text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
   return (
     deburr(text)
       .toLowerCase()

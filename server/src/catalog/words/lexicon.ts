@@ -8,6 +8,7 @@ import { french } from './languages/french.ts';
 import { german } from './languages/german.ts';
 import { italian } from './languages/italian.ts';
 import { spanish } from './languages/spanish.ts';
+import { remembered } from './remembered.ts';
 
 export type Meaning = {
   goods?: Kind | Unwanted;
@@ -65,10 +66,10 @@ const takeApart = (word: string, known: { has: (word: string) => boolean }, shor
   return [word];
 };
 
-const readerOf =
-  (phrases: Map<string, Meaning>, split: (text: string) => string[]): Reader =>
-  (text) =>
-    text ? findPhrases(split(text), phrases).map(({ value }) => value) : [];
+const readerOf = (phrases: Map<string, Meaning>, split: (text: string) => string[]): Reader => {
+  const read = remembered((text) => findPhrases(split(text), phrases).map(({ value }) => value));
+  return (text) => (text ? read(text) : []);
+};
 
 // Shops everywhere borrow English words, so each language is laid over English.
 const foreign = [german, french, spanish, italian, dutch].map((language) => {
@@ -91,8 +92,11 @@ const englishCues = new Set(listed(english.cues));
 const readEnglish = readerOf(englishPhrases, wordsOf);
 const languages = [{ read: readEnglish, shows: (word: string): boolean => englishCues.has(word) }, ...foreign];
 
+const shownBy = remembered((word) => (englishPhrases.has(word) ? [] : languages.filter(({ shows }) => shows(word))));
+
 /** The reader for the language that most words of a text point to. English takes a tie. */
 export const readerFor = (text: string): Reader => {
-  const words = wordsOf(text).filter((word) => !englishPhrases.has(word));
-  return maxBy(languages, ({ shows }) => words.filter(shows).length)?.read ?? readEnglish;
+  const votes: typeof languages = [];
+  for (const word of wordsOf(text)) votes.push(...shownBy(word));
+  return maxBy(languages, (language) => votes.filter((vote) => vote === language).length)?.read ?? readEnglish;
 };
