@@ -9,6 +9,7 @@ import { messagesFeature } from './messages/feature.ts';
 import { moderationFeature } from './moderation/feature.ts';
 import { placesFeature } from './places/feature.ts';
 import { pushFeature } from './push/feature.ts';
+import { shopFeature } from './shop/feature.ts';
 import { stylistFeature } from './stylist/feature.ts';
 import { stylistChatFeature } from './stylistChat/feature.ts';
 import { syncFeature } from './sync/feature.ts';
@@ -25,6 +26,7 @@ export const allFeatures: Feature[] = [
   syncFeature,
   communityFeature,
   stylistFeature,
+  shopFeature,
   lensFeature,
   stylistChatFeature,
   messagesFeature,

@@ -1,4 +1,4 @@
-import { clamp, groupBy, mapValues, maxBy, orderBy, range, upperFirst } from 'es-toolkit';
+import { clamp, groupBy, mapValues, maxBy, orderBy, range, sumBy, upperFirst } from 'es-toolkit';
 import { categoryOf, type Subcategory } from '../vocabulary/subcategories.ts';
 import type { Category, ColorName } from '../vocabulary/terms.ts';
 import { garmentOf, type Garment } from './garment.ts';
@@ -66,9 +66,21 @@ const lookCounter = (rails: Rails, goes: Goes, size: number): ((garment: Garment
     ]),
   );
 
+  /** A coat, bag or accessory makes no look, so it counts those that it can be added to. */
+  const addedTo = (garment: Garment): number => {
+    const [bottoms, shoes] = [matches(garment, 'bottom'), matches(garment, 'shoes')];
+    const among = (others: Garment[], one: Garment): Garment[] => others.filter((other) => links.get(one)?.has(other));
+    const separates = sumBy(matches(garment, 'top'), (top) => {
+      const itsShoes = among(shoes, top);
+      return sumBy(among(bottoms, top), (bottom) => among(itsShoes, bottom).length);
+    });
+    const dresses = sumBy(matches(garment, 'dress'), (dress) => shoes.filter((pair) => goes(dress, pair)).length);
+    return (separates * scaleOf('top') * scaleOf('bottom') + dresses * scaleOf('dress')) * scaleOf('shoes');
+  };
+
   return (garment) => {
     const [first, second] = partners[garment.category] ?? [];
-    if (!first) return 0;
+    if (!first) return addedTo(garment);
     if (!second) return matches(garment, first).length * scaleOf(first);
     const seconds = matches(garment, second);
     let looks = 0;
@@ -121,12 +133,22 @@ const bestGap = ({ closet, profile }: Stylist, count: (garment: Garment) => numb
   return maxBy(newKinds.length > 0 ? newKinds : gaps, ({ looks }) => looks) ?? null;
 };
 
+const railsOf = ({ closet }: Stylist): Rails => groupBy(closet, ({ category }) => category);
+
+const goesFor =
+  ({ allows }: Stylist): Goes =>
+  (a, b) =>
+    allows(a, b) && harmony(a, b) > -0.4;
+
+/** Counts the looks that a piece from outside the closet would make with it. */
+export const newLookCounter = (stylist: Stylist): ((garment: Garment) => number) =>
+  lookCounter(railsOf(stylist), goesFor(stylist), fullSample);
+
 /** How the closet works together, whatever is in the laundry today. */
 export const analyzeCloset = (stylist: Stylist): ClosetAnalysis => {
-  const { closet, allows } = stylist;
-  const rails: Rails = groupBy(closet, ({ category }) => category);
-  const goes: Goes = (a, b) => allows(a, b) && harmony(a, b) > -0.4;
-  const count = lookCounter(rails, goes, fullSample);
+  const { closet } = stylist;
+  const rails = railsOf(stylist);
+  const count = newLookCounter(stylist);
   // A first pass without the learned taste, which is most of the cost, picks whom to count in full.
   const roughSample = clamp(Math.floor(roughPairs / (2 * closet.length)), 4, fullSample);
   const roughCount = lookCounter(rails, (a, b) => editorsEye(a, b) > -0.1, roughSample);
@@ -151,7 +173,7 @@ export const analyzeCloset = (stylist: Stylist): ClosetAnalysis => {
     versatile: orderBy(versatile, ['looks'], ['desc']).flatMap(({ garment, looks }) =>
       looks > 0 ? { pieceId: garment.id, looks: Math.round(looks) } : [],
     ),
-    orphanIds: orphansOf(closet, rails, goes),
+    orphanIds: orphansOf(closet, rails, goesFor(stylist)),
     gap: bestGap(stylist, count),
     estimated: coreRails.some((rail) => rail.length > fullSample),
   };

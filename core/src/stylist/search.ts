@@ -19,6 +19,8 @@ export type Search = {
   bias?: (garment: Garment) => number;
   /** Pairs to keep apart, beyond those that the rules do. */
   forbids?: (a: Garment, b: Garment) => boolean;
+  /** For a limit on the look as a whole, such as a budget: which pieces may still join it. */
+  roomIn?: (look: readonly Garment[]) => (garment: Garment) => boolean;
   /** How many unfinished looks stay in the running at each step. */
   width?: number;
 };
@@ -38,7 +40,7 @@ const nextNeed = (look: Garment[]): Category[] => {
 
 /** Beam search. Gives the leading looks, best first, once they are complete and again after each of the extras. */
 export const leadingLooks = (search: Search): Garment[][][] => {
-  const { scorer, pool, groups = [], from = [], extras = allExtras, bias, forbids, width = 64 } = search;
+  const { scorer, pool, groups = [], from = [], extras = allExtras, bias, forbids, roomIn, width = 64 } = search;
   const worthOf = (garment: Garment): number => scorer.piece(garment) + (bias?.(garment) ?? 0);
   const link = (a: Garment, b: Garment): number =>
     scorer.stylist.allows(a, b) && !forbids?.(a, b) ? scorer.pairsWith(a)(b) : -Infinity;
@@ -62,8 +64,10 @@ export const leadingLooks = (search: Search): Garment[][][] => {
   /** Offers `next` the draft with each of the first `limit` pieces on the rail that may join it. */
   const extend = ({ look, points }: Draft, rail: Hanger[], next: Beam, limit = optionsPerStep): void => {
     const seated = look.map((worn) => ({ worn, seat: seatOf(worn) }));
+    const hasRoomFor = roomIn?.(look);
     let tried = 0;
     for (const hanger of rail) {
+      if (hasRoomFor?.(hanger.garment) === false) continue;
       const links = (hanger.links ??= []);
       let total = points + hanger.worth;
       for (const { worn, seat } of seated) total += links[seat] ??= link(worn, hanger.garment);

@@ -1,0 +1,85 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { type ForSale, type Offer, offerOf, rangesFor } from '@pleat/core/shop/offer';
+import { type Errand, shortlist } from '@pleat/core/shop/shortlist';
+import type { StyleProfile } from '@pleat/core/stylist/wardrobe';
+import type { Category, ColorName, WearPreference } from '@pleat/core/vocabulary/terms';
+import { type Product, products } from '../catalog/tables.ts';
+import type { Db } from '../db/database.ts';
+
+/** The products of one range, kind and main colour, and the lowest price among them. */
+type Shelf = { wear: WearPreference; category: Category; kind: string; color: ColorName | ''; price: string };
+
+const fewShelves = 300;
+const rivalShelves = 8;
+const mostProducts = 3000;
+
+// Spelt as in the catalogue's index, which every query here must stay on.
+const kind = sql`coalesce(${products.subcategory}, '')`;
+const color = sql`coalesce(${products.colors}[1], '')`;
+
+const onSaleTo = ({ currency, avoidColors }: StyleProfile, wear: SQL): SQL =>
+  sql`${products.available} and ${products.currency} = ${currency} and ${products.wearPreference} = ${wear}
+    and not ${products.colors} && ${sql.param(avoidColors)}::text[]`;
+
+/** Hops from shelf to shelf along the index, so a larger catalogue takes hardly longer. */
+const shelvesFor = async (db: Db, profile: StyleProfile): Promise<Shelf[]> => {
+  const { rows } = await db.execute<Shelf>(sql`
+    with recursive shelf (wear, category, kind, color, price) as (
+      select unnest(${sql.param(rangesFor(profile.wearPreference))}::text[]), '', '', '', null::numeric
+      union all
+      select shelf.wear, next.* from shelf, lateral (
+        select ${products.category}, ${kind}, ${color}, ${products.price} from ${products}
+        where ${onSaleTo(profile, sql`shelf.wear`)}
+          and (${products.category}, ${kind}, ${color}) > (shelf.category, shelf.kind, shelf.color)
+        order by 1, 2, 3, 4 limit 1
+      ) next
+    )
+    select * from shelf where price is not null`);
+  return rows;
+};
+
+const cheapestOn = (db: Db, profile: StyleProfile, shelves: Shelf[]): Promise<Product[]> =>
+  db.select().from(products).where(sql`${products.id} = any(array(
+    select found.id
+    from json_to_recordset(${JSON.stringify(shelves)}) as shelf (wear text, category text, kind text, color text),
+    lateral (
+      select ${products.id} from ${products}
+      where ${onSaleTo(profile, sql`shelf.wear`)}
+        and (${products.category}, ${kind}, ${color}) = (shelf.category, shelf.kind, shelf.color)
+      order by ${products.price} limit ${Math.ceil(mostProducts / (shelves.length || 1))}
+    ) found
+  ))`);
+
+/** A plain product that stands for its shelf. */
+const sampleOf = (shelf: Shelf, currency: string): ForSale & { shelf: Shelf } => ({
+  shelf,
+  currency,
+  id: '',
+  title: '',
+  category: shelf.category,
+  subcategory: shelf.kind,
+  colors: shelf.color ? [shelf.color] : [],
+  price: shelf.price,
+  wearPreference: shelf.wear,
+});
+
+/** The few thousand products worth searching: the stylist picks shelves, and each gives its cheapest. */
+export const offersFor = async (db: Db, errand: Errand): Promise<Offer<Product>[]> => {
+  const { profile } = errand.scorer.stylist;
+  const samples = (await shelvesFor(db, profile)).map((shelf) => offerOf(sampleOf(shelf, profile.currency)));
+  const picked = samples.length > fewShelves ? shortlist(errand, samples, rivalShelves) : samples;
+  const shelves = picked.map(({ product }) => product.shelf);
+  return (await cheapestOn(db, profile, shelves)).map(offerOf);
+};
+
+export const currenciesOnSale = async (db: Db): Promise<string[]> => {
+  const { rows } = await db.execute<{ code: string }>(sql`
+    with recursive sold (code) as (
+      select ''
+      union all
+      select (select min(${products.currency}) from ${products} where ${products.available} and ${products.currency} > code)
+      from sold where code is not null
+    )
+    select code from sold where code <> ''`);
+  return rows.map(({ code }) => code);
+};
