@@ -14,6 +14,7 @@ import { stylistFeature } from './stylist/feature.ts';
 import { stylistChatFeature } from './stylistChat/feature.ts';
 import { syncFeature } from './sync/feature.ts';
 import { tripsFeature } from './trips/feature.ts';
+import { tryOnFeature } from './tryon/feature.ts';
 import { weatherFeature } from './weather/feature.ts';
 
 export const allFeatures: Feature[] = [
@@ -33,4 +34,5 @@ export const allFeatures: Feature[] = [
   moderationFeature,
   pushFeature,
   tripsFeature,
+  tryOnFeature,
 ];
