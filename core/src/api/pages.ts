@@ -12,8 +12,10 @@ export const momentCursor = z
   .transform((cursor) => cursor.split('_'))
   .pipe(z.tuple([sentStamp, id]));
 
+export const pageSizes = { usual: 24, most: 100 } as const;
+
 export const pageQuery = z.object({
   cursor: momentCursor.optional(),
-  limit: z.coerce.number().int().min(1).max(100).default(24),
+  limit: z.coerce.number().int().min(1).max(pageSizes.most).default(pageSizes.usual),
 });
 export type PageQuery = z.infer<typeof pageQuery>;

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { and, between, desc, eq, inArray } from 'drizzle-orm';
 import type { ActivityType } from '@pleat/core/api/activity';
+import { prepared, type Slot } from '../db/prepared.ts';
 import type { OwnerLock } from '../sync/ownerLock.ts';
 import { activityEvents } from './tables.ts';
 
@@ -8,8 +9,13 @@ type Line = Pick<typeof activityEvents.$inferInsert, 'type' | 'refId' | 'at' | '
 
 const oneGoMinutes = 30;
 
+type Optional = Slot<string | null | undefined>;
+const addLine = prepared((db, userId: Slot, type: Slot, refId: Slot, at: Slot, name: Optional, date: Optional) =>
+  db.insert(activityEvents).values({ userId, type, refId, at, name, date }),
+);
+
 export const logActivity = async ({ tx, ownerId }: OwnerLock, line: Line): Promise<void> => {
-  await tx.insert(activityEvents).values({ ...line, userId: ownerId });
+  await addLine(tx, ownerId, line.type, line.refId, line.at, line.name, line.date);
 };
 
 /** Joins a recent line of the same type, so that an import or a load of washing reads as one line. */

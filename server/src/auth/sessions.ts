@@ -4,6 +4,7 @@ import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Member } from '../access/member.ts';
 import { batched } from '../db/batched.ts';
 import type { Db, Queries } from '../db/database.ts';
+import { isAnyOf, prepared, type Slot } from '../db/prepared.ts';
 import { recheckSockets } from '../messages/signals.ts';
 import { hashSecret } from './secrets.ts';
 import { sessions, users } from './tables.ts';
@@ -24,26 +25,27 @@ export const closeSession = async (db: Queries, sessionId: string): Promise<void
   if (closed) await recheckSockets(db, closed.userId);
 };
 
-/** Every request asks the database and none a cache, so that sign-out and suspension are immediate. */
-export const sessionFinder = (db: Db): ((token: string) => Promise<Member | undefined>) => {
-  const query = db
+const liveSessions = prepared((db, hashes: Slot<string[]>) =>
+  db
     .select({
       member: { id: users.id, role: users.role, suspended: users.suspended, sessionId: sessions.id },
-      expiresAt: sessions.expiresAt,
+      dueForRenewal: sql<boolean>`${sessions.expiresAt} <= now() + make_interval(days => ${idleDays - 1})`,
       tokenHash: sessions.tokenHash,
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql`any(${sql.placeholder('hashes')})`), gt(sessions.expiresAt, sql`now()`)))
-    .prepare('find_sessions');
-  const find = batched(async (hashes) => new Map((await query.execute({ hashes })).map((row) => [row.tokenHash, row])));
+    .where(and(isAnyOf(sessions.tokenHash, hashes), gt(sessions.expiresAt, sql`now()`))),
+);
+
+/** Every request asks the database and none a cache, so that sign-out and suspension are immediate. */
+export const sessionFinder = (db: Db): ((token: string) => Promise<Member | undefined>) => {
+  const find = batched(async (hashes) => new Map((await liveSessions(db, hashes)).map((row) => [row.tokenHash, row])));
 
   return async (token) => {
     const found = await find(hashSecret(token));
     if (!found) return undefined;
-    const expiresAt = freshExpiry();
-    if (dayjs(expiresAt).diff(found.expiresAt, 'day') >= 1) {
-      await db.update(sessions).set({ expiresAt }).where(eq(sessions.id, found.member.sessionId));
+    if (found.dueForRenewal) {
+      await db.update(sessions).set({ expiresAt: freshExpiry() }).where(eq(sessions.id, found.member.sessionId));
     }
     return found.member;
   };

@@ -1,6 +1,7 @@
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { PublicLook } from '@pleat/core/api/explore';
 import type { Queries } from '../db/database.ts';
+import { type Preparable, prepared, type Slot } from '../db/prepared.ts';
 import { notFound } from '../http/errors.ts';
 import type { FrozenPiece } from '../outfits/frozenCover.ts';
 import { outfits } from '../outfits/tables.ts';
@@ -13,7 +14,11 @@ import { lookVisibleTo } from './visibility.ts';
 export type SeenLook = Omit<PublicLook, 'pieces'> & { pieces: FrozenPiece[] };
 
 /** The looks that meet a condition on `publications` and that the viewer may see, newest first. */
-export const looksWhere = (db: Queries, viewerId: string, condition: SQL): Promise<SeenLook[]> =>
+export const looksWhere = (
+  db: Queries,
+  viewerId: string | Slot,
+  condition: SQL,
+): Preparable<SeenLook[]> & Promise<SeenLook[]> =>
   db
     .select({
       id: publications.outfitId,
@@ -34,8 +39,10 @@ export const looksWhere = (db: Queries, viewerId: string, condition: SQL): Promi
     .where(and(condition, lookVisibleTo(viewerId)))
     .orderBy(desc(publications.publishedAt), desc(publications.outfitId));
 
+const lookById = prepared((db, viewerId: Slot, id: Slot) => looksWhere(db, viewerId, eq(publications.outfitId, id)));
+
 export const lookSeenBy = async (db: Queries, viewerId: string, id: string): Promise<SeenLook> => {
-  const [look] = await looksWhere(db, viewerId, eq(publications.outfitId, id));
+  const [look] = await lookById(db, viewerId, id);
   if (!look) throw notFound();
   return look;
 };

@@ -1,8 +1,11 @@
 import { type Column, type SQL, sql } from 'drizzle-orm';
 import type { Page, PageQuery } from '@pleat/core/api/pages';
 
-export const pastCursor = (at: Column, id: Column, { cursor }: PageQuery): SQL | undefined =>
-  cursor && sql`(${at}, ${id}) < (${cursor[0]}, ${cursor[1]})`;
+export const pastCursor = (
+  at: Column,
+  id: Column,
+  { cursor }: { cursor?: [at: unknown, id: unknown] },
+): SQL | undefined => cursor && sql`(${at}, ${id}) < (${cursor[0]}, ${cursor[1]})`;
 
 /** Takes up to one row more than the limit, which tells whether another page follows. */
 export const toPage = <Row extends { id: string; at: string }>(rows: Row[], { limit }: PageQuery): Page<Row> => {

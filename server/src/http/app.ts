@@ -11,6 +11,7 @@ import type { Context } from '../context.ts';
 import { handleError } from './errorHandler.ts';
 import { notFound } from './errors.ts';
 import { describeRoutes } from './openApi.ts';
+import { RequestLog } from './requestLog.ts';
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
@@ -18,6 +19,7 @@ export const createApp = async (context: Context): Promise<App> => {
   const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
     loggerInstance,
+    logController: new RequestLog(),
     bodyLimit: limits.jsonBytes,
     // Long enough for the largest photo on a slow connection.
     requestTimeout: 5 * 60_000,

@@ -11,6 +11,7 @@ import {
 } from '@pleat/core/api/media';
 import type { Context } from '../context.ts';
 import type { Queries, Tx } from '../db/database.ts';
+import { prepared, type Slot } from '../db/prepared.ts';
 import { notFound } from '../http/errors.ts';
 import { addJob } from '../jobs/addJob.ts';
 import { encodeImage } from './encode.ts';
@@ -20,8 +21,9 @@ export type ImageStorage = Pick<Context, 'mediaStore'> & { db: Queries };
 
 export const fileKey = (id: string, size: MediaSize): string => `${id}-${size}.webp`;
 
-export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> =>
-  (await db.select().from(media).where(eq(media.id, id)))[0];
+const imageById = prepared((db, id: Slot) => db.select().from(media).where(eq(media.id, id)));
+
+export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> => (await imageById(db, id))[0];
 
 /** Keeps an upload, or an image that a feature made. It is readable when this returns. */
 export const storeImage = async (

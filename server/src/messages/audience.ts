@@ -1,22 +1,21 @@
-import { eq, sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { eq } from 'drizzle-orm';
 import { suspended } from '../access/member.ts';
 import { memberVisibleTo } from '../community/visibility.ts';
 import type { Db } from '../db/database.ts';
+import { prepared, type Slot } from '../db/prepared.ts';
 import { ApiError, forbidden } from '../http/errors.ts';
 import { conversationMembers, conversations } from './tables.ts';
 
-const membersOf = memoize((db: Db) =>
+const membersOf = prepared((db, senderId: Slot, conversationId: Slot) =>
   db
     .select({
       id: conversationMembers.userId,
       kind: conversations.kind,
-      reachable: memberVisibleTo(sql.placeholder('senderId'), conversationMembers.userId).mapWith(Boolean),
+      reachable: memberVisibleTo(senderId, conversationMembers.userId).mapWith(Boolean),
     })
     .from(conversationMembers)
     .innerJoin(conversations, eq(conversations.id, conversationMembers.conversationId))
-    .where(eq(conversations.id, sql.placeholder('conversationId')))
-    .prepare('conversation_audience'),
+    .where(eq(conversations.id, conversationId)),
 );
 
 /** The same words for a block and a suspension, so that neither is given away. */
@@ -26,7 +25,7 @@ export type Audience = { recipientIds: string[]; closed: boolean };
 
 /** The gate of every socket event: who else is told of what the sender does in this conversation. */
 export const audienceOf = async (db: Db, senderId: string, conversationId: string): Promise<Audience> => {
-  const members = await membersOf(db).execute({ senderId, conversationId });
+  const members = await membersOf(db, senderId, conversationId);
   const sender = members.find(({ id }) => id === senderId);
   if (!sender) throw forbidden('You are not in this conversation.');
   if (!sender.reachable) throw suspended();

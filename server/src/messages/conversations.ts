@@ -1,11 +1,12 @@
-import { and, desc, eq, gt, inArray, ne, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, ne, not, or, type SQL, sql } from 'drizzle-orm';
 import { groupBy, keyBy } from 'es-toolkit';
 import { type Conversation, mostUnread } from '@pleat/core/api/messages';
 import type { Page, PageQuery } from '@pleat/core/api/pages';
 import { publicMember } from '../community/members.ts';
 import { blocks } from '../community/tables.ts';
 import { memberVisibleTo } from '../community/visibility.ts';
-import type { Db } from '../db/database.ts';
+import type { Db, Queries } from '../db/database.ts';
+import { isAnyOf, prepared, type Slot } from '../db/prepared.ts';
 import { pastCursor, toPage } from '../db/pages.ts';
 import { notFound } from '../http/errors.ts';
 import { profiles } from '../profile/tables.ts';
@@ -35,28 +36,37 @@ const hasCompanions = sql`(${conversations.kind} = 'trip' and exists (
 /** Opening a direct conversation shows the other member nothing until something is said in it. */
 const listed = and(or(gt(conversations.lastSeq, 0), hasCompanions), not(viewerBlockedOther));
 
-const findConversations = async (
-  db: Db,
-  viewerId: string,
-  where: SQL | undefined,
-  limit: number,
-): Promise<(Conversation & { at: string })[]> => {
-  const rows = await db
+type Row = { row: typeof conversations.$inferSelect; lastMessageId: string | null; unread: number };
+
+const selectRows = (db: Queries, viewerId: Slot, where: SQL | undefined) =>
+  db
     .select({ row: conversations, lastMessageId, unread })
     .from(conversationMembers)
     .innerJoin(conversations, eq(conversations.id, conversationId))
-    .where(and(eq(viewer, viewerId), where))
+    .where(and(eq(viewer, viewerId), where));
+
+const rowById = prepared((db, viewerId: Slot, id: Slot) => selectRows(db, viewerId, eq(conversations.id, id)));
+
+const pageOfRows = prepared((db, viewerId: Slot, limit: Slot<number>, at: Slot, id: Slot) =>
+  selectRows(db, viewerId, and(listed, pastCursor(conversations.activeAt, conversations.id, { cursor: [at, id] })))
     .orderBy(desc(conversations.activeAt), desc(conversations.id))
-    .limit(limit);
+    .limit(limit),
+);
+
+const othersIn = prepared((db, viewerId: Slot, ids: Slot<string[]>) =>
+  db
+    .select({ ...publicMember, conversationId, readSeq, visible: memberVisibleTo(viewerId, viewer).mapWith(Boolean) })
+    .from(conversationMembers)
+    .innerJoin(profiles, eq(profiles.id, viewer))
+    .where(and(isAnyOf(conversationId, ids), ne(viewer, viewerId)))
+    .orderBy(profiles.displayName),
+);
+
+const describe = async (db: Db, viewerId: string, rows: Row[]): Promise<(Conversation & { at: string })[]> => {
   const ids = rows.map(({ row }) => row.id);
   const lastIds = rows.flatMap((row) => row.lastMessageId ?? []);
   const [members, lastMessages] = await Promise.all([
-    db
-      .select({ ...publicMember, conversationId, readSeq, visible: memberVisibleTo(viewerId, viewer).mapWith(Boolean) })
-      .from(conversationMembers)
-      .innerJoin(profiles, eq(profiles.id, viewer))
-      .where(and(inArray(conversationId, ids), ne(viewer, viewerId)))
-      .orderBy(profiles.displayName),
+    othersIn(db, viewerId, ids),
     messagesSeenBy(db, viewerId, lastIds),
   ]);
   const membersOf = groupBy(members, (member) => member.conversationId);
@@ -77,21 +87,25 @@ const findConversations = async (
 };
 
 export const listConversations = async (db: Db, viewerId: string, query: PageQuery): Promise<Page<Conversation>> => {
-  const where = and(listed, pastCursor(conversations.activeAt, conversations.id, query));
-  return toPage(await findConversations(db, viewerId, where, query.limit + 1), query);
+  const [at, id] = query.cursor ?? ['infinity', viewerId];
+  return toPage(await describe(db, viewerId, await pageOfRows(db, viewerId, query.limit + 1, at, id)), query);
 };
 
 export const readConversation = async (db: Db, viewerId: string, id: string): Promise<Conversation> => {
-  const [conversation] = await findConversations(db, viewerId, eq(conversations.id, id), 1);
+  const [conversation] = await describe(db, viewerId, await rowById(db, viewerId, id));
   if (!conversation) throw notFound();
   return conversation;
 };
 
-export const countUnread = async (db: Db, viewerId: string): Promise<{ unread: number }> => {
-  const [total] = await db
+const unreadTotal = prepared((db, viewerId: Slot) =>
+  db
     .select({ unread: sql<number | null>`sum(${unread})::int` })
     .from(conversationMembers)
     .innerJoin(conversations, eq(conversations.id, conversationId))
-    .where(and(eq(viewer, viewerId), gt(conversations.lastSeq, readSeq), listed));
+    .where(and(eq(viewer, viewerId), gt(conversations.lastSeq, readSeq), listed)),
+);
+
+export const countUnread = async (db: Db, viewerId: string): Promise<{ unread: number }> => {
+  const [total] = await unreadTotal(db, viewerId);
   return { unread: Math.min(total?.unread ?? 0, mostUnread) };
 };

@@ -1,11 +1,11 @@
-import { and, asc, desc, eq, gt, inArray, lt, or, type SQL, sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { and, asc, desc, eq, gt, lt, or, type SQL } from 'drizzle-orm';
 import type { HistoryQuery, Message } from '@pleat/core/api/messages';
 import type { Page } from '@pleat/core/api/pages';
 import { publicMember } from '../community/members.ts';
 import { publications } from '../community/tables.ts';
 import { memberVisibleTo, notBlocked } from '../community/visibility.ts';
-import type { Db } from '../db/database.ts';
+import type { Db, Queries } from '../db/database.ts';
+import { isAnyOf, prepared, type Slot } from '../db/prepared.ts';
 import { notFound } from '../http/errors.ts';
 import { outfits } from '../outfits/tables.ts';
 import { profiles } from '../profile/tables.ts';
@@ -21,7 +21,7 @@ const viewer = conversationMembers.userId;
 /** Companions with a block between them don't see each other's messages. A direct history stays, to be reported. */
 export const shownToViewer = or(eq(conversations.kind, 'direct'), notBlocked(viewer, messages.senderId));
 
-const selectViews = (db: Db, where: SQL | undefined) =>
+const selectViews = (db: Queries, where: SQL | undefined) =>
   db
     .select({
       viewerId: viewer,
@@ -65,16 +65,17 @@ const toMessage = (view: ViewRow): Message => {
   };
 };
 
-const viewsById = memoize((db: Db) =>
-  selectViews(db, eq(messages.id, sql`any(${sql.placeholder('ids')})`)).prepare('message_views'),
+const viewsById = prepared((db, ids: Slot<string[]>) => selectViews(db, isAnyOf(messages.id, ids)));
+const ownViewsById = prepared((db, viewerId: Slot, ids: Slot<string[]>) =>
+  selectViews(db, and(eq(viewer, viewerId), isAnyOf(messages.id, ids))),
 );
 
 /** Each message once for every member who may see it now. */
 export const viewsOf = async (db: Db, ids: string[]): Promise<View[]> =>
-  (await viewsById(db).execute({ ids })).map((view) => ({ viewerId: view.viewerId, message: toMessage(view) }));
+  (await viewsById(db, ids)).map((view) => ({ viewerId: view.viewerId, message: toMessage(view) }));
 
 export const messagesSeenBy = async (db: Db, viewerId: string, ids: string[]): Promise<Message[]> =>
-  (await selectViews(db, and(eq(viewer, viewerId), inArray(messages.id, ids)))).map(toMessage);
+  (await ownViewsById(db, viewerId, ids)).map(toMessage);
 
 export const readMessages = async (
   db: Db,

@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import type { Outfit } from '@pleat/core/records/outfit';
 import type { PlanEntry } from '@pleat/core/records/planEntry';
 import { isLive } from '@pleat/core/sync/merge';
@@ -6,17 +5,16 @@ import { effectsOfEntry, settleTripEntry } from '@pleat/core/trips/effects';
 import { outfitWornId, piecesAt, settleMark } from '@pleat/core/wear/marks';
 import { logActivity, retractActivity } from '../activity/log.ts';
 import { lookUpPieces } from '../outfits/incomplete.ts';
-import { outfits } from '../outfits/tables.ts';
 import { tickStep } from '../profile/onboarding.ts';
 import type { Hooks } from '../sync/hooks.ts';
 import type { OwnerLock } from '../sync/ownerLock.ts';
-import { recordsWhere } from '../sync/read.ts';
+import { recordsWithIds } from '../sync/read.ts';
 import { findEvent, storeEffects } from '../trips/effects.ts';
 import { replaceWears } from './wears.ts';
 
 /** A deleted outfit is found too: a day that was planned with it can still be marked. */
 const findOutfit = async ({ tx, ownerId }: OwnerLock, id: string | null): Promise<Outfit | undefined> =>
-  id === null ? undefined : (await recordsWhere(tx, 'outfit', ownerId, eq(outfits.id, id)))[0];
+  id === null ? undefined : (await recordsWithIds(tx, 'outfit', ownerId, [id]))[0];
 
 /** An entry has one line for its planning and one for its mark, however often the member changes their mind. */
 const logEntry = async (lock: OwnerLock, before: PlanEntry | undefined, entry: PlanEntry): Promise<void> => {

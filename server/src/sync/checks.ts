@@ -1,10 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import { differenceBy } from 'es-toolkit';
 import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
 import { ApiError } from '../http/errors.ts';
 import { assertOwnMedia } from '../media/ownership.ts';
 import type { OwnerLock } from './ownerLock.ts';
-import { storage } from './storage.ts';
+import { recordsWithIds } from './read.ts';
 
 // Only what a write adds is checked, so a photo deleted since cannot block a rename.
 
@@ -32,12 +31,8 @@ export const assertNewReferencesOwned = async <T extends SyncedType>(
   const { references } = registry[type];
   const added = differenceBy(references(after), before ? references(before) : [], (named) => named.type + named.id);
   for (const target of new Set(added.map((named) => named.type))) {
-    const { table } = storage[target];
     const ids = added.filter((named) => named.type === target).map((named) => named.id);
-    const owned = await tx
-      .select({ id: table.id })
-      .from(table)
-      .where(and(eq(table.ownerId, ownerId), inArray(table.id, ids)));
+    const owned = await recordsWithIds(tx, target, ownerId, ids);
     const missing = ids.filter((id) => !owned.some((row) => row.id === id));
     if (missing.length > 0) {
       throw new ApiError(422, 'unknown_reference', `The ${target} that this uses is not in your wardrobe.`, {

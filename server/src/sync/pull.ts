@@ -1,42 +1,58 @@
-import { and, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
 import type { Pull } from '@pleat/core/api/sync';
-import { type Change, syncedTypes } from '@pleat/core/sync/registry';
+import { type Change, type SyncedType, syncedTypes } from '@pleat/core/sync/registry';
 import type { Db, Queries } from '../db/database.ts';
-import { currentVersion, recordsWhere } from './read.ts';
+import { prepared, type Slot } from '../db/prepared.ts';
+import { currentVersion } from './read.ts';
 import { storage } from './storage.ts';
+import { syncStates } from './tables.ts';
 
 type PullQuery = { since: number; limit: number };
 
-/** The version of the change that fills a page, if so many are waiting. What one write changed is never split. */
-const pageEnd = async (db: Queries, ownerId: string, { since, limit }: PullQuery): Promise<number | undefined> => {
-  const versions = Object.values(storage).map(
-    ({ table }) =>
-      sql`(select version from ${table} where owner_id = ${ownerId} and version > ${since} order by version limit ${limit})`,
+/** The owner's version, and for each type the versions of its first records after `since`. */
+const waiting = prepared((db, ownerId: Slot, since: Slot<number>, limit: Slot<number>) => {
+  const versionsOf = syncedTypes.map(
+    (type) => sql`array(select version from ${storage[type].table}
+      where owner_id = ${ownerId} and version > (select ${since}::bigint) order by version limit (select ${limit}::int))`,
   );
-  const { rows } = await db.execute<{ version: string }>(
-    sql`${sql.join(versions, sql` union all `)} order by version offset ${limit - 1} limit 1`,
-  );
-  return rows[0] && Number(rows[0].version);
-};
+  const versions = sql<number[][]>`json_build_array(${sql.join(versionsOf, sql`, `)})`;
+  return db.select({ latest: syncStates.version, versions }).from(syncStates).where(eq(syncStates.ownerId, ownerId));
+});
 
-const readPage = async (db: Queries, ownerId: string, query: PullQuery): Promise<Omit<Pull, 'serverTime'>> => {
-  const latest = await currentVersion(db, ownerId);
+const changedRecords = memoize((type: SyncedType) => {
+  const { table, record } = storage[type];
+  return prepared((db, ownerId: Slot, since: Slot<number>, until: Slot<number>) =>
+    db
+      .select(record)
+      .from(table)
+      .where(and(eq(table.ownerId, ownerId), gt(table.version, since), lte(table.version, until))),
+  );
+});
+
+const readPage = async (
+  db: Queries,
+  ownerId: string,
+  { since, limit }: PullQuery,
+): Promise<Omit<Pull, 'serverTime'>> => {
+  const [{ latest = 0, versions = [] } = {}] = await waiting(db, ownerId, since, limit);
   // A phone is ahead only after the database was restored from a backup. It would then miss changes, so it starts over.
-  const since = query.since > latest ? 0 : query.since;
-  const version = (await pageEnd(db, ownerId, { ...query, since })) ?? latest;
+  if (since > latest) return readPage(db, ownerId, { since: 0, limit });
+  // A page ends with the change that fills it. What one write changed is never split.
+  const version = versions.flat().sort((a, b) => a - b)[limit - 1] ?? latest;
 
   const items: Change[] = [];
-  for (const type of syncedTypes) {
-    const { table } = storage[type];
-    const records = await recordsWhere(db, type, ownerId, and(gt(table.version, since), lte(table.version, version)));
-    for (const record of records) items.push({ type, record } as Change);
+  for (const type of syncedTypes.filter((_type, at) => (versions[at]?.[0] ?? Infinity) <= version)) {
+    for (const record of await changedRecords(type)(db, ownerId, since, version))
+      items.push({ type, record } as Change);
   }
   return { items, version, hasMore: version < latest };
 };
 
-export const pull = async (db: Db, ownerId: string, query: PullQuery): Promise<Pull> => {
+/** `latest` is the owner's version, where the caller has just read it. */
+export const pull = async (db: Db, ownerId: string, query: PullQuery, latest?: number): Promise<Pull> => {
   const page =
-    query.since === (await currentVersion(db, ownerId))
+    query.since === (latest ?? (await currentVersion(db, ownerId)))
       ? { items: [], version: query.since, hasMore: false }
       : await db.transaction((tx) => readPage(tx, ownerId, query), { isolationLevel: 'repeatable read' });
   return { ...page, serverTime: new Date().toISOString() };

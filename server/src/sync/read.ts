@@ -1,6 +1,9 @@
 import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { memoize } from 'es-toolkit';
+import { isLive } from '@pleat/core/sync/merge';
 import type { RecordOf, SyncedType } from '@pleat/core/sync/registry';
 import type { Queries } from '../db/database.ts';
+import { isAnyOf, prepared, type Slot } from '../db/prepared.ts';
 import { storage } from './storage.ts';
 import { syncStates } from './tables.ts';
 
@@ -22,17 +25,36 @@ export const recordsWhere = async <T extends SyncedType>(
 export const allRecords = <T extends SyncedType>(db: Queries, type: T, ownerId: string): Promise<RecordOf<T>[]> =>
   recordsWhere(db, type, ownerId, isNull(storage[type].table.deletedAt));
 
+const byIds = memoize((type: SyncedType) => {
+  const { table, record } = storage[type];
+  return prepared((db, ids: Slot<string[]>) =>
+    db.select({ ownerId: table.ownerId, record }).from(table).where(isAnyOf(table.id, ids)),
+  );
+});
+
+/** Whoever owns them, tombstones included. */
+export const heldRecords = <T extends SyncedType>(
+  db: Queries,
+  type: T,
+  ids: string[],
+): Promise<{ ownerId: string; record: RecordOf<T> }[]> => byIds(type)(db, ids) as ReturnType<typeof heldRecords<T>>;
+
+/** Those of the records that are the member's, tombstones included. */
+export const recordsWithIds = async <T extends SyncedType>(
+  db: Queries,
+  type: T,
+  ownerId: string,
+  ids: string[],
+): Promise<RecordOf<T>[]> =>
+  (await heldRecords(db, type, ids)).filter((held) => held.ownerId === ownerId).map(({ record }) => record);
+
 /** Finds nothing for a deleted record, or for someone else's. */
 export const findRecord = async <T extends SyncedType>(
   db: Queries,
   type: T,
   ownerId: string,
   id: string,
-): Promise<RecordOf<T> | undefined> => {
-  const { table } = storage[type];
-  const [found] = await recordsWhere(db, type, ownerId, and(eq(table.id, id), isNull(table.deletedAt)));
-  return found;
-};
+): Promise<RecordOf<T> | undefined> => (await recordsWithIds(db, type, ownerId, [id])).find(isLive);
 
 export const listRecords = async <T extends SyncedType>(
   db: Queries,
@@ -54,11 +76,10 @@ export const listRecords = async <T extends SyncedType>(
   return { items, nextCursor: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
 };
 
+const versionOf = prepared((db, ownerId: Slot) =>
+  db.select({ version: syncStates.version }).from(syncStates).where(eq(syncStates.ownerId, ownerId)),
+);
+
 /** Rises whenever any of the member's records changes. */
-export const currentVersion = async (db: Queries, ownerId: string): Promise<number> => {
-  const [state] = await db
-    .select({ version: syncStates.version })
-    .from(syncStates)
-    .where(eq(syncStates.ownerId, ownerId));
-  return state?.version ?? 0;
-};
+export const currentVersion = async (db: Queries, ownerId: string): Promise<number> =>
+  (await versionOf(db, ownerId))[0]?.version ?? 0;

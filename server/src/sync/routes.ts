@@ -66,15 +66,19 @@ const seenBy = ({ headers }: FastifyRequest): Seen | undefined => {
 };
 
 export const syncRoutes = (app: App, context: Context): void => {
-  app.addHook('preHandler', async (request) => {
-    const seen = seenBy(request);
-    if (seen) await assertRemembered(context.db, request.member.id, seen);
-  });
-  for (const type of syncedTypes) recordRoutes(app, context, type);
+  const { db } = context;
   app.get('/sync', { schema: { querystring: pullQuery, response: { 200: pullSchema } } }, async (request) => {
-    const page = await pull(context.db, request.member.id, request.query);
-    const seen = seenBy(request);
-    if (seen) await rememberPull(context.db, request.member.id, seen, page.version);
+    const [ownerId, seen] = [request.member.id, seenBy(request)];
+    const page = await pull(db, ownerId, request.query, seen && (await assertRemembered(db, ownerId, seen)));
+    if (seen) await rememberPull(db, ownerId, seen, page.version);
     return page;
+  });
+  void app.register((records: App, _options, done) => {
+    records.addHook('preHandler', async (request) => {
+      const seen = seenBy(request);
+      if (seen) await assertRemembered(db, request.member.id, seen);
+    });
+    for (const type of syncedTypes) recordRoutes(records, context, type);
+    done();
   });
 };

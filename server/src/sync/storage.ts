@@ -1,5 +1,5 @@
 import { getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { SelectedFields } from 'drizzle-orm/pg-core';
+import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 import type { SyncedType } from '@pleat/core/sync/registry';
 import { pieces } from '../closet/tables.ts';
@@ -11,7 +11,7 @@ import { packingItems, tripEvents, trips } from '../trips/tables.ts';
 import type { SyncedTable } from './columns.ts';
 
 /** A type's table, and the selection that reads its rows as records. */
-type Storage = { table: SyncedTable; record: SelectedFields };
+type Storage = { table: SyncedTable; record: SelectedFieldsFlat };
 
 const storedIn = (table: SyncedTable, fromOtherTables?: Record<string, SQL>): Storage => ({
   table,

@@ -7,6 +7,7 @@ import { clampStamp, stampAfter } from '@pleat/core/sync/stamps';
 import { assertMayChange } from '../access/gate.ts';
 import { pieceHooks } from '../closet/hooks.ts';
 import type { Context } from '../context.ts';
+import { prepared, type Slot } from '../db/prepared.ts';
 import { ApiError, forbidden } from '../http/errors.ts';
 import { outfitHooks } from '../outfits/hooks.ts';
 import { planHooks } from '../plan/hooks.ts';
@@ -15,7 +16,7 @@ import { packingHooks, tripEventHooks, tripHooks } from '../trips/hooks.ts';
 import { assertNewMediaOwned, assertNewReferencesOwned } from './checks.ts';
 import type { Hooks, Writing } from './hooks.ts';
 import { lockOwner } from './ownerLock.ts';
-import { storage } from './storage.ts';
+import { heldRecords } from './read.ts';
 import { storeRecord } from './store.ts';
 import { appliedWrites } from './tables.ts';
 
@@ -41,20 +42,18 @@ const heldRecord = async <T extends SyncedType>(
   type: T,
   id: string,
 ): Promise<RecordOf<T> | undefined> => {
-  const { table, record } = storage[type];
-  const [row] = await tx
-    .select({ ...record, owner: table.ownerId })
-    .from(table)
-    .where(eq(table.id, id));
-  if (!row) return undefined;
-  const { owner, ...held } = row;
-  assertMayChange(ownerId, { ownerId: owner });
-  return held as RecordOf<T>;
+  const [held] = await heldRecords(tx, type, [id]);
+  if (held) assertMayChange(ownerId, held);
+  return held?.record;
 };
+
+const noteWrite = prepared((db, ownerId: Slot, writeId: Slot) =>
+  db.insert(appliedWrites).values({ ownerId, writeId }).onConflictDoNothing(),
+);
 
 const isRepeat = async ({ tx, ownerId }: Writing, writeId: string | undefined): Promise<boolean> => {
   if (!writeId) return false;
-  const { rowCount } = await tx.insert(appliedWrites).values({ ownerId, writeId }).onConflictDoNothing();
+  const { rowCount } = await noteWrite(tx, ownerId, writeId);
   return rowCount === 0;
 };
 
