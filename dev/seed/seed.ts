@@ -3,6 +3,7 @@ import type { Context } from '@pleat/server/context';
 import { ApiError } from '@pleat/server/http/errors';
 import { recordsWhere } from '@pleat/server/sync/read';
 import { signInWithoutCode } from '../server/testLogin.ts';
+import { seedCatalog } from './catalog.ts';
 import { seedAuthor } from './community.ts';
 import { sampleChats, seedChat } from './conversations.ts';
 import { fillAccount } from './fillAccount.ts';
@@ -29,10 +30,11 @@ const unlessRefused = (error: unknown): void => {
 };
 
 /**
- * Creates the test logins, the feed, a trip, a few chats and a few reports.
+ * Creates the catalogue, the test logins, the feed, a trip, a few chats and a few reports.
  * An account that is in use, or was suspended to try out moderation, is left as it is.
  */
 export const seed = async (context: Context): Promise<void> => {
+  await seedCatalog(context.db);
   const fans: Record<string, string | undefined> = {};
   for (const login of testLogins) {
     const id = await seedLogin(context, login).catch(unlessSuspended);

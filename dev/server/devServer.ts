@@ -2,6 +2,7 @@ import type { Context } from '@pleat/server/context';
 import { createServer } from '@pleat/server/server';
 import { servicesFrom } from '@pleat/server/services';
 import { readSettings } from '@pleat/server/settings';
+import { withSamplePictures } from '../seed/catalog.ts';
 import { prepareDevData } from './devData.ts';
 import { startIssuer } from './issuer.ts';
 import { startMailbox } from './mailbox.ts';
@@ -18,7 +19,7 @@ export type DevServer = {
   stop: () => Promise<void>;
 };
 
-/** The real server, handed stand-ins for mail, SMS, social sign-in, push and, unless WEATHER_URL names a server, for weather. */
+/** The real server, handed stand-ins for mail, SMS, social sign-in, push, sample products' pictures and, unless WEATHER_URL names a server, for weather. */
 export const startDevServer = async (): Promise<DevServer> => {
   const data = await prepareDevData();
   const mailbox = await startMailbox(({ to, subject }) => console.log(`Mail to ${to}: ${subject}`));
@@ -44,6 +45,7 @@ export const startDevServer = async (): Promise<DevServer> => {
   );
   const server = await createServer({
     ...services,
+    downloadPicture: withSamplePictures(services.downloadPicture),
     push: { android: push.sender },
     weather: services.weather ?? weather.source,
   });

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../limits.ts';
 import { amount, stamp } from '../records/fields.ts';
-import { categories, conditions, occasions } from '../vocabulary/terms.ts';
+import { subcategories } from '../vocabulary/subcategories.ts';
+import { categories, colorNames, conditions, occasions } from '../vocabulary/terms.ts';
 import { pageOf } from './pages.ts';
 import { pieceIds } from './stylist.ts';
 
@@ -37,6 +38,10 @@ const productSchema = z.object({
   alreadyOwned: z.object({ id: z.uuid(), name: z.string() }).nullable(),
 });
 export type ShopProduct = z.infer<typeof productSchema>;
+
+export const productQuery = z.object({ subcategory: z.enum(subcategories), color: z.enum(colorNames) });
+export type ProductQuery = z.infer<typeof productQuery>;
+export const productPageSchema = pageOf(productSchema);
 
 const setSchema = z.object({ total: amount, products: z.array(productSchema), reasons: z.array(z.string()) });
 export type ShopSet = z.infer<typeof setSchema>;

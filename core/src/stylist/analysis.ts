@@ -27,6 +27,9 @@ const partners: Partial<Record<Category, [Category, Category?]>> = {
   shoes: ['top', 'bottom'],
 };
 
+/** Coats, bags and accessories only add to a look. */
+export const makesLooks = (category: Category): boolean => category in partners;
+
 const staples: [ColorName, Subcategory][] = [
   ['white', 't-shirt'],
   ['white', 'shirt'],

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { mediaSizes } from '@pleat/core/api/media';
 import { pageQuery } from '@pleat/core/api/pages';
-import { catalogSchema, favoritePageSchema } from '@pleat/core/api/shop';
+import { catalogSchema, favoritePageSchema, productPageSchema, productQuery } from '@pleat/core/api/shop';
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
 import { idParams, noContent } from '../http/schemas.ts';
 import { addFavorite, listFavorites, removeFavorite } from './favorites.ts';
+import { productsForGap } from './gaps.ts';
 import { productWithPicture } from './pictures.ts';
 import { currenciesOnSale } from './shelves.ts';
 
@@ -15,6 +16,12 @@ export const shopRoutes = (app: App, context: Context): void => {
   app.get('/shop/catalog', { schema: { response: { 200: catalogSchema } } }, async () => ({
     currencies: await currenciesOnSale(db),
   }));
+
+  app.get(
+    '/shop/products',
+    { schema: { querystring: productQuery, response: { 200: productPageSchema } } },
+    async ({ member, query }) => ({ items: await productsForGap(db, member.id, query), nextCursor: null }),
+  );
 
   app.get(
     '/shop/favorites',

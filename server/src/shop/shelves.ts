@@ -38,7 +38,12 @@ const shelvesFor = async (db: Db, profile: StyleProfile): Promise<Shelf[]> => {
   return rows;
 };
 
-const cheapestOn = (db: Db, profile: StyleProfile, shelves: Shelf[]): Promise<Product[]> =>
+export const cheapestOn = (
+  db: Db,
+  profile: StyleProfile,
+  shelves: Omit<Shelf, 'price'>[],
+  each: number,
+): Promise<Product[]> =>
   db.select().from(products).where(sql`${products.id} = any(array(
     select found.id
     from json_to_recordset(${JSON.stringify(shelves)}) as shelf (wear text, category text, kind text, color text),
@@ -46,7 +51,7 @@ const cheapestOn = (db: Db, profile: StyleProfile, shelves: Shelf[]): Promise<Pr
       select ${products.id} from ${products}
       where ${onSaleTo(profile, sql`shelf.wear`)}
         and (${products.category}, ${kind}, ${color}) = (shelf.category, shelf.kind, shelf.color)
-      order by ${products.price} limit ${Math.ceil(mostProducts / (shelves.length || 1))}
+      order by ${products.price} limit ${each}
     ) found
   ))`);
 
@@ -69,7 +74,7 @@ export const offersFor = async (db: Db, errand: Errand): Promise<Offer<Product>[
   const samples = (await shelvesFor(db, profile)).map((shelf) => offerOf(sampleOf(shelf, profile.currency)));
   const picked = samples.length > fewShelves ? shortlist(errand, samples, rivalShelves) : samples;
   const shelves = picked.map(({ product }) => product.shelf);
-  return (await cheapestOn(db, profile, shelves)).map(offerOf);
+  return (await cheapestOn(db, profile, shelves, Math.ceil(mostProducts / (shelves.length || 1)))).map(offerOf);
 };
 
 export const currenciesOnSale = async (db: Db): Promise<string[]> => {
