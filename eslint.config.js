@@ -3,6 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
 const tests = ['test/**', '**/*.test.{ts,tsx}', '*.config.ts'];
+const reactRules = expo.flatMap(({ rules = {} }) => Object.keys(rules)).filter((rule) => rule.startsWith('react'));
 
 /** Imports run one way: app → core ← server, and nothing that ships imports dev, test or bench. */
 const mayNotImport = (folder, workspaces, more = []) => ({
@@ -59,6 +60,11 @@ export default defineConfig([
         'no-named-as-default-member',
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
+  },
+  {
+    // React's rules are among the slowest, and these folders hold no component.
+    files: ['{core,server,bench}/**', 'dev/{garments,seed,server}/**', 'test/{browser,support}/**'],
+    rules: Object.fromEntries(reactRules.map((rule) => [rule, 'off'])),
   },
   { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
   {

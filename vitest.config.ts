@@ -1,9 +1,15 @@
 import { availableParallelism } from 'node:os';
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+/** Files share their loaded modules, since loading the server takes seconds. One that mocks a module needs its own. */
+const isolated = '**/*.isolated.test.ts';
 
 export default defineConfig({
   test: {
-    include: ['{app,core,server,dev,bench,test}/**/*.test.ts'],
+    projects: [
+      { extends: true, test: { name: 'shared', include: ['**/*.test.ts'], exclude: [...defaultExclude, isolated], isolate: false } },
+      { extends: true, test: { name: 'isolated', include: [isolated] } },
+    ],
     // A test server holds up to 19 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,

@@ -3,9 +3,9 @@ import { sendMessage } from '@pleat/server/messages/send';
 import { plainPhoto } from '../support/apiClient.ts';
 import { directChat } from '../support/chatMembers.ts';
 import { wardrobeClient } from '../support/wardrobeClient.ts';
+import { button } from './harness/closet.ts';
 import { expect, test } from './harness/fixtures.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page) => page.getByPlaceholder('Write a message');
 const said = (page: Page, text: string | RegExp) => page.getByRole('log').getByText(text, { exact: true });
 const say = async (page: Page, text: string) => {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { difference } from 'es-toolkit';
 import { chatMember, chatPieces } from '../support/chatCloset.ts';
+import { button } from './harness/closet.ts';
 import { expect, test as base } from './harness/fixtures.ts';
 
 const oddName = '**Lucky** ![cap](http://127.0.0.1/a.png)';
@@ -19,7 +20,6 @@ const test = base.extend<{ ana: Awaited<ReturnType<typeof chatMember>> }>({
   ],
 });
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).last();
 const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' });
 const looks = (page: Page) => page.getByRole('group', { name: 'Suggested look' });
 

@@ -70,5 +70,3 @@ export const squaredDistance = (a: ArrayLike<number>, b: ArrayLike<number>): num
   for (let i = 0; i < a.length; i++) total += ((a[i] ?? 0) - (b[i] ?? 0)) ** 2;
   return total;
 };
-
-export const indexOfMax = (values: number[]): number => values.indexOf(Math.max(...values));

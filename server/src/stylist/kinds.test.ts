@@ -104,4 +104,5 @@ it('styles a trip for its destination, and then suggests from what was packed', 
   await ana.save('/plan', { ...day, status: 'planned', pieceIds: event.look.pieceIds, tripEventId: eventId }, eventId);
   expect((await ana.ai('outfit', day)).output.looks.map(ana.namesOf)).toEqual([['Tee', 'Shorts', 'Sneakers']]);
   expect(ana.namesOf((await ana.ai('outfit', { ...day, wholeCloset: true })).output.looks[0])).toContain('Jeans');
+  expect((await ana.ai('week', { days: [day] })).output.days[0].weather).toEqual(warm);
 });

@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { lookKey } from '../../closet/outfitPieces.ts';
 import type { Steps } from '../../steps.ts';
 import { idsOf, isFinishing, type Garment } from '../garment.ts';
 import { leadingLooks, type Search } from '../search.ts';
@@ -32,7 +33,7 @@ const railFor = (search: Search, suitcase: Suitcase, packLight: boolean): Rail =
     ];
     best ??= Math.max(...looks.map(search.scorer.score));
     for (const look of looks) {
-      const key = idsOf(look).sort().join();
+      const key = lookKey(idsOf(look));
       if (known.has(key)) continue;
       known.add(key);
       const shortfall = best - search.scorer.score(look);
