@@ -15,13 +15,15 @@ import { useRecordMap, useRecords } from './useRecords.ts';
 
 export type ProposedLook = { pieceIds: readonly string[]; occasion: Occasion; source: Outfit['source'] };
 
+type LookToSave = Pick<ProposedLook, 'pieceIds'> & Pick<Outfit, 'occasion' | 'source'>;
+
 type LookActions = {
   /** The saved outfit of exactly these pieces, if there is one. */
   savedAs: (pieceIds: readonly string[]) => Outfit | undefined;
   nameFor: (pieceIds: readonly string[]) => string;
   /** For a batch of the caller's own. There are no edits if the look is saved already. */
-  editsToSave: (look: ProposedLook) => { outfitId: string; edits: Edit[] };
-  save: (look: ProposedLook) => Promise<string>;
+  editsToSave: (look: LookToSave) => { outfitId: string; edits: Edit[] };
+  save: (look: LookToSave) => Promise<string>;
   /** Saves a proposed look first. Planning the same outfit twice for a day adds nothing. */
   plan: (look: ProposedLook | Outfit, date: string) => Promise<void>;
 };

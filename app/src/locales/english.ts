@@ -17,6 +17,7 @@ import stylist from './en/stylist.json';
 import sync from './en/sync.json';
 import terms from './en/terms.json';
 import trips from './en/trips.json';
+import tryOn from './en/tryOn.json';
 
 export const english = {
   ai,
@@ -38,4 +39,5 @@ export const english = {
   sync,
   terms,
   trips,
+  tryOn,
 };

@@ -13,6 +13,7 @@ import { exploreRoutes } from './routes/explore.ts';
 import { messagesRoutes } from './routes/messages.ts';
 import { moderationRoutes } from './routes/moderation.ts';
 import { tripsRoutes } from './routes/trips.ts';
+import { tryOnRoutes } from './routes/tryOn.ts';
 import { Tabs } from './Tabs.tsx';
 
 export const RootStack = createNativeStackNavigator({
@@ -33,6 +34,7 @@ export const RootStack = createNativeStackNavigator({
     ...messagesRoutes,
     ...moderationRoutes,
     ...tripsRoutes,
+    ...tryOnRoutes,
     ...syncRoutes,
   },
 });

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import AddMenu from '../components/common/AddMenu.tsx';
 import Button from '../components/common/Button.tsx';
+import ButtonRow from '../components/common/ButtonRow.tsx';
 import FloatingBar from '../components/common/FloatingBar.tsx';
 import GridHeader from '../components/common/GridHeader.tsx';
 import Screen from '../components/common/Screen.tsx';
 import OutfitBrowser from '../components/outfit/OutfitBrowser.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
+import TryOnButton from '../components/tryOn/TryOnButton.tsx';
 import { useOutfitDeletion } from '../hooks/useOutfitDeletion.ts';
 import { useOutfitsView } from '../hooks/useOutfitsView.ts';
 import { useSelection } from '../hooks/useSelection.ts';
@@ -18,6 +20,7 @@ const OutfitsScreen = (): ReactElement => {
   const view = useOutfitsView();
   const selection = useSelection(view.shown);
   const deleteOutfits = useOutfitDeletion();
+  const [first, second] = selection.chosen;
   const openCanvas = (): void => navigation.navigate('Canvas');
 
   return (
@@ -39,12 +42,16 @@ const OutfitsScreen = (): ReactElement => {
       />
       {selection.active ? (
         <FloatingBar>
-          <Button
-            kind="danger"
-            icon="trash-can-outline"
-            label={t('delete.selected', { count: selection.chosen.length })}
-            onPress={() => deleteOutfits(selection.chosen, selection.clear)}
-          />
+          <ButtonRow>
+            {' '}
+            {first && !second && <TryOnButton kind="primary" subject={{ outfitId: first.id }} />}
+            <Button
+              kind="danger"
+              icon="trash-can-outline"
+              label={t('delete.selected', { count: selection.chosen.length })}
+              onPress={() => deleteOutfits(selection.chosen, selection.clear)}
+            />
+          </ButtonRow>
         </FloatingBar>
       ) : (
         <AddMenu

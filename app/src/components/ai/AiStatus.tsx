@@ -35,7 +35,8 @@ const AiStatus = ({ request: { kind, status, progress, error, retry } }: Props):
     return <Notice inline icon="timer-sand" message={t('limit', { limit: limits.aiRequestsPerDay, resetAt })} />;
   }
   // The same input would be found invalid again.
-  const action = error?.status === 422 ? undefined : { label: t('common:retry'), onPress: retry };
+  const invalid = error?.status === 422 || error?.details.field !== undefined;
+  const action = invalid ? undefined : { label: t('common:retry'), onPress: retry };
   return <Notice inline icon="alert-circle-outline" message={messageOf(error)} action={action} />;
 };
 

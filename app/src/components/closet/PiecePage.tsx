@@ -24,6 +24,7 @@ import Section from '../common/Section.tsx';
 import TagEditor from '../common/TagEditor.tsx';
 import RelatedOutfits from '../outfit/RelatedOutfits.tsx';
 import SyncNotice from '../sync/SyncNotice.tsx';
+import TryOnButton from '../tryOn/TryOnButton.tsx';
 import PieceBasics from './PieceBasics.tsx';
 import PiecePhoto from './PiecePhoto.tsx';
 import PiecePurchase from './PiecePurchase.tsx';
@@ -99,6 +100,7 @@ const PiecePage = ({ piece }: Props): ReactElement => {
             onPress={() => navigation.navigate('AiOutfit', { pieceId: piece.id })}
           />
         )}
+        {piece.category !== 'accessory' && <TryOnButton subject={{ pieceIds: [piece.id] }} />}
         <RelatedOutfits pieceId={piece.id} />
         <Section title={t('section.details')}>
           <PieceBasics form={form} />

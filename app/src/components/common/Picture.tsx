@@ -9,11 +9,13 @@ type Props = {
   size?: 'thumb' | 'full';
   fit?: ImageContentFit;
   label?: string;
+  /** A photo of the member, which the image library must not keep on disk, where deleting it would not reach. */
+  personal?: boolean;
   style?: StyleProp<ImageStyle>;
 };
 
 /** A member's image, from the server or still on the phone. It fills its parent. */
-const Picture = ({ url, size = 'thumb', fit = 'contain', label = '', style }: Props): ReactElement => {
+const Picture = ({ url, size = 'thumb', fit = 'contain', label = '', personal, style }: Props): ReactElement => {
   const address = useLocalPhoto(url);
   const source = useImageSource(address, size);
   // Thumbnails are kept for offline use, so one stands in until the full image arrives.
@@ -21,8 +23,9 @@ const Picture = ({ url, size = 'thumb', fit = 'contain', label = '', style }: Pr
   return (
     <Image
       source={source}
-      placeholder={size === 'full' ? thumbnail : undefined}
+      placeholder={size === 'full' && !personal ? thumbnail : undefined}
       placeholderContentFit={fit}
+      cachePolicy={personal ? 'memory' : undefined}
       recyclingKey={address}
       contentFit={fit}
       accessibilityLabel={label}

@@ -10,12 +10,13 @@ import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import SendLookButton from '../messages/SendLookButton.tsx';
 import ShareImageButton from '../outfit/ShareImageButton.tsx';
+import TryOnButton from '../tryOn/TryOnButton.tsx';
 
 type Props = { look: PublicLook };
 
 /** The main thing to do with a look, then the others, two to a row. */
 const LookActions = ({ look }: Props): ReactElement => {
-  const { t } = useTranslation('explore');
+  const { t } = useTranslation(['explore', 'tryOn']);
   const navigation = useNavigation();
   const { id, name, author, coverUrl } = look;
   const own = useProfile().id === author.id;
@@ -32,6 +33,7 @@ const LookActions = ({ look }: Props): ReactElement => {
       ) : (
         <Button icon="hanger" label={t('recreate.action')} onPress={() => navigation.navigate('Recreate', { id })} />
       )}
+      <TryOnButton subject={{ outfitId: id }} label={t('tryOn:lookAction')} />
       {chunk(actions, 2).map((pair, row) => (
         <ButtonRow key={row}>{pair}</ButtonRow>
       ))}

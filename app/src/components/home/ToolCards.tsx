@@ -5,7 +5,7 @@ import OptionCard from '../common/OptionCard.tsx';
 import Section from '../common/Section.tsx';
 
 const ToolCards = (): ReactElement => {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'tryOn']);
   const navigation = useNavigation();
   return (
     <Section title={t('tools.title')}>
@@ -20,6 +20,12 @@ const ToolCards = (): ReactElement => {
         title={t('tools.check')}
         description={t('tools.checkHint')}
         onPress={() => navigation.navigate('OutfitCheck')}
+      />
+      <OptionCard
+        leading="human"
+        title={t('tryOn:title')}
+        description={t('tryOn:toolHint')}
+        onPress={() => navigation.navigate('TryOn')}
       />
     </Section>
   );

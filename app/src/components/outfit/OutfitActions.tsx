@@ -12,6 +12,7 @@ import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import SendLookButton from '../messages/SendLookButton.tsx';
 import PlanSheet from '../plan/PlanSheet.tsx';
+import TryOnButton from '../tryOn/TryOnButton.tsx';
 import ShareImageButton from './ShareImageButton.tsx';
 
 type Props = { outfit: Outfit };
@@ -48,6 +49,7 @@ const OutfitActions = ({ outfit }: Props): ReactElement => {
   return (
     <View style={styles.actions}>
       <Button icon="calendar-plus" label={t('plan')} onPress={() => setPlanning(true)} />
+      <TryOnButton subject={{ outfitId: outfit.id }} />
       {chunk(actions, 2).map((pair, row) => (
         <ButtonRow key={row}>{pair}</ButtonRow>
       ))}

@@ -28,6 +28,7 @@ import Section from '../common/Section.tsx';
 import TagEditor from '../common/TagEditor.tsx';
 import VisibilityCard from '../explore/VisibilityCard.tsx';
 import SyncNotice from '../sync/SyncNotice.tsx';
+import TryOnStrip from '../tryOn/TryOnStrip.tsx';
 import IncompleteCard from './IncompleteCard.tsx';
 import OutfitActions from './OutfitActions.tsx';
 import OutfitHero from './OutfitHero.tsx';
@@ -74,6 +75,7 @@ const OutfitPage = ({ outfit }: Props): ReactElement => {
         </AppText>
         {outfit.incomplete && <IncompleteCard outfit={outfit} />}
         {pieces.length > 0 && <OutfitActions outfit={outfit} />}
+        <TryOnStrip outfitId={outfit.id} />
         <VisibilityCard outfit={outfit} />
         {pieces.length > 0 && (
           <Section title={t('pieces')}>

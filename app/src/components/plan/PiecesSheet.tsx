@@ -10,7 +10,7 @@ import Button from '../common/Button.tsx';
 type Props = {
   title: string;
   startWith?: string[];
-  onChange: (pieceIds: string[]) => Promise<void>;
+  onChange: (pieceIds: string[]) => Promise<void> | void;
   onClose: () => void;
 };
 

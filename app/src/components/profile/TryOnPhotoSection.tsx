@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useEdits } from '../../hooks/useEdits.ts';
-import { useProfile } from '../../hooks/useRecords.ts';
-import { confirm } from '../../stores/overlays.ts';
+import { useTryOnEngine } from '../../hooks/useTryOnEngine.ts';
+import { useTryOnPhoto } from '../../hooks/useTryOnPhoto.ts';
 import { space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
 import Button from '../common/Button.tsx';
@@ -12,26 +11,15 @@ import PhotoBox from '../common/PhotoBox.tsx';
 import PhotoSourceSheet from '../common/PhotoSourceSheet.tsx';
 import Picture from '../common/Picture.tsx';
 import Section from '../common/Section.tsx';
+import PhotoTips from '../tryOn/PhotoTips.tsx';
 
 /** Acts at once, apart from the form around it: a deletion must not wait for Save. */
-const TryOnPhotoSection = (): ReactElement => {
-  const { t } = useTranslation(['profile', 'common']);
-  const { id, tryOnPhotoUrl } = useProfile();
-  const edits = useEdits();
+const TryOnPhotoSection = (): ReactElement | null => {
+  const { t } = useTranslation('profile');
+  const { url: tryOnPhotoUrl, keep, remove } = useTryOnPhoto();
+  const { state } = useTryOnEngine();
   const [choosing, setChoosing] = useState(false);
-
-  const keep = async (uri: string): Promise<void> =>
-    edits.update('profile', id, { tryOnPhotoUrl: await edits.keepPhoto(uri, 'tryon') });
-
-  const remove = async (): Promise<void> => {
-    const agreed = await confirm({
-      title: t('photo.deleteTitle'),
-      message: t('photo.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      danger: true,
-    });
-    if (agreed) await edits.update('profile', id, { tryOnPhotoUrl: null });
-  };
+  if (state === 'unavailable' && !tryOnPhotoUrl) return null;
 
   return (
     <Section title={t('photo.title')}>
@@ -41,7 +29,7 @@ const TryOnPhotoSection = (): ReactElement => {
           label={t(tryOnPhotoUrl ? 'photo.change' : 'photo.add')}
           onPress={() => setChoosing(true)}
         >
-          {!!tryOnPhotoUrl && <Picture url={tryOnPhotoUrl} fit="cover" />}
+          {!!tryOnPhotoUrl && <Picture url={tryOnPhotoUrl} fit="cover" personal />}
         </PhotoBox>
         <View style={styles.note}>
           <Icon name="lock-outline" />
@@ -53,6 +41,7 @@ const TryOnPhotoSection = (): ReactElement => {
           )}
         </View>
       </View>
+      <PhotoTips folded />
       {choosing && <PhotoSourceSheet title={t('photo.title')} onPhoto={keep} onClose={() => setChoosing(false)} />}
     </Section>
   );

@@ -14,6 +14,7 @@ import DetailRow from '../common/DetailRow.tsx';
 import FloatingBar from '../common/FloatingBar.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
 import PlanSheet from '../plan/PlanSheet.tsx';
+import TryOnButton from '../tryOn/TryOnButton.tsx';
 import LookChoices from './LookChoices.tsx';
 import LookDetails from './LookDetails.tsx';
 import LookFeedback from './LookFeedback.tsx';
@@ -53,6 +54,7 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
           </AppText>
         )}
         <OpenInCanvasButton look={proposal} />
+        <TryOnButton subject={{ pieceIds: look.pieceIds }} />
         <LookDetails look={look} brief={brief} onChange={(replacement) => ideas.replace(look, replacement)} />
         <LookFeedback pieceIds={look.pieceIds} onRejected={() => ideas.replace(look, null)} onBanned={ideas.dropPair} />
         <Button

@@ -13,6 +13,7 @@ import ButtonRow from '../common/ButtonRow.tsx';
 import OutfitCover from '../outfit/OutfitCover.tsx';
 import PlanSheet from '../plan/PlanSheet.tsx';
 import LookFeedback from '../stylist/LookFeedback.tsx';
+import TryOnButton from '../tryOn/TryOnButton.tsx';
 import WhichPieceSheet from './WhichPieceSheet.tsx';
 
 type Props = {
@@ -91,6 +92,7 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
           onPress={() => setSheet('plan')}
         />
       </ButtonRow>
+      {gone === 0 && <TryOnButton subject={{ pieceIds }} />}
       {gone === 0 && (
         <LookFeedback kind="plain" pieceIds={pieceIds} onRejected={askForAnother} onBanned={askForAnother} />
       )}

@@ -1,0 +1,26 @@
+import { stageOf } from '@pleat/core/api/tryOn';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TryOnRequest } from '../../hooks/useTryOnRequest.ts';
+import AiStatus from '../ai/AiStatus.tsx';
+import ProgressCard from '../common/ProgressCard.tsx';
+
+type Props = { request: TryOnRequest };
+
+/** The step that the server is on, or else why there is no result. */
+const TryOnStatus = ({ request }: Props): ReactElement => {
+  const { t } = useTranslation(['tryOn', 'common']);
+  const { status, progress, sent } = request;
+  if (status !== 'waiting') return <AiStatus request={request} />;
+
+  const share = sent ?? (progress && progress.done / progress.total);
+  return (
+    <ProgressCard
+      title={t(`stage.${sent === undefined ? stageOf(progress) : 'upload'}`)}
+      figure={share ? t('common:percent', { percent: Math.round(100 * share) }) : undefined}
+      progress={share}
+    />
+  );
+};
+
+export default TryOnStatus;
