@@ -61,7 +61,7 @@ export const cannedVision = (answer: Answer = () => [cannedShirt]) => {
     status: (): ModelStatus => vision.current,
     prepare: async () => {},
     stop: () => {},
-    findBody: cannedBody as Fitting['findBody'],
+    findBody: (async () => cannedBody()) as Fitting['findBody'],
     drawPreview: drawPreview as Fitting['drawPreview'],
     call: async (request: VisionRequest, signal?: AbortSignal): Promise<Sighting> => {
       vision.requests.push(request);

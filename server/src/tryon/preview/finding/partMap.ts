@@ -1,0 +1,103 @@
+import { maxBy } from 'es-toolkit';
+import type { Person } from '../../../lens/finding/person.ts';
+import type { View } from '../../../lens/finding/view.ts';
+import type { WornRegions, WornRole } from '../../../lens/finding/wornRegions.ts';
+import { samGrid } from '../../../lens/networks/sam.ts';
+import {
+  areaOf,
+  blurred,
+  boxOf,
+  grown,
+  innerPoints,
+  islandsOf,
+  type Mask,
+  maskOf,
+  maskOfCells,
+  overlap,
+  resampled,
+  union,
+  within,
+} from '../../../lens/pixels/mask.ts';
+import { matted } from '../../../lens/pixels/matte.ts';
+import { resized } from '../../../lens/pixels/raster.ts';
+import { type Part, type PartMap, parts, type Rgb } from '../body.ts';
+import { distance } from '../geometry/point.ts';
+import { type Rows, rowsOf } from '../geometry/rows.ts';
+import { type Build, buildOf, heightOf } from '../pose/build.ts';
+import { findSkin, skinToneOf } from './skin.ts';
+
+const nothing = maskOfCells(samGrid, []);
+
+/** Unlike a union, it does not add up two doubts to a certainty. */
+const widest = (a: Mask, b: Mask): Mask => maskOf(a, (cell) => Math.max(a.data[cell] ?? 0, b.data[cell] ?? 0));
+const has = (mask: Mask, pixel: number): boolean => (mask.data[pixel] ?? 0) > 0.5;
+const rowsOfMask = (mask: Mask): Rows => rowsOf(mask, (pixel) => has(mask, pixel));
+
+/** One prompt for each part of a rough region, where the lens would try five. */
+const outlined = async ({ outliner }: View, rough: Mask): Promise<Mask> => {
+  const outlines = islandsOf(rough)
+    .slice(0, 2)
+    .map(async (cells) => {
+      const island = maskOfCells(rough, cells);
+      const readings = await outliner({ box: boxOf(grown(island, 1)), inside: innerPoints(island, 3) });
+      const best = maxBy(readings, (reading) => overlap(reading, island) + 0.3 * reading.quality);
+      return best && overlap(best, island) > 0.3 ? best : island;
+    });
+  return (await Promise.all(outlines)).reduce(union, nothing);
+};
+
+export type Reading = { map: PartMap; build: Build; skinTone: Rgb };
+
+/** What each pixel of the person's view shows. Someone with no head in view gives nothing. */
+export const readParts = async (
+  { view, shape }: Person,
+  worn: WornRegions,
+  limbs: Mask,
+): Promise<Reading | undefined> => {
+  const rough = (...roles: WornRole[]): Mask =>
+    worn.regions
+      .filter(({ role }) => roles.includes(role))
+      .reduce((all, { mask }) => union(all, resampled(mask, samGrid)), nothing);
+  const roughHead = within(union(resampled(union(worn.head, worn.face), samGrid), rough('hat')), shape.mask);
+  if (areaOf(roughHead) === 0) return undefined;
+
+  const coarse = {
+    head: await outlined(view, roughHead),
+    shoes: await outlined(view, rough('shoes')),
+    bag: await outlined(view, rough('bag')),
+    bottom: await outlined(view, rough('bottom')),
+  };
+  const figure = await matted(view.picture, Object.values(coarse).reduce(widest, shape.mask));
+  const head = await matted(view.picture, coarse.head);
+  const fine = (mask: Mask): Mask => resampled(blurred(mask, 1), figure);
+  const [shoes, bag, bottom] = [fine(coarse.shoes), fine(coarse.bag), fine(coarse.bottom)];
+  const [dress, tops] = [fine(rough('dress')), fine(grown(rough('top', 'outerwear', 'scarf'), 3))];
+
+  const build = buildOf(rowsOfMask(figure), rowsOfMask(head), rowsOfMask(shoes));
+  const picture = await resized(view.picture, figure);
+  const rowOf = (pixel: number): number => Math.floor(pixel / figure.width);
+  const fromFace = (pixel: number): number =>
+    distance([pixel % figure.width, rowOf(pixel)], build.face) / build.stature;
+  const skinTone = skinToneOf(
+    picture,
+    maskOf(figure, (pixel) => has(figure, pixel) && fromFace(pixel) < 0.032),
+  );
+  const clothes = fine(rough('top', 'bottom', 'dress', 'outerwear', 'scarf', 'bag'));
+  const skin = findSkin(picture, skinTone, { figure, clothes, limbs: resampled(limbs, figure) });
+
+  const [chin, waist, knee] = [heightOf(build, 'chin'), heightOf(build, 'waist'), heightOf(build, 'knee')];
+  const partAt = (pixel: number): Part => {
+    const y = rowOf(pixel);
+    if (!has(figure, pixel)) return 'background';
+    if (y < build.face[1] || fromFace(pixel) < 0.04) return 'head';
+    if (has(head, pixel) || (y < chin && has(skin, pixel))) return 'head';
+    if (y > knee && has(shoes, pixel)) return 'shoes';
+    if (has(skin, pixel)) return 'skin';
+    if (y > waist && has(bag, pixel)) return 'bag';
+    if (y > heightOf(build, 'ankle')) return 'shoes';
+    if (has(bottom, pixel)) return 'lower';
+    return y < waist || (has(tops, pixel) && !has(dress, pixel)) ? 'upper' : 'lower';
+  };
+  const data = new Uint8Array(figure.data.length).map((_, pixel) => parts.indexOf(partAt(pixel)));
+  return { map: { ...figure, data }, build, skinTone };
+};

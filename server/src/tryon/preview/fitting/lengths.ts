@@ -1,0 +1,40 @@
+import type { Subcategory } from '@pleat/core/vocabulary/subcategories';
+import type { Category } from '@pleat/core/vocabulary/terms';
+import { clamp } from 'es-toolkit';
+import { heightOf, type Landmark } from '../pose/build.ts';
+import type { Cloth } from './cloth.ts';
+import type { Wearer } from './wearer.ts';
+
+/** The highest and lowest that each kind's hem falls. A cutout has no scale, so its proportions alone can mislead. */
+const hems: Partial<Record<Category | Subcategory, [Landmark, Landmark]>> = {
+  top: ['waist', 'crotch'],
+  tunic: ['crotch', 'thigh'],
+  cardigan: ['waist', 'knee'],
+  dress: ['thigh', 'ankle'],
+  'midi dress': ['knee', 'calf'],
+  'maxi dress': ['ankle', 'ankle'],
+  gown: ['ankle', 'sole'],
+  'sheath dress': ['thigh', 'knee'],
+  jumpsuit: ['thigh', 'ankle'],
+  outerwear: ['waist', 'calf'],
+  jacket: ['waist', 'crotch'],
+  blazer: ['hip', 'crotch'],
+  'suit jacket': ['hip', 'crotch'],
+  'denim jacket': ['waist', 'hip'],
+  'leather jacket': ['waist', 'hip'],
+  'bomber jacket': ['waist', 'hip'],
+  coat: ['crotch', 'calf'],
+  'trench coat': ['thigh', 'calf'],
+  shorts: ['crotch', 'knee'],
+  'mini skirt': ['crotch', 'thigh'],
+  'maxi skirt': ['ankle', 'ankle'],
+};
+
+/** Where the hem falls. It drops a little further if that hides the hem of what the person has on. */
+export const hemOf = ({ kind, category }: Cloth, wearer: Wearer, inProportion: number): number => {
+  const [highest, lowest] = hems[kind ?? category] ?? hems[category] ?? ['crotch', 'ankle'];
+  const natural = clamp(inProportion, heightOf(wearer, highest), heightOf(wearer, lowest));
+  const own =
+    (category === 'top' || category === 'outerwear' ? wearer.topHem : wearer.lowestHem) + 0.01 * wearer.stature;
+  return own > natural && own < natural + 0.06 * wearer.stature ? own : natural;
+};
