@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join, relative, resolve, sep } from 'node:path';
 import { expo } from '../support/expoCli.ts';
+import { checkNativeSettings } from './nativeSettings.ts';
 
 const root = resolve(import.meta.dirname, '../..');
 const exportFolder = join(root, 'app/.cache/bundles');
@@ -31,25 +32,6 @@ const checkBundle = (name: string, folder: string, entry: string, otherSide: str
     `The ${name} bundle holds files that must not ship`,
   );
   console.log(`${name}: ${sources.length} files, none from dev/, test/, bench/ or ${otherSide}/`);
-};
-
-/** Runs the config plugins as a store build would, and reads the native settings that they produce. */
-const checkNativeSettings = async () => {
-  const { ios, android } = JSON.parse(await expo('app', ['config', '--type', 'introspect', '--json']))._internal
-    .modResults;
-
-  assert.match(ios.infoPlist.NSCameraUsageDescription, /^Pleat /);
-  assert.match(ios.infoPlist.NSPhotoLibraryUsageDescription, /^Pleat /);
-  assert.equal(ios.infoPlist.NSMicrophoneUsageDescription, undefined);
-  assert(ios.infoPlist.CFBundleURLTypes.some(({ CFBundleURLSchemes }) => CFBundleURLSchemes.includes('pleat')));
-
-  const { manifest } = android.manifest;
-  const asked = manifest['uses-permission']
-    .filter(({ $ }) => $['tools:node'] !== 'remove')
-    .map(({ $ }) => $['android:name']);
-  assert(!asked.includes('android.permission.RECORD_AUDIO'));
-  assert.match(JSON.stringify(manifest.application), /"android:scheme":"pleat"/);
-  console.log('app.json: every plugin runs; links and permission texts are in place');
 };
 
 await import('../../server/build.ts');

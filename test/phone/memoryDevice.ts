@@ -18,7 +18,7 @@ export const createMemoryDevice = (apiUrl: string) => {
     openDatabase: async () => nodeDatabase(),
     deleteDatabase: async () => {},
     newId: randomUUID,
-    pickPhotos: async () => ({ status: 'cancelled' }),
+    pickPhotos: jest.fn(),
     shareImage: shareFromPhone,
     authorize: async () => null,
     push: { address: async () => null, onOpen: () => () => {} },

@@ -6,6 +6,16 @@ globalThis.fetch = runInThisContext('fetch');
 // So is the phone's WebSocket.
 globalThis.WebSocket = jest.requireActual('ws');
 
+// Hermes lacks these, so the app's libraries must do without them here too.
+delete Array.prototype.toSorted;
+delete Array.fromAsync;
+delete Object.groupBy;
+delete Map.groupBy;
+for (const name of ['PluralRules', 'ListFormat', 'RelativeTimeFormat', 'DisplayNames', 'Segmenter', 'Locale']) {
+  delete Intl[name];
+}
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(

@@ -1,9 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 import { phonePhotos } from '@pleat/app/src/services/device/phoneFiles.ts';
 import { phoneImages } from '@pleat/app/src/services/device/phoneImages.ts';
-
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const keepPicked = async () => {
   const picked = new File(Paths.cache, 'picked.jpg');
@@ -47,4 +45,14 @@ test('a stored thumbnail is drawn from its file, until its record is gone', asyn
   await phoneImages.keepOnly([kept]);
   expect([keptFile.exists, deletedFile.exists]).toEqual([true, false]);
   expect(phoneImages.peek(deleted)).toBe(deleted);
+});
+
+test("signing out removes the picker's copies, and leaves photos that await upload", async () => {
+  const copies = new Directory(Paths.cache, 'ImagePicker');
+  copies.create();
+  const original = new File(copies, 'original.jpg');
+  original.write('pixels');
+  const kept = new File(await phonePhotos.read(await phonePhotos.keep(original.uri)));
+  await phoneImages.clear();
+  expect([original.exists, kept.exists]).toEqual([false, true]);
 });
