@@ -3,6 +3,7 @@ import type { Device } from '@pleat/app/src/services/device/Device.ts';
 import { localeHints } from '@pleat/app/src/services/device/localeHints.ts';
 import { pickPhotos } from '@pleat/app/src/services/device/pickPhotos.ts';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { browserArchives } from './browserArchives.ts';
 import { browserImages, browserPhotos, saveImage } from './browserFiles.ts';
 import { browserPush } from './browserPush.ts';
 import { apiUrlKey, cameraDeniedKey, sessionKey } from './storageKeys.ts';
@@ -34,6 +35,7 @@ export const createBrowserDevice = (): Device => {
     },
     photos: browserPhotos,
     images: browserImages,
+    archives: browserArchives,
     openDatabase: openDatabaseAsync,
     deleteDatabase: deleteDatabaseAsync,
     newId: () => crypto.randomUUID(),

@@ -1,3 +1,4 @@
+import { accountFeature } from './account/feature.ts';
 import { aiFeature } from './ai/feature.ts';
 import { authFeature } from './auth/feature.ts';
 import { communityFeature } from './community/feature.ts';
@@ -35,4 +36,5 @@ export const allFeatures: Feature[] = [
   pushFeature,
   tripsFeature,
   tryOnFeature,
+  accountFeature,
 ];

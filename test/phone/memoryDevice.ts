@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Device } from '@pleat/app/src/services/device/Device.ts';
 import { localeHints } from '@pleat/app/src/services/device/localeHints.ts';
+import { phoneArchives } from '@pleat/app/src/services/device/phoneArchives.ts';
 import { phonePhotos, shareFromPhone } from '@pleat/app/src/services/device/phoneFiles.ts';
 import { phoneImages } from '@pleat/app/src/services/device/phoneImages.ts';
 import { nodeDatabase } from '../support/nodeDatabase.ts';
@@ -15,6 +16,7 @@ export const createMemoryDevice = (apiUrl: string) => {
     vault: { read: async () => secret, write: async (next) => void (secret = next) },
     photos: phonePhotos,
     images: phoneImages,
+    archives: phoneArchives,
     openDatabase: async () => nodeDatabase(),
     deleteDatabase: async () => {},
     newId: randomUUID,

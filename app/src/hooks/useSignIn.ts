@@ -1,5 +1,7 @@
+import { suspendedSignInSchema } from '@pleat/core/api/account';
 import { signedInSchema, signInMethodsSchema, type Provider, type SignInMethods } from '@pleat/core/api/auth';
 import { useMutation, useQuery, type UseMutationResult } from '@tanstack/react-query';
+import { isRefusal } from '../services/api/ApiError.ts';
 import { noReply } from '../services/api/client.ts';
 import type { Services } from '../services/services.ts';
 import { useServices } from './useServices.ts';
@@ -7,9 +9,15 @@ import { useServices } from './useServices.ts';
 export type Address = { kind: 'email' | 'phone'; value: string };
 
 const signIn = async ({ api, device, session }: Services, path: string, proof: object): Promise<void> => {
-  // The hints start a new member's profile in their own currency, zone and units.
-  const { token, user } = await api.post(path, { ...device.localeHints(), ...proof }, signedInSchema);
-  await session.getState().signIn(token, user);
+  try {
+    // The hints start a new member's profile in their own currency, zone and units.
+    const { token, user } = await api.post(path, { ...device.localeHints(), ...proof }, signedInSchema);
+    await session.getState().signIn(token, user);
+  } catch (error) {
+    const limited = isRefusal(error) && suspendedSignInSchema.safeParse(error.details).data?.session;
+    if (!limited) throw error;
+    await session.getState().signIn(limited.token, limited.user, 'suspended');
+  }
 };
 
 export const useSignInMethods = (): SignInMethods => {

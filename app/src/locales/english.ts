@@ -1,3 +1,4 @@
+import account from './en/account.json';
 import ai from './en/ai.json';
 import auth from './en/auth.json';
 import calendar from './en/calendar.json';
@@ -20,6 +21,7 @@ import trips from './en/trips.json';
 import tryOn from './en/tryOn.json';
 
 export const english = {
+  account,
   ai,
   auth,
   calendar,

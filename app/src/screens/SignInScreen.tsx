@@ -13,8 +13,8 @@ import { useSession } from '../hooks/useSession.ts';
 import type { Address } from '../hooks/useSignIn.ts';
 
 const SignInScreen = (): ReactElement => {
-  const { t } = useTranslation('auth');
-  const expired = useSession((session) => session.status === 'expired');
+  const { t } = useTranslation(['auth', 'account']);
+  const status = useSession((session) => session.status);
   const lastEmail = useSession((session) => session.user?.email);
   const [{ codeSent, ...address }, setStep] = useState<Address & { codeSent?: true }>({
     kind: 'email',
@@ -23,7 +23,8 @@ const SignInScreen = (): ReactElement => {
 
   return (
     <Screen>
-      {expired && <Notice icon="lock-clock" message={t('expired')} />}
+      {status === 'expired' && <Notice icon="lock-clock" message={t('expired')} />}
+      {status === 'deleted' && <Notice icon="check" message={t('account:delete.done')} />}
       <ScrollPage>
         {codeSent ? (
           <CodeForm address={address} onBack={() => setStep(address)} />

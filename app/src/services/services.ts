@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import { createContext } from 'react';
 import { createSessionStore, type SessionStore } from '../stores/session.ts';
 import { createApiClient, type ApiClient } from './api/client.ts';
@@ -19,13 +20,17 @@ export const createServices = (device: Device): Services => {
     onRefusal: session.getState().noteRefusal,
   });
   const services = { device, session, api };
+  const report = (error: unknown): void => device.reportError(withoutContent(error), { area: 'storage' });
 
-  // A member leaves the phone by signing out, suspended or not, or when another signs in over their expired session.
-  session.subscribe(({ user }, { user: before }) => {
-    if (!before || before.id === user?.id) return;
-    clearAccount(services, before.id).catch((error: unknown) =>
-      device.reportError(withoutContent(error), { area: 'storage' }),
-    );
+  session.subscribe(({ user, unerased, markErased }, before) => {
+    for (const id of difference(unerased, before.unerased)) {
+      clearAccount(services, id, { evenUnsent: true })
+        .then(() => markErased(id))
+        .catch(report);
+    }
+    // A member leaves the phone by signing out, suspended or not, or when another signs in over their expired session.
+    const left = before.user?.id;
+    if (left && left !== user?.id && !unerased.includes(left)) clearAccount(services, left).catch(report);
   });
   return services;
 };

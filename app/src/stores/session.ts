@@ -6,20 +6,24 @@ import type { Device } from '../services/device/Device.ts';
 
 const savedSchema = z.object({
   /** An expired session keeps its member, whose database and queue wait on the phone for the next sign-in. */
-  status: z.enum(['signedOut', 'signedIn', 'expired', 'suspended']),
+  status: z.enum(['signedOut', 'signedIn', 'expired', 'suspended', 'deleted']),
   user: userSchema.optional(),
   token: z.string().optional(),
   /** Tokens that were signed out of and that the server has yet to revoke. */
   unrevoked: z.array(z.string()).default([]),
+  /** Deleted accounts that have yet to be taken off the phone. */
+  unerased: z.array(z.string()).default([]),
 });
 type Saved = z.infer<typeof savedSchema>;
 
 export interface SessionState extends Saved {
   restored: boolean;
   restore: () => Promise<void>;
-  signIn: (token: string, user: User) => Promise<void>;
+  signIn: (token: string, user: User, status?: 'signedIn' | 'suspended') => Promise<void>;
   signOut: () => Promise<void>;
   markRevoked: (token: string) => Promise<void>;
+  markErased: (userId: string) => Promise<void>;
+  noteDeletion: (token: string | undefined) => void;
   noteRefusal: (error: ApiError, token: string | undefined) => void;
 }
 
@@ -35,6 +39,7 @@ export const createSessionStore = ({ vault, reportError }: Pick<Device, 'vault' 
     return {
       status: 'signedOut',
       unrevoked: [],
+      unerased: [],
       restored: false,
       restore: async () => {
         try {
@@ -46,7 +51,7 @@ export const createSessionStore = ({ vault, reportError }: Pick<Device, 'vault' 
         }
         set({ restored: true });
       },
-      signIn: (token, user) => save({ status: 'signedIn', token, user }),
+      signIn: (token, user, status = 'signedIn') => save({ status, token, user }),
       signOut: () => {
         const { token, unrevoked } = get();
         return save({
@@ -57,10 +62,19 @@ export const createSessionStore = ({ vault, reportError }: Pick<Device, 'vault' 
         });
       },
       markRevoked: (token) => save({ unrevoked: get().unrevoked.filter((other) => other !== token) }),
+      markErased: (userId) => save({ unerased: get().unerased.filter((other) => other !== userId) }),
+      noteDeletion: (token) => {
+        const { user, unerased } = get();
+        if (!user || token !== get().token) return;
+        save({ status: 'deleted', token: undefined, user: undefined, unerased: [...unerased, user.id] }).catch(
+          reportError,
+        );
+      },
       noteRefusal: (error, token) => {
         // A late answer to an earlier session says nothing about this one.
         if (token === undefined || token !== get().token) return;
-        if (error.status === 401) save({ status: 'expired', token: undefined }).catch(reportError);
+        if (error.code === 'account_deleted') get().noteDeletion(token);
+        else if (error.status === 401) save({ status: 'expired', token: undefined }).catch(reportError);
         else if (error.code === 'suspended') save({ status: 'suspended' }).catch(reportError);
       },
     };

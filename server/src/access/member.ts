@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import type { Role } from '@pleat/core/api/auth';
+import { endedByDeletion } from '../account/deletion/endedSessions.ts';
 import { sessionFinder } from '../auth/sessions.ts';
 import type { Context } from '../context.ts';
 import type { App } from '../http/app.ts';
@@ -20,7 +21,8 @@ declare module 'fastify' {
   }
 }
 
-export const suspended = (): ApiError => new ApiError(403, 'suspended', 'This account is suspended.');
+export const suspended = (details?: ApiError['details']): ApiError =>
+  new ApiError(403, 'suspended', 'This account is suspended.', details);
 
 const bearerToken = (request: FastifyRequest): string | undefined =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
@@ -40,6 +42,8 @@ export const requireMembers = (app: App, { db }: Context): void => {
 
     const token = bearerToken(request) ?? queryToken(request);
     const member = token && (await findMember(token));
+    if (!member && token && (await endedByDeletion(db, token)))
+      throw new ApiError(401, 'account_deleted', 'This account has been deleted.');
     if (!member) throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
     if (member.suspended && access !== 'evenSuspended') throw suspended();
     if (access === 'moderator' && member.role !== 'moderator') throw forbidden('Only moderators can do that.');

@@ -51,11 +51,9 @@ const accountOf = async (
   // Two first sign-ins at once must not make two accounts.
   await takeTurn(tx, provider, subject);
   const [known] = await tx
-    .select({ id: users.id, suspended: users.suspended })
+    .select({ id: identities.userId })
     .from(identities)
-    .innerJoin(users, eq(users.id, identities.userId))
     .where(and(eq(identities.provider, provider), eq(identities.subject, subject)));
-  if (known?.suspended) throw suspended();
   if (known) return known.id;
 
   const userId = await (verifiedEmail
@@ -68,5 +66,8 @@ const accountOf = async (
 /** Opens a session for an identity that has been proven, and an account if it has none. */
 export const signInAs = async (db: Db, identity: Identity, hints: ProfileHints = {}): Promise<SignedIn> => {
   const id = await db.transaction((tx) => accountOf(tx, identity, hints));
-  return { token: await openSession(db, id), user: await readUser(db, id) };
+  const session = { token: await openSession(db, id), user: await readUser(db, id) };
+  // The refusal carries the session, with which a suspended member can export and delete their account.
+  if ((await db.$count(users, and(eq(users.id, id), users.suspended))) > 0) throw suspended({ session });
+  return session;
 };

@@ -167,7 +167,7 @@ describe('a session', () => {
     expect(JSON.stringify(await server.db.select().from(sessions))).not.toContain(token);
   });
 
-  test('is not opened for a suspended member', async () => {
+  test('comes with a refusal for a suspended member', async () => {
     const { user } = await server.signIn();
     await server.db.update(users).set({ suspended: true }).where(eq(users.id, user.id));
     expect(await verify(user.email, await askCode(user.email))).toMatchObject({

@@ -19,17 +19,20 @@ export type BlockEvent = { blockerId: string; blockedId: string; blocked: boolea
 export const takePairTurn = (tx: Tx, one: string, other: string): Promise<void> =>
   takeTurn(tx, 'pair', [one, other].sort().join());
 
+export const applyBlock = async (tx: Tx, blockerId: string, blockedId: string): Promise<void> => {
+  const pair = [blockerId, blockedId];
+  await takePairTurn(tx, blockerId, blockedId);
+  await tx.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
+  await tx.delete(follows).where(and(inArray(follows.followerId, pair), inArray(follows.followeeId, pair)));
+  await partWays(tx, pair);
+  await publish(tx, blockTopic, { blockerId, blockedId, blocked: true } satisfies BlockEvent);
+};
+
 export const block = (db: Db, blockerId: string, blockedId: string): Promise<void> =>
   db.transaction(async (tx) => {
     if (blockerId === blockedId) throw invalid('id', 'You cannot block yourself.');
     if ((await tx.$count(profiles, eq(profiles.id, blockedId))) === 0) throw notFound();
-
-    const pair = [blockerId, blockedId];
-    await takePairTurn(tx, blockerId, blockedId);
-    await tx.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
-    await tx.delete(follows).where(and(inArray(follows.followerId, pair), inArray(follows.followeeId, pair)));
-    await partWays(tx, pair);
-    await publish(tx, blockTopic, { blockerId, blockedId, blocked: true } satisfies BlockEvent);
+    await applyBlock(tx, blockerId, blockedId);
   });
 
 export const unblock = (db: Db, blockerId: string, blockedId: string): Promise<void> =>

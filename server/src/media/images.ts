@@ -45,6 +45,11 @@ export const storeImage = async (
       .catch(noop);
     throw error;
   });
+  // Its account was erased while the files were being written, so no row is left to lead anyone to them.
+  if (!(await findImage(db, id))) {
+    await removeImageFiles({ mediaStore }, [id]);
+    throw notFound();
+  }
   return { id, url: mediaUrlOf(id), width, height };
 };
 

@@ -11,7 +11,8 @@ export const lookUpPieces = async (tx: Tx, items: { pieceId: string }[]): Promis
     .select({ id: pieces.id, deletedAt: pieces.deletedAt })
     .from(pieces)
     .where(inArray(pieces.id, ids));
-  return (id) => rows.find((row) => row.id === id);
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return (id) => byId.get(id);
 };
 
 const holding = (tx: Tx, pieceId: string): SQL =>

@@ -1,5 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import { groupBy, isEqual } from 'es-toolkit';
+import type { Piece } from '@pleat/core/records/piece';
 import type { PlanEntry } from '@pleat/core/records/planEntry';
 import { type Wear, wearsOf } from '@pleat/core/wear/marks';
 import { withWears } from '@pleat/core/wear/pieceWear';
@@ -21,6 +22,14 @@ const recount = async ({ tx, ownerId, version }: OwnerLock, pieceIds: string[]):
     const { wearCount, lastWornOn, laundry } = withWears(piece, history[piece.id] ?? []);
     await tx.update(pieces).set({ wearCount, lastWornOn, laundry, version }).where(eq(pieces.id, piece.id));
   }
+};
+
+/** For many pieces of which few are off. */
+export const recountPieces = async (lock: OwnerLock, held: Piece[]): Promise<void> => {
+  const ids = held.map(({ id }) => id);
+  const history = groupBy(await readWears(lock.tx, ids), (wear) => wear.pieceId);
+  const off = held.filter((piece) => !isEqual(piece, withWears(piece, history[piece.id] ?? []))).map(({ id }) => id);
+  if (off.length > 0) await recount(lock, off);
 };
 
 /** Brings an entry's Wear rows in line with it, and then the pieces that they count. */

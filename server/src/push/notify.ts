@@ -17,9 +17,12 @@ export const notify = async (
     'title' in notice
       ? sql`${notice.title}::text`
       : sql`(select ${profiles.displayName} from ${profiles} where ${eq(profiles.id, notice.fromId)})`;
+  // By this, a job that holds a member's name goes when their account does.
+  const fromId = 'fromId' in notice ? notice.fromId : null;
   await db.execute(sql`
     select graphile_worker.add_job('sendPush', json_build_object(
-      'sessionId', ${devices.sessionId}, 'title', ${title}, 'body', ${notice.body}::text, 'path', ${notice.path}::text
+      'sessionId', ${devices.sessionId}, 'title', ${title}, 'body', ${notice.body}::text, 'path', ${notice.path}::text,
+      'fromId', ${fromId}::text
     ), max_attempts => 6)
     from ${devices} where ${inArray(devices.userId, userIds)}`);
 };

@@ -7,7 +7,7 @@ import type { OwnerLock } from './ownerLock.ts';
 import { storage } from './storage.ts';
 import { syncStates } from './tables.ts';
 
-const changeCount = async ({ tx, ownerId, counts }: OwnerLock, type: SyncedType, by: number): Promise<void> => {
+export const changeCount = async ({ tx, ownerId, counts }: OwnerLock, type: SyncedType, by: number): Promise<void> => {
   const { limit = Infinity } = registry[type];
   const count = (counts[type] ?? 0) + by;
   if (by > 0 && count > limit) {

@@ -4,7 +4,7 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import type { ImageSource } from '../device/Device.ts';
 import { ApiError, unreachable } from './ApiError.ts';
-import { sendForm, type Transport } from './sendForm.ts';
+import { type Outgoing, sendForm, type Transport } from './sendForm.ts';
 
 export interface CallOptions {
   query?: Record<string, string | number | boolean | null | undefined>;
@@ -26,6 +26,7 @@ export interface ApiClient {
   get: <T>(path: string, reply: z.ZodType<T>, options?: CallOptions) => Promise<T>;
   post: CallWithBody;
   put: CallWithBody;
+  putBytes: <T>(path: string, bytes: Uint8Array<ArrayBuffer>, reply: z.ZodType<T>, options?: CallOptions) => Promise<T>;
   delete: (path: string, options?: CallOptions) => Promise<void>;
   upload: (file: Blob, options?: UploadOptions) => Promise<StoredImage>;
   /** Where an image is and how to ask for it. Only Pleat's own server is sent the token. */
@@ -42,6 +43,11 @@ export interface ApiSettings {
 }
 
 const defaultTimeoutMs = 20_000;
+
+const contentType = (body: Outgoing['body']): Record<string, string> => {
+  if (typeof body === 'string') return { 'Content-Type': 'application/json' };
+  return body instanceof Uint8Array ? { 'Content-Type': 'application/octet-stream' } : {};
+};
 
 const queryString = (query: CallOptions['query'] = {}): string => {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
@@ -78,7 +84,7 @@ export const createApiClient = ({ baseUrl, token, onRefusal, transport }: ApiSet
   const call = async <T>(
     method: string,
     path: string,
-    body: string | FormData | undefined,
+    body: Outgoing['body'],
     schema: z.ZodType<T>,
     { query, headers, signal, timeoutMs = defaultTimeoutMs, onProgress }: UploadOptions = {},
   ): Promise<T> => {
@@ -91,12 +97,16 @@ export const createApiClient = ({ baseUrl, token, onRefusal, transport }: ApiSet
     signal?.addEventListener('abort', abort);
 
     const send: Transport = transport ?? (body instanceof FormData ? sendForm : (url, init) => fetch(url, init));
-    const type = typeof body === 'string' && { 'Content-Type': 'application/json' };
     let result: T | ApiError;
     try {
       const reply = await send(
         baseUrl + path + queryString(query),
-        { method, body, headers: { ...type, ...authorization(bearer), ...headers }, signal: controller.signal },
+        {
+          method,
+          body,
+          headers: { ...contentType(body), ...authorization(bearer), ...headers },
+          signal: controller.signal,
+        },
         (fraction) => {
           // A slow upload may take as long as it needs, while it keeps moving.
           clearTimeout(timer);
@@ -124,6 +134,7 @@ export const createApiClient = ({ baseUrl, token, onRefusal, transport }: ApiSet
     get: (path, reply, options) => call('GET', path, undefined, reply, options),
     post: (path, body, reply, options) => call('POST', path, JSON.stringify(body), reply, options),
     put: (path, body, reply, options) => call('PUT', path, JSON.stringify(body), reply, options),
+    putBytes: (path, bytes, reply, options) => call('PUT', path, bytes, reply, options),
     delete: (path, options) => call('DELETE', path, undefined, noReply, options),
     upload: (file, options) => {
       const form = new FormData();

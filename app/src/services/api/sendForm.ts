@@ -6,7 +6,7 @@ export interface Reply {
 export interface Outgoing {
   method: string;
   headers: Record<string, string>;
-  body?: string | FormData;
+  body?: string | FormData | Uint8Array<ArrayBuffer>;
   signal: AbortSignal;
 }
 

@@ -1,5 +1,6 @@
 import type { Authorization, Provider } from '@pleat/core/api/auth';
 import type { PushAddress } from '@pleat/core/api/push';
+import type { Archives } from './Archives.ts';
 
 export type SqlValue = string | number | null;
 
@@ -90,6 +91,7 @@ export interface Device {
   vault: Vault;
   photos: PhotoFiles;
   images: ImageCache;
+  archives: Archives;
   openDatabase: (name: string) => Promise<SqlDatabase>;
   /** The database must be closed. */
   deleteDatabase: (name: string) => Promise<void>;

@@ -8,6 +8,7 @@ import { authorize } from './authorize.ts';
 import { startCrashReports } from './crashReports.ts';
 import type { Device } from './Device.ts';
 import { localeHints } from './localeHints.ts';
+import { phoneArchives } from './phoneArchives.ts';
 import { clearScratchPhotos, phonePhotos, shareFromPhone } from './phoneFiles.ts';
 import { phoneImages } from './phoneImages.ts';
 import { createPhonePush } from './phonePush.ts';
@@ -45,6 +46,7 @@ export const createPhoneDevice = (settings: Record<keyof typeof settingsSchema.s
     },
     photos: phonePhotos,
     images: phoneImages,
+    archives: phoneArchives,
     openDatabase: openDatabaseAsync,
     deleteDatabase: deleteDatabaseAsync,
     newId: randomUUID,

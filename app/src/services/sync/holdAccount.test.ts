@@ -23,6 +23,7 @@ const device = {
   newId: randomUUID,
   photos: { keep: async () => `local:${randomUUID()}`, remove: vi.fn() },
   images: { clear: vi.fn() },
+  archives: { clear: vi.fn() },
 };
 
 const services = createServices(device);
@@ -86,6 +87,25 @@ it('keeps unsent edits through a sign-out, for that member alone', async () => {
   expect(await visit(randomUUID(), pieces)).toEqual([]);
   expect(device.photos.remove).not.toHaveBeenCalledWith(address);
   expect(await visit(id, pieces)).toMatchObject([{ imageUrl: address }]);
+});
+
+it('forgets a deleted account, unsent edits and all', async () => {
+  const id = randomUUID();
+  const address = await visit(id, addPiece);
+  noteRefusal(new ApiError(401, 'account_deleted', ''), 'token');
+  expect(await isOnPhone(id)).toBe(false);
+  expect(device.photos.remove).toHaveBeenCalledWith(address);
+  expect(services.session.getState()).toMatchObject({ status: 'deleted', user: undefined, unerased: [] });
+});
+
+it('goes on forgetting a deleted account at the next start', async () => {
+  const id = randomUUID();
+  await visit(id, addPiece);
+  const vault = { ...device.vault, read: async () => JSON.stringify({ status: 'deleted', unerased: [id] }) };
+  await createServices({ ...device, vault })
+    .session.getState()
+    .restore();
+  expect(await isOnPhone(id)).toBe(false);
 });
 
 it('syncs at start, on reconnecting and on coming to the front', async () => {

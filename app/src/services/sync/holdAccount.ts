@@ -54,12 +54,12 @@ export const holdAccount = (
   });
 
 /** Takes a member's data off the phone, unless some of it exists nowhere else. It waits until the account is released. */
-export const clearAccount = (services: Services, userId: string): Promise<void> =>
+export const clearAccount = (services: Services, userId: string, { evenUnsent = false } = {}): Promise<void> =>
   inTurn(async () => {
     const { device } = services;
-    await device.images.clear();
+    await Promise.all([device.images.clear(), device.archives.clear()]);
     const account = await visitAccount(services, userId, noop);
-    if (account.unsentCount() > 0) return;
+    if (!evenUnsent && account.unsentCount() > 0) return;
     await Promise.all(account.photos.addresses().map((address) => device.photos.remove(address)));
     await device.deleteDatabase(databaseName(userId));
   });
