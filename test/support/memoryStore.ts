@@ -38,6 +38,7 @@ export const memoryStore = (): LocalStore => {
       commit.proposals?.forEach((proposal) => proposals.set(proposal.id, proposal));
       commit.dropProposals?.forEach((id) => proposals.delete(id));
       commit.outbox?.forEach((message) => outbox.set(message.clientId, message));
+      commit.dropRows?.forEach(({ type, id }) => rows.delete(`${type}/${id}`));
       commit.dropPositions?.forEach((position) => queue.delete(position));
       commit.dropPhotos?.forEach((address) => photos.delete(address));
       commit.dropMessages?.forEach((clientId) => outbox.delete(clientId));

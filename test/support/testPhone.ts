@@ -28,7 +28,7 @@ export const testPhone = async ({ url: baseUrl, token, store = memoryStore(), sk
     cachedImages: new Set<string>(),
   };
 
-  const transport: Transport = async (url, init) => {
+  const transport = async (...[url, init]: Parameters<Transport>): Promise<Response> => {
     const request = `${init.method} ${url.slice(baseUrl.length)}`;
     world.requests.push(request);
     const fate = await world.network(request);
@@ -38,6 +38,7 @@ export const testPhone = async ({ url: baseUrl, token, store = memoryStore(), sk
     throw new Error('Network request failed');
   };
 
+  const imageFiles = new Map<string, string>();
   const parts: AccountParts = {
     store,
     api: createApiClient({ baseUrl, token: () => world.token, transport }),
@@ -57,14 +58,16 @@ export const testPhone = async ({ url: baseUrl, token, store = memoryStore(), sk
         remove: async (address) => void world.files.delete(address),
       },
       images: {
+        load: async ({ uri }) => ({ uri: (world.cachedImages.has(uri) && imageFiles.get(uri)) || 'missing:' }),
         keepOnly: async (images) => {
           world.cachedImages = new Set(images.map(({ uri }) => uri).filter((uri) => world.cachedImages.has(uri)));
         },
         prefetch: async ({ uri, headers = {} }) => {
           if (world.cachedImages.has(uri)) return;
           const reply = await transport(uri, { method: 'GET', headers, signal: new AbortController().signal });
-          await reply.text();
+          const bytes = Buffer.from(await reply.arrayBuffer());
           if (reply.status !== 200) throw new Error('No image');
+          imageFiles.set(uri, `data:image/webp;base64,${bytes.toString('base64')}`);
           world.cachedImages.add(uri);
         },
       },

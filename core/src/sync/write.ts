@@ -12,7 +12,7 @@ export type Write<T extends SyncedType = SyncedType> = {
 
 type Values = Record<string, unknown>;
 
-const pathOf = (type: SyncedType, id: string, values: Values): string =>
+export const pathOf = (type: SyncedType, id: string, values: Values): string =>
   `${registry[type].path.replace(/:(\w+)/g, (_match, field: string) => String(values[field]))}/${id}`;
 
 /** The write that makes `changes` to the record as the member sees it, or nothing when they change nothing. */

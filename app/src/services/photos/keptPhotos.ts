@@ -19,6 +19,9 @@ export interface KeptPhotos {
   /** The address of the copy that this server URL was uploaded from, while the phone still has it. */
   localCopy: (url: string) => string | undefined;
   markReplaced: (url: string) => Promise<void>;
+  /** The server no longer has this upload, so the next `upload` of its copy sends it again. */
+  markLost: (url: string) => Promise<void>;
+  uploads: () => [url: string, purpose: MediaPurpose][];
   addresses: () => string[];
 }
 
@@ -92,6 +95,11 @@ export const createKeptPhotos = ({ store, stored, files, api, signal, phoneTime 
       const photo = byUrl.get(url);
       if (photo && !photo.replaced) await save({ ...photo, replaced: true });
     },
+    markLost: async (url) => {
+      const photo = byUrl.get(url);
+      if (photo && byAddress.get(photo.address)?.url === url) await save({ ...photo, uploadedAt: 0, replaced: false });
+    },
+    uploads: () => [...byUrl].map(([url, { purpose = 'general' }]) => [url, purpose]),
     addresses: () => [...byAddress.keys()],
   };
 };

@@ -5,7 +5,7 @@ import { isLocalPhoto } from '../device/localPhoto.ts';
 
 type Values = Record<string, unknown>;
 
-const mediaEntries = (type: SyncedType, values: Values): [field: string, url: string][] =>
+export const mediaEntries = (type: SyncedType, values: Values): [field: string, url: string][] =>
   registry[type].mediaFields.flatMap((field) => {
     const url = values[field];
     return typeof url === 'string' ? [[field, url]] : [];

@@ -1,5 +1,6 @@
 import type { MediaPurpose } from '@pleat/core/api/media';
-import type { Change } from '@pleat/core/sync/registry';
+import type { Change, Reference } from '@pleat/core/sync/registry';
+import type { Seen } from '@pleat/core/sync/seen';
 import type { Write } from '@pleat/core/sync/write';
 import type { Proposal } from '../lens/proposal.ts';
 
@@ -56,6 +57,8 @@ export interface Checkpoint {
   clockOffset: number;
   /** The record types and fields that the app knew at the time. */
   shape: string;
+  /** Absent from what an earlier version of the app saved. */
+  seen?: Seen;
 }
 
 export interface Stored {
@@ -71,6 +74,7 @@ export interface Stored {
 
 /** Rows, entries, photos, proposals and messages are added, or replace the ones with the same key. */
 export interface Commit extends Partial<Stored> {
+  dropRows?: Reference[];
   dropPositions?: number[];
   dropPhotos?: string[];
   dropProposals?: string[];

@@ -14,6 +14,7 @@ const statements: Record<keyof Commit, string> = {
   proposals: `REPLACE INTO proposals SELECT value ->> '$.id', value FROM json_each(?)`,
   outbox: `REPLACE INTO outbox SELECT value ->> '$.clientId', value FROM json_each(?)`,
   checkpoint: 'REPLACE INTO checkpoint VALUES (1, ?)',
+  dropRows: `DELETE FROM rows WHERE (type, id) IN (SELECT value ->> '$.type', value ->> '$.id' FROM json_each(?))`,
   dropPositions: 'DELETE FROM queue WHERE position IN (SELECT value FROM json_each(?))',
   dropPhotos: 'DELETE FROM photos WHERE address IN (SELECT value FROM json_each(?))',
   dropProposals: 'DELETE FROM proposals WHERE id IN (SELECT value FROM json_each(?))',

@@ -87,7 +87,7 @@ describe('the queue', () => {
     phone.network = onWrites(() => failure(500, 'internal', 'Could not save Secret gift'));
     await phone.sync();
     await phone.sync();
-    expect(phone.reports).toEqual([new Error('Sync failed: 500 internal')]);
+    expect(phone.reports).toMatchObject([{ message: 'Sync failed: 500 internal' }]);
     expect(inspect(phone.reports)).not.toContain('Secret');
   });
 });

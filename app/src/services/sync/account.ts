@@ -11,10 +11,11 @@ import { sortPhotos } from '../photos/spentPhotos.ts';
 import { createThumbnails } from '../photos/thumbnails.ts';
 import type { LocalStore } from '../storage/LocalStore.ts';
 import type { Edit } from './drafts.ts';
-import { isNetworkFailure, needsSession, withoutContent } from './failures.ts';
+import { isNetworkFailure, needsSession, wentBack, withoutContent } from './failures.ts';
 import { createLedger } from './ledger.ts';
 import { pull } from './pull.ts';
 import { push } from './push.ts';
+import { recover } from './recover.ts';
 import type { LiveRecords } from './replica.ts';
 import { createScheduler } from './scheduler.ts';
 import { loadInKnownShape } from './shape.ts';
@@ -50,7 +51,7 @@ export interface AccountParts {
   store: LocalStore;
   api: ApiClient;
   device: Pick<Device, 'photos' | 'newId' | 'reportError'> & {
-    images: Pick<Device['images'], 'prefetch' | 'keepOnly'>;
+    images: Pick<Device['images'], 'load' | 'prefetch' | 'keepOnly'>;
   };
   phoneTime: () => number;
   isAwake: () => boolean;
@@ -77,13 +78,16 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     if (!signal.aborted) await photos.markReplaced(url);
   }, signal);
   const wantThumbnails = (rows: Change[]): void => thumbnails.want(liveMediaUrls(rows));
+  const proposedUrls = (): string[] =>
+    imports.state.getState().proposals.flatMap(({ fields }) => mediaUrlsOf('piece', fields));
   /** Fetches what an earlier run did not get to, and lets go of the pictures of deleted records. */
   const reviewThumbnails = once(() => {
     const onServer = liveMediaUrls(ledger.replica.serverRows());
     const queued = ledger.entries().flatMap(({ write }) => mediaUrlsOf(write.type, write.fields ?? {}));
-    const proposed = imports.state.getState().proposals.flatMap(({ fields }) => mediaUrlsOf('piece', fields));
     thumbnails.want(onServer);
-    device.images.keepOnly([...onServer, ...queued, ...proposed].map((url) => api.image(url, 'thumb'))).catch(report);
+    device.images
+      .keepOnly([...onServer, ...queued, ...proposedUrls()].map((url) => api.image(url, 'thumb')))
+      .catch(report);
   });
 
   const exchange = async (): Promise<void> => {
@@ -93,9 +97,24 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     if (failure) throw failure;
   };
 
+  const afterRestore = async (error: unknown): Promise<void> => {
+    if (!wentBack(error)) throw error;
+    await recover({
+      api,
+      ledger,
+      photos,
+      signal,
+      images: device.images,
+      newId: device.newId,
+      proposed: proposedUrls(),
+    });
+    wantThumbnails(ledger.replica.serverRows());
+    await exchange();
+  };
+
   const round = async (): Promise<void> => {
     try {
-      await exchange();
+      await exchange().catch(afterRestore);
     } catch (error) {
       const expected = isNetworkFailure(error) || needsSession(error);
       // One report for each outage, not for each retry.

@@ -1,4 +1,11 @@
-import { type Change, type RecordOf, registry, type SyncedType, syncedTypes } from '@pleat/core/sync/registry';
+import {
+  type Change,
+  type RecordOf,
+  type Reference,
+  registry,
+  type SyncedType,
+  syncedTypes,
+} from '@pleat/core/sync/registry';
 
 /** Records that cover those of the layer below. Tombstones count as records. */
 export interface Layer {
@@ -6,6 +13,8 @@ export interface Layer {
   /** Given `referringTo`, it may leave out the records that refer to none of those ids. */
   all: <T extends SyncedType>(type: T, referringTo?: string[]) => RecordOf<T>[];
   put: (change: Change) => void;
+  /** Takes a record out of this layer, tombstone and all. */
+  drop: (record: Reference) => void;
   /** This layer's own records. */
   changes: () => Change[];
 }
@@ -57,6 +66,7 @@ export const createLayer = (below?: Layer): Layer => {
       return [...lower.map((record) => records.get(record.id) ?? record), ...added];
     },
     put,
+    drop: ({ type, id }) => void tables[type].records.delete(id),
     changes: () => syncedTypes.flatMap((type) => own(type).map((record) => ({ type, record }) as Change)),
   };
 };

@@ -1,25 +1,41 @@
 import type { Pull } from '@pleat/core/api/sync';
+import type { LostWrite } from '@pleat/core/sync/lostWrites';
 import type { Change } from '@pleat/core/sync/registry';
-import { isEqual } from 'es-toolkit';
+import type { Seen } from '@pleat/core/sync/seen';
+import type { Write } from '@pleat/core/sync/write';
+import { differenceBy, isEqual } from 'es-toolkit';
 import { takeTurns } from '../storage/inTurn.ts';
-import type { Commit, LocalStore, QueueEntry, Stored } from '../storage/LocalStore.ts';
+import type { Checkpoint, Commit, LocalStore, QueueEntry, Stored } from '../storage/LocalStore.ts';
 import { type Clock, createClock } from './clock.ts';
 import { draftWrite, type Edit } from './drafts.ts';
 import { createQueue, isWaiting } from './queue.ts';
-import { createReplica, type Replica } from './replica.ts';
+import { createReplica, referenceTo, type Replica } from './replica.ts';
 import { knownShape } from './shape.ts';
 import type { SyncStatusStore } from './status.ts';
+
+interface FreshStart {
+  /** All that the server has. */
+  rows: Change[];
+  checkpoint: Checkpoint;
+  lost: LostWrite[];
+  mend: (write: Write) => Write;
+}
 
 /** The account's rows and queue. Every change is saved before it is shown, and changes never interleave. */
 export interface Ledger {
   replica: Replica;
   entries: () => QueueEntry[];
   version: () => number;
+  seen: () => Seen;
+  /** Call it as the page arrives. */
+  checkpointAt: (page: Pull, seen: Seen) => Checkpoint;
   /** Saves all of the edits or none. */
   edit: (edits: Edit[]) => Promise<void>;
   /** Notes that entries were sent or refused. */
   mark: (entries: QueueEntry[]) => Promise<void>;
   takePage: (page: Pull) => Promise<void>;
+  /** Replaces every row, and puts the lost writes ahead of the queue, all of which is then sent again. */
+  startOver: (start: FreshStart) => Promise<void>;
   /** Shows what `mark` and `takePage` have put off, since replaying the queue after each would be quadratic. */
   refresh: () => Promise<void>;
   retry: (refusalId: number) => Promise<void>;
@@ -43,6 +59,20 @@ export const createLedger = ({ store, stored, status, newId, phoneTime }: Ledger
   let { checkpoint } = stored;
   let unshownRows: Change[] = [];
   let stale = false;
+  let lastSent = stored.queue.filter(({ sent }) => sent).at(-1);
+
+  const firstSeen = { reader: newId(), version: checkpoint?.version ?? 0 };
+  const seen = (): Seen => ({ ...(checkpoint?.seen ?? firstSeen), writeId: lastSent?.write.writeId });
+
+  const checkpointAt = ({ version, hasMore, serverTime }: Pull, before: Seen): Checkpoint => ({
+    version,
+    complete: !hasMore || (checkpoint?.complete ?? false),
+    serverTime,
+    // Taken on arrival, the offset errs by the reply's travel time toward the past, which the server never clamps.
+    clockOffset: Date.parse(serverTime) - phoneTime(),
+    shape: knownShape,
+    seen: { reader: before.reader, version: Math.max(before.version, version) },
+  });
 
   const newClock = (): Clock =>
     createClock(phoneTime, checkpoint, queue.entries().filter(isWaiting).at(-1)?.write.updatedAt);
@@ -77,6 +107,8 @@ export const createLedger = ({ store, stored, status, newId, phoneTime }: Ledger
     replica,
     entries: queue.entries,
     version: () => checkpoint?.version ?? 0,
+    seen,
+    checkpointAt,
     edit: (edits) =>
       inTurn(async () => {
         const draft = replica.draft();
@@ -91,19 +123,16 @@ export const createLedger = ({ store, stored, status, newId, phoneTime }: Ledger
     mark: (entries) =>
       inTurn(async () => {
         await save({ queue: entries });
+        lastSent = entries.filter(({ sent }) => sent).at(-1) ?? lastSent;
         stale ||= entries.some(({ refusal }) => refusal);
       }),
-    takePage: ({ items, version, hasMore, serverTime }) => {
-      // Taken on arrival, the offset errs by the reply's travel time toward the past, which the server never clamps.
-      const clockOffset = Date.parse(serverTime) - phoneTime();
+    takePage: (page) => {
+      const { items, hasMore } = page;
+      const reached = checkpointAt(page, seen());
       return inTurn(async () => {
-        const complete = !hasMore || (checkpoint?.complete ?? false);
         const dropPositions = hasMore ? [] : positionsOf(queue.entries().filter(({ sent }) => sent));
-        await save({
-          rows: items,
-          dropPositions,
-          checkpoint: { version, complete, serverTime, clockOffset, shape: knownShape },
-        });
+        await save({ rows: items, dropPositions, checkpoint: reached });
+        if (!hasMore) lastSent = undefined;
         unshownRows.push(...items);
         stale ||= items.length + dropPositions.length > 0;
         if (hasMore && unshownRows.length < queue.size()) return;
@@ -111,6 +140,22 @@ export const createLedger = ({ store, stored, status, newId, phoneTime }: Ledger
         refresh();
       });
     },
+    startOver: ({ rows, checkpoint: reached, lost, mend }) =>
+      inTurn(async () => {
+        const gone = differenceBy(replica.serverRows(), rows, ({ type, record }) => type + record.id);
+        const queued = queue.entries();
+        const again = [...lost, ...queued].map((entry) => ({
+          ...entry,
+          position: queue.takePosition(),
+          write: mend(entry.write),
+          sent: false,
+        }));
+        const drops = { dropRows: gone.map(referenceTo), dropPositions: positionsOf(queued) };
+        await save({ rows, queue: again, checkpoint: reached, ...drops });
+        lastSent = undefined;
+        replica.rebase(rows, queue.shownWrites(), gone);
+        refresh();
+      }),
     refresh: () => inTurn(refresh),
     retry: (refusalId) =>
       resolve(refusalId, (entries) => ({ queue: entries.map((entry) => ({ ...entry, refusal: undefined })) })),

@@ -1,5 +1,6 @@
-import { pullSchema } from '@pleat/core/api/sync';
+import { type Pull, pullSchema } from '@pleat/core/api/sync';
 import { type Change, registry } from '@pleat/core/sync/registry';
+import { headersFor, type Seen } from '@pleat/core/sync/seen';
 import { z } from 'zod';
 import type { ApiClient } from '../api/client.ts';
 import type { Ledger } from './ledger.ts';
@@ -19,11 +20,13 @@ const pageSchema = z
 /** A full page is about a megabyte, which takes a while on a poor connection. */
 const pageTimeoutMs = 60_000;
 
+export const fetchPage = ({ api, signal }: Omit<PullParts, 'ledger'>, since: number, seen: Seen): Promise<Pull> =>
+  api.get('/sync', pageSchema, { query: { since }, headers: headersFor(seen), signal, timeoutMs: pageTimeoutMs });
+
 /** Brings in every row that has changed since the last pull. Each page is kept as it arrives. */
 export const pull = async ({ api, ledger, signal }: PullParts, onRows: (rows: Change[]) => void): Promise<void> => {
   for (let hasMore = true; hasMore;) {
-    const query = { since: ledger.version() };
-    const page = await api.get('/sync', pageSchema, { query, signal, timeoutMs: pageTimeoutMs });
+    const page = await fetchPage({ api, signal }, ledger.version(), ledger.seen());
     await ledger.takePage(page);
     onRows(page.items);
     ({ hasMore } = page);

@@ -1,3 +1,4 @@
+import { headersFor } from '@pleat/core/sync/seen';
 import { requestFor, type Write } from '@pleat/core/sync/write';
 import { noop, pick } from 'es-toolkit';
 import { z } from 'zod';
@@ -31,11 +32,12 @@ const withServerValues = ({ replica }: Ledger, write: Write): Write => {
   return { ...write, fields: { ...write.fields, ...pick(row, write.untouched ?? []) } } as Write;
 };
 
-const send = async ({ api, photos, signal }: PushParts, write: Write): Promise<void> => {
+const send = async ({ api, ledger, photos, signal }: PushParts, write: Write): Promise<void> => {
   await Promise.all(localPhotosOf(write).map(photos.upload));
   const fields = write.fields && withMediaUrls(write.type, write.fields, photos.uploadedUrl);
   const { method, url, body } = requestFor({ ...write, fields } as Write);
-  await (method === 'PUT' ? api.put(url, body, receipt, { signal }) : api.delete(url, { signal }));
+  const options = { headers: headersFor(ledger.seen()), signal };
+  await (method === 'PUT' ? api.put(url, body, receipt, options) : api.delete(url, options));
 };
 
 /** The entry as the server's answer leaves it. Throws if it is to be sent again later. */

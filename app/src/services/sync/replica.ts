@@ -1,6 +1,6 @@
 import { applyWrite } from '@pleat/core/sync/apply';
 import { isLive } from '@pleat/core/sync/merge';
-import type { Change, RecordOf, SyncedType } from '@pleat/core/sync/registry';
+import type { Change, RecordOf, Reference, SyncedType } from '@pleat/core/sync/registry';
 import type { Write } from '@pleat/core/sync/write';
 import { isEqual } from 'es-toolkit';
 import { createLayer, type Layer } from './layer.ts';
@@ -21,8 +21,10 @@ export interface Replica extends LiveRecords {
   draft: () => Layer;
   show: (changes: Change[]) => void;
   /** Takes rows from the server and applies the queue afresh, which undoes any write that has left it. */
-  rebase: (pulled: Change[], queue: Write[]) => void;
+  rebase: (pulled: Change[], queue: Write[], gone?: Change[]) => void;
 }
+
+export const referenceTo = ({ type, record }: Change): Reference => ({ type, id: record.id });
 
 const replay = (rows: Layer, queue: Write[]): Layer => {
   const layer = createLayer(rows);
@@ -80,10 +82,11 @@ export const createReplica = (storedRows: Change[], storedQueue: Write[]): Repli
       changes.forEach(view.put);
       announce(changes);
     },
-    rebase: (pulled, queue) => {
-      const touched = [...pulled, ...view.changes()];
+    rebase: (pulled, queue, gone = []) => {
+      const touched = [...pulled, ...gone, ...view.changes()];
       const before = touched.map(({ type, record }) => view.get(type, record.id));
       pulled.map(keepingIdentity).forEach(rows.put);
+      gone.map(referenceTo).forEach(rows.drop);
 
       const next = replay(rows, queue);
       const replayed = next.changes().map(keepingIdentity);
