@@ -1,5 +1,6 @@
 import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
+import { RestartedContext } from '../components/shell/CrashBoundary.tsx';
 import { useDevice } from '../hooks/useDevice.ts';
 import { colors } from '../styles/colors.ts';
 import { RootStack } from './RootStack.ts';
@@ -13,10 +14,13 @@ const theme = {
 
 const AppNavigator = (): ReactElement => {
   const { linkPrefixes } = useDevice();
+  // The link that opened the app would lead straight back to the screen that crashed.
+  const initialState = use(RestartedContext) ? { routes: [{ name: 'Tabs' }] } : undefined;
   // The tabs lie under every deep link, so Back always has somewhere to go.
   return (
     <Navigation
       theme={theme}
+      initialState={initialState}
       linking={{ enabled: true, prefixes: linkPrefixes, config: { initialRouteName: 'Tabs' } }}
       documentTitle={{ enabled: false }}
     />

@@ -8,7 +8,9 @@ import { mediaIdOf } from '@pleat/core/api/media';
 import { limits } from '@pleat/core/limits';
 import { plainPhoto } from '../../../test/support/apiClient.ts';
 import { startTestServer } from '../../../test/support/testServer.ts';
+import { itemsOf } from '../../../test/support/wardrobe.ts';
 import { allFeatures } from '../features.ts';
+import { deleteImages, storeImage } from './images.ts';
 import { assertOwnMedia } from './ownership.ts';
 import { sweepMedia } from './sweep.ts';
 import { media } from './tables.ts';
@@ -135,6 +137,48 @@ describe('an image', () => {
       204, 204, 404,
     ]);
     expect(await filesOf(url)).toEqual([]);
+  });
+
+  test('cannot be deleted while a piece shows it, and leaves an outfit that it covered', async () => {
+    const [imageUrl, cutoutUrl, coverUrl] = await Promise.all([1, 2, 3].map(() => ana.uploadPhoto()));
+    const [pieceId, outfit, updatedAt] = [randomUUID(), `/outfits/${randomUUID()}`, new Date()];
+    await ana.put(`/pieces/${pieceId}`, { name: 'Shirt', category: 'top', imageUrl, cutoutUrl, updatedAt });
+    await ana.put(outfit, { name: 'Look', items: itemsOf([pieceId]), coverUrl, updatedAt });
+
+    for (const url of [imageUrl, cutoutUrl]) {
+      expect(await ana.delete(url)).toMatchObject({ status: 409, body: { code: 'media_in_use', pieceId } });
+      expect((await ana.get(url)).status).toBe(200);
+    }
+    expect([(await ana.delete(coverUrl)).status, (await ana.get(outfit)).body.coverUrl]).toEqual([204, null]);
+    await ana.delete(`/pieces/${pieceId}`);
+    expect((await ana.delete(imageUrl)).status).toBe(204);
+  });
+
+  test('that meets a full disk leaves nothing behind', async () => {
+    const { user } = await server.signIn();
+    const { mediaStore } = server.context;
+    const keys = [];
+    const put = async (key, bytes) => {
+      keys.push(key);
+      await mediaStore.put(key, bytes.subarray(0, 10));
+      throw Object.assign(new Error('No space left on device'), { code: 'ENOSPC' });
+    };
+    const storing = storeImage({ db: server.db, mediaStore: { ...mediaStore, put } }, user.id, await plainPhoto());
+    await expect(storing).rejects.toThrow('No space');
+    expect(await Promise.all(keys.map(mediaStore.get))).toEqual([undefined, undefined]);
+    expect(await server.db.$count(media, eq(media.ownerId, user.id))).toBe(0);
+  });
+
+  test('cannot be reclaimed by someone else, or once it is deleted', async () => {
+    const url = await ana.uploadPhoto();
+    const missingFor = async (member) =>
+      (await member.post('/media/reclaim', { images: [{ url, purpose: 'general' }] })).body.missing;
+    expect([await missingFor(ana), await missingFor(ben), (await ben.get(url)).status]).toEqual([[], [url], 404]);
+    await server.db.transaction(async (tx) => {
+      await deleteImages(tx, ana.user.id, [url]);
+    });
+    await vi.waitFor(async () => expect(await filesOf(url)).toEqual([]), 20_000);
+    expect(await missingFor(ana)).toEqual([url]);
   });
 });
 

@@ -42,7 +42,7 @@ const fill = async (partial: string, url: string, from: number, options: Downloa
   if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}`);
   const start = response.status === 206 ? from : 0;
   const target = createWriteStream(partial, { flags: 'r+', start });
-  const source = Readable.fromWeb(response.body).on('data', () => onBytes?.(start + target.bytesWritten));
+  const source = Readable.from(response.body).on('data', () => onBytes?.(start + target.bytesWritten));
   await pipeline(source, target, { signal });
 };
 

@@ -13,5 +13,6 @@ export const serve = <Input, Output>(handler: Promise<Handler<Input, Output>>): 
   };
   process.on('message', (question: Question<Input>) => void answer(question).then((reply) => process.send?.(reply)));
   void handler.then(() => process.send?.('ready'));
-  process.on('disconnect', () => process.exit());
+  // An answer sent just as the parent dies fails before the child has heard of that.
+  for (const end of ['disconnect', 'error']) process.on(end, () => process.exit());
 };
