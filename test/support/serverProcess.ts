@@ -6,9 +6,9 @@ import type { TestServer } from './testServer.ts';
 const entry = fileURLToPath(new URL('./serverProcess.child.ts', import.meta.url));
 
 /** Another process of the real server, on the test server's database. */
-export const startServerProcess = async ({ environment }: TestServer, env: Record<string, string> = {}) => {
+export const startServerProcess = async ({ environment }: TestServer) => {
   const child = fork(entry, {
-    env: { ...process.env, ...environment, RUN_WORKERS: 'false', ...env },
+    env: { ...process.env, ...environment, RUN_WORKERS: 'false' },
     execArgv: ['--import', 'tsx'],
   });
   const exited = once(child, 'exit');

@@ -14,6 +14,7 @@ import messages from './en/messages.json';
 import moderation from './en/moderation.json';
 import outfits from './en/outfits.json';
 import profile from './en/profile.json';
+import shop from './en/shop.json';
 import stylist from './en/stylist.json';
 import sync from './en/sync.json';
 import terms from './en/terms.json';
@@ -37,6 +38,7 @@ export const english = {
   moderation,
   outfits,
   profile,
+  shop,
   stylist,
   sync,
   terms,

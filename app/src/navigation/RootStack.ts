@@ -7,6 +7,7 @@ import { homeRoutes } from './routes/home.ts';
 import { lensRoutes } from './routes/lens.ts';
 import { outfitsRoutes } from './routes/outfits.ts';
 import { profileRoutes } from './routes/profile.ts';
+import { shopRoutes } from './routes/shop.ts';
 import { stylistRoutes } from './routes/stylist.ts';
 import { syncRoutes } from './routes/sync.ts';
 import { exploreRoutes } from './routes/explore.ts';
@@ -28,6 +29,7 @@ export const RootStack = createNativeStackNavigator({
     ...canvasRoutes,
     ...calendarRoutes,
     ...stylistRoutes,
+    ...shopRoutes,
     ...chatRoutes,
     ...profileRoutes,
     ...exploreRoutes,

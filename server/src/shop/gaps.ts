@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import type { ProductQuery, ShopProduct } from '@pleat/core/api/shop';
-import { offerOf, rangesFor } from '@pleat/core/shop/offer';
+import { offerOf } from '@pleat/core/shop/offer';
 import { idsOf } from '@pleat/core/stylist/garment';
 import { categoryOf } from '@pleat/core/vocabulary/subcategories';
 import type { Db } from '../db/database.ts';
@@ -18,13 +18,7 @@ export const productsForGap = async (
   { subcategory: kind, color }: ProductQuery,
 ): Promise<ShopProduct[]> => {
   const stylist = await loadStylist(db, userId);
-  const shelves = rangesFor(stylist.profile.wearPreference).map((wear) => ({
-    wear,
-    category: categoryOf(kind),
-    kind,
-    color,
-  }));
-  const found = await cheapestOn(db, stylist.profile, shelves, shown);
+  const found = await cheapestOn(db, stylist.profile, [{ category: categoryOf(kind), kind, color }], shown);
   const offers = sortBy(found.map(offerOf), ['cost']).slice(0, shown);
   const favorites = await favoritesAmong(db, userId, idsOf(offers));
   const cardOf = cardsFor(stylist);

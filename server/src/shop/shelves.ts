@@ -2,20 +2,23 @@ import { type SQL, sql } from 'drizzle-orm';
 import { type ForSale, type Offer, offerOf, rangesFor } from '@pleat/core/shop/offer';
 import { type Errand, shortlist } from '@pleat/core/shop/shortlist';
 import type { StyleProfile } from '@pleat/core/stylist/wardrobe';
-import type { Category, ColorName, WearPreference } from '@pleat/core/vocabulary/terms';
+import type { Category, ColorName } from '@pleat/core/vocabulary/terms';
 import { type Product, products } from '../catalog/tables.ts';
 import type { Db } from '../db/database.ts';
 
-/** The products of one range, kind and main colour, and the lowest price among them. */
-type Shelf = { wear: WearPreference; category: Category; kind: string; color: ColorName | ''; price: string };
+/** The products of one kind and main colour, and the lowest price among them. */
+type Shelf = { category: Category; kind: string; color: ColorName | ''; price: string };
 
-const fewShelves = 300;
+const fewShelves = 150;
 const rivalShelves = 8;
-const mostProducts = 3000;
+const productsPerRange = 600;
 
 // Spelt as in the catalogue's index, which every query here must stay on.
 const kind = sql`coalesce(${products.subcategory}, '')`;
 const color = sql`coalesce(${products.colors}[1], '')`;
+
+const rangesOf = ({ wearPreference }: StyleProfile): SQL =>
+  sql`unnest(${sql.param(rangesFor(wearPreference))}::text[])`;
 
 const onSaleTo = ({ currency, avoidColors }: StyleProfile, wear: SQL): SQL =>
   sql`${products.available} and ${products.currency} = ${currency} and ${products.wearPreference} = ${wear}
@@ -25,7 +28,7 @@ const onSaleTo = ({ currency, avoidColors }: StyleProfile, wear: SQL): SQL =>
 const shelvesFor = async (db: Db, profile: StyleProfile): Promise<Shelf[]> => {
   const { rows } = await db.execute<Shelf>(sql`
     with recursive shelf (wear, category, kind, color, price) as (
-      select unnest(${sql.param(rangesFor(profile.wearPreference))}::text[]), '', '', '', null::numeric
+      select ${rangesOf(profile)}, '', '', '', null::numeric
       union all
       select shelf.wear, next.* from shelf, lateral (
         select ${products.category}, ${kind}, ${color}, ${products.price} from ${products}
@@ -34,10 +37,11 @@ const shelvesFor = async (db: Db, profile: StyleProfile): Promise<Shelf[]> => {
         order by 1, 2, 3, 4 limit 1
       ) next
     )
-    select * from shelf where price is not null`);
+    select category, kind, color, min(price) as price from shelf where price is not null group by 1, 2, 3`);
   return rows;
 };
 
+/** From every shelf, the `each` cheapest products of every range that the member wears. */
 export const cheapestOn = (
   db: Db,
   profile: StyleProfile,
@@ -46,10 +50,11 @@ export const cheapestOn = (
 ): Promise<Product[]> =>
   db.select().from(products).where(sql`${products.id} = any(array(
     select found.id
-    from json_to_recordset(${JSON.stringify(shelves)}) as shelf (wear text, category text, kind text, color text),
+    from json_to_recordset(${JSON.stringify(shelves)}) as shelf (category text, kind text, color text),
+    ${rangesOf(profile)} as wear,
     lateral (
       select ${products.id} from ${products}
-      where ${onSaleTo(profile, sql`shelf.wear`)}
+      where ${onSaleTo(profile, sql`wear`)}
         and (${products.category}, ${kind}, ${color}) = (shelf.category, shelf.kind, shelf.color)
       order by ${products.price} limit ${each}
     ) found
@@ -65,7 +70,7 @@ const sampleOf = (shelf: Shelf, currency: string): ForSale & { shelf: Shelf } =>
   subcategory: shelf.kind,
   colors: shelf.color ? [shelf.color] : [],
   price: shelf.price,
-  wearPreference: shelf.wear,
+  wearPreference: 'unisex',
 });
 
 /** The few thousand products worth searching: the stylist picks shelves, and each gives its cheapest. */
@@ -74,7 +79,7 @@ export const offersFor = async (db: Db, errand: Errand): Promise<Offer<Product>[
   const samples = (await shelvesFor(db, profile)).map((shelf) => offerOf(sampleOf(shelf, profile.currency)));
   const picked = samples.length > fewShelves ? shortlist(errand, samples, rivalShelves) : samples;
   const shelves = picked.map(({ product }) => product.shelf);
-  return (await cheapestOn(db, profile, shelves, Math.ceil(mostProducts / (shelves.length || 1)))).map(offerOf);
+  return (await cheapestOn(db, profile, shelves, Math.ceil(productsPerRange / (shelves.length || 1)))).map(offerOf);
 };
 
 export const currenciesOnSale = async (db: Db): Promise<string[]> => {

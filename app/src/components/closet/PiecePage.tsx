@@ -34,7 +34,7 @@ import WearFigures from './WearFigures.tsx';
 type Props = { piece: Piece };
 
 const PiecePage = ({ piece }: Props): ReactElement => {
-  const { t } = useTranslation(['closet', 'common']);
+  const { t } = useTranslation(['closet', 'common', 'shop']);
   const navigation = useNavigation();
   const terms = useTerms();
   const edits = useEdits();
@@ -101,6 +101,14 @@ const PiecePage = ({ piece }: Props): ReactElement => {
           />
         )}
         {piece.category !== 'accessory' && <TryOnButton subject={{ pieceIds: [piece.id] }} />}
+        {!piece.archived && (
+          <Button
+            kind="secondary"
+            icon="shopping-outline"
+            label={t('shop:forPiece')}
+            onPress={() => navigation.navigate('Shopping', { pieceId: piece.id })}
+          />
+        )}
         <RelatedOutfits pieceId={piece.id} />
         <Section title={t('section.details')}>
           <PieceBasics form={form} />

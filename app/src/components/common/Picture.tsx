@@ -12,10 +12,19 @@ type Props = {
   /** A photo of the member, which the image library must not keep on disk, where deleting it would not reach. */
   personal?: boolean;
   style?: StyleProp<ImageStyle>;
+  onLoad?: () => void;
 };
 
 /** A member's image, from the server or still on the phone. It fills its parent. */
-const Picture = ({ url, size = 'thumb', fit = 'contain', label = '', personal, style }: Props): ReactElement => {
+const Picture = ({
+  url,
+  size = 'thumb',
+  fit = 'contain',
+  label = '',
+  personal,
+  style,
+  onLoad,
+}: Props): ReactElement => {
   const address = useLocalPhoto(url);
   const source = useImageSource(address, size);
   // Thumbnails are kept for offline use, so one stands in until the full image arrives.
@@ -29,6 +38,7 @@ const Picture = ({ url, size = 'thumb', fit = 'contain', label = '', personal, s
       recyclingKey={address}
       contentFit={fit}
       accessibilityLabel={label}
+      onLoad={onLoad}
       draggable={false}
       style={[styles.picture, style]}
     />

@@ -5,7 +5,7 @@ import OptionCard from '../common/OptionCard.tsx';
 import Section from '../common/Section.tsx';
 
 const ToolCards = (): ReactElement => {
-  const { t } = useTranslation(['home', 'tryOn']);
+  const { t } = useTranslation(['home', 'shop', 'tryOn']);
   const navigation = useNavigation();
   return (
     <Section title={t('tools.title')}>
@@ -26,6 +26,12 @@ const ToolCards = (): ReactElement => {
         title={t('tryOn:title')}
         description={t('tryOn:toolHint')}
         onPress={() => navigation.navigate('TryOn')}
+      />
+      <OptionCard
+        leading="shopping-outline"
+        title={t('shop:title')}
+        description={t('shop:hint')}
+        onPress={() => navigation.navigate('Shopping')}
       />
     </Section>
   );

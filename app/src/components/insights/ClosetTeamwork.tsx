@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePieces } from '../../hooks/usePieces.ts';
 import { useStylist } from '../../hooks/useStylist.ts';
 import TipsCard from '../common/TipsCard.tsx';
+import GapProducts from '../shop/GapProducts.tsx';
 import PieceRanking from './PieceRanking.tsx';
 
 /** How the closet works together. */
@@ -30,6 +31,7 @@ const ClosetTeamwork = (): ReactElement => {
           lines={[t('insights.gapLine', { name: gap.name, looks: looks(gap.looks) })]}
         />
       )}
+      {gap && <GapProducts gap={gap} />}
     </>
   );
 };

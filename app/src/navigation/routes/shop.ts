@@ -1,0 +1,3 @@
+import ShoppingScreen from '../../screens/ShoppingScreen.tsx';
+
+export const shopRoutes = { Shopping: { screen: ShoppingScreen, linking: 'shopping' } };
