@@ -45,6 +45,13 @@ const DeleteAccountSheet = ({ onClose }: Props): ReactElement => {
       onClose={onClose}
       footer={
         <>
+          <TextField
+            label={t('delete.type', { word })}
+            value={typed}
+            onChangeText={setTyped}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           <FieldError message={deletion.error && messageOf(deletion.error)} />
           <Button
             kind="danger"
@@ -62,13 +69,6 @@ const DeleteAccountSheet = ({ onClose }: Props): ReactElement => {
         {t('delete.keepCopy')}
       </AppText>
       <ExportPanel flow={exporting} kind="secondary" label={t('delete.exportFirst')} />
-      <TextField
-        label={t('delete.type', { word })}
-        value={typed}
-        onChangeText={setTyped}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Sheet>
   );
 };

@@ -24,7 +24,7 @@ const SessionGate = (): ReactElement => {
         </AccountProvider>
       )}
       {status === 'suspended' && <SuspendedScreen />}
-      {(status === 'signedOut' || status === 'expired') && <SignInScreen />}
+      {status !== 'signedIn' && status !== 'suspended' && <SignInScreen />}
     </QueryScope>
   );
 };
