@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join, relative, resolve, sep } from 'node:path';
 import { expo } from '../support/expoCli.ts';
@@ -34,14 +35,24 @@ const checkBundle = (name: string, folder: string, entry: string, otherSide: str
   console.log(`${name}: ${sources.length} files, none from dev/, test/, bench/ or ${otherSide}/`);
 };
 
+/** The export would also run the compiler's optimizer, which takes most of the time and refuses nothing more. */
+const checkBytecode = (name: string, bundle: string) => {
+  const host = `${process.platform}-${process.arch}`;
+  const build = { 'linux-x64': 'linux64-bin', 'darwin-x64': 'osx-bin', 'darwin-arm64': 'osx-bin' }[host];
+  if (!build) return console.log(`${name}: bytecode skipped, as Hermes's compiler is not run on ${host}`);
+  const compiler = join(root, 'node_modules/hermes-compiler/hermesc', build, 'hermesc');
+  execFileSync(compiler, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
+  console.log(`${name}: compiles to Hermes bytecode`);
+};
+
 await import('../../server/build.ts');
 checkBundle('server', join(root, 'server/dist'), 'server/src/main.ts', 'app');
 
 await checkNativeSettings();
 
-// Hermes's compiler has no build for Linux on Arm.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-await expo('app', ['export', '--source-maps', '--output-dir', exportFolder, ...bytecode]);
+await expo('app', ['export', '--source-maps', '--no-bytecode', '--no-minify', '--output-dir', exportFolder]);
 for (const platform of ['ios', 'android']) {
-  checkBundle(platform, join(exportFolder, '_expo/static/js', platform), 'app/index.ts', 'server');
+  const folder = join(exportFolder, '_expo/static/js', platform);
+  checkBundle(platform, folder, 'app/index.ts', 'server');
+  for (const map of sourceMapsIn(folder)) checkBytecode(platform, map.replace(/\.map$/, ''));
 }

@@ -3,6 +3,7 @@ import { sendMessage } from '@pleat/server/messages/send';
 import { fillAccount } from '../../dev/seed/fillAccount.ts';
 import { seedTrip } from '../../dev/seed/trip.ts';
 import { serveOnLoopback } from '../../dev/server/loopback.ts';
+import { plainPhoto } from '../support/apiClient.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { tripClient } from '../support/tripClient.ts';
 
@@ -19,6 +20,10 @@ const [piece] = await fillAccount(server.context, member.user.id, 'womenswear');
 await seedTrip(server.context, member.user.id, undefined);
 const firstAt = async (path: string) => (await member.get(path)).body.items[0].id;
 
+const tryOnPhotoUrl = await member.uploadPhoto(await plainPhoto('#808080', 150, 200), 'tryon');
+await member.put(`/profile/${member.user.id}`, { tryOnPhotoUrl, updatedAt: new Date().toISOString() });
+await member.ai('tryon', { outfitId: await firstAt('/outfits') });
+
 const friend = await tripClient(server);
 const look = await friend.saveOutfit([friend.piece], { visibility: 'public' });
 await friend.put(`${friend.path}/companions/${member.user.id}`, {});
@@ -34,6 +39,7 @@ const ids = {
   outfits: await firstAt('/outfits'),
   trips: await firstAt('/trips'),
   reports: await firstAt('/reports'),
+  'try-ons': await firstAt('/try-ons'),
   explore: look.id,
   members: friend.user.id,
   messages: conversation.id,
