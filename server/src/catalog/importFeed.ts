@@ -30,13 +30,14 @@ export type ImportOptions = ReadOptions &
 const defects: SkipReason[] = ['noCurrency', 'noLink', 'noImage', 'badPrice', 'badAvailability', 'noPrice', 'noTitle'];
 
 /** A store may have sold out, or sell no clothes. But if its clothes are mostly unreadable and none is left, the file is at fault. */
-const refuseUseless = ({ imported, skipped }: Outcome): void => {
-  if (imported > 0) return;
+export const refusalOf = ({ imported, skipped }: Outcome): FeedError | null => {
+  if (imported > 0) return null;
   const offSale = (skipped.get('soldOut')?.count ?? 0) + (skipped.get('unpublished')?.count ?? 0);
   for (const reason of defects) {
     const { count = 0, line } = skipped.get(reason) ?? {};
-    if (count > offSale) throw new FeedError(`No product can be imported: ${skipReasons[reason]}.`, line);
+    if (count > offSale) return new FeedError(`No product can be imported: ${skipReasons[reason]}.`, line);
   }
+  return null;
 };
 
 export const importFeed = async (path: string, options: ImportOptions): Promise<Outcome> => {
@@ -74,7 +75,8 @@ export const importFeed = async (path: string, options: ImportOptions): Promise<
       const listing = sort(draft);
       if (listing) yield listing;
     }
-    refuseUseless(outcome);
+    const refusal = refusalOf(outcome);
+    if (refusal) throw refusal;
   }
 
   try {

@@ -26,11 +26,14 @@ export type Naming = { storeName?: string; source?: string };
 /** `source` comes with a product that is sound but off sale, which shows that the file speaks for that source. */
 export type Verdict = { listing: Listing } | { skip: SkipReason; title: string; source?: string };
 
+const longestText = 200;
+
 /** One line of plain text that PostgreSQL will take. Shops often escape their titles for HTML once too often. */
 const plain = (text = ''): string => {
-  const line = decodeHTML(text.slice(0, 1000)).replace(/[\s\p{Cc}]+/gu, ' ');
+  if (text.length <= longestText && !/[^ -~]|&| {2}/.test(text)) return text.trim();
+  const line = decodeHTML(text.slice(0, 5 * longestText)).replace(/[\s\p{Cc}]+/gu, ' ');
   return line
-    .slice(0, 200)
+    .slice(0, longestText)
     .replace(/\p{Cs}/gu, '')
     .trim()
     .normalize();

@@ -20,6 +20,18 @@ export type PriceReader = {
 
 const soleCurrencies = Object.entries({ '€': 'EUR', '£': 'GBP', '₹': 'INR', '₩': 'KRW' });
 
+const signIn = (text: string): string | undefined => soleCurrencies.find(([sign]) => text.includes(sign))?.[1];
+
+const codeIn = (text: string): string | undefined =>
+  text
+    .toUpperCase()
+    .match(/[A-Z]{3}/g)
+    ?.find(isCurrency);
+
+/** A program that kept the price in a double may write `1.3E+02`, or `19.990000000000002`. Fifteen digits of that are real. */
+const withoutNoise = (text: string): string =>
+  /^\d+(\.\d{10,}|(\.\d+)?e[+-]\d+)$/i.test(text) ? String(Number(Number(text).toPrecision(15))) : text;
+
 /** Nobody writes `$2,030` for two dollars, or dinars without their three decimals. */
 const customaryMark = (text: string, currency: string): DecimalMark | undefined =>
   /^[$£]\d+,/.test(text) || (currencyDigits(currency) === 3 && text.includes('.')) ? '.' : undefined;
@@ -34,8 +46,9 @@ export const createPriceReader = (options: PriceOptions): PriceReader => {
 
   const parse = (text: string, column: string, line: number): Reading => {
     if (!/\d/.test(text)) return 'none';
-    const named = [/[a-z]{3}/i.exec(text)?.[0] ?? '', column].map((code) => code.toUpperCase()).find(isCurrency);
-    const currency = named ?? options.currency ?? soleCurrencies.find(([sign]) => text.includes(sign))?.[1] ?? '';
+    const named = codeIn(text) ?? codeIn(column) ?? signIn(column);
+    if (column && !named) throw new FeedError(`The currency "${column}" is not an ISO 4217 code, such as EUR.`, line);
+    const currency = named ?? options.currency ?? signIn(text) ?? '';
     const typed = readTypedAmount(text, currency);
     if (typed.kind === 'otherCurrency') {
       if (!currency) throw new FeedError(`The price "${text}" fits several currencies. Give --currency.`, line);
@@ -61,7 +74,8 @@ export const createPriceReader = (options: PriceOptions): PriceReader => {
     // Joining copies the text. A slice would keep its whole piece of the file in memory.
     const key = [text, column].join('\n');
     let reading = known.get(key);
-    if (!reading) known.set(key, (reading = parse(text, column, line)));
+    if (!reading)
+      known.set(key, (reading = parse(withoutNoise(text.normalize('NFKC')), column.normalize('NFKC'), line)));
     return reading;
   };
 
@@ -70,8 +84,10 @@ export const createPriceReader = (options: PriceOptions): PriceReader => {
       const regular = readText(price, currency, line);
       if (!salePrice) return regular;
       const sale = readText(salePrice, typeof regular === 'string' ? currency : regular.currency, line);
-      // Many feeds write a sale price of zero to say that there is no sale.
-      return sale === 'none' || (sale !== 'unreadable' && Number(sale.amount) === 0) ? regular : sale;
+      if (typeof sale === 'string') return sale === 'none' ? regular : sale;
+      // Many feeds write a sale price of zero for no sale, and no shop charges one that is above the regular price.
+      const ceiling = (typeof regular !== 'string' && Number(regular.amount)) || Infinity;
+      return Number(sale.amount) > 0 && Number(sale.amount) < ceiling ? sale : regular;
     },
     settle: () => {
       for (const [mark, doubt] of doubts) if (decimalMarks.size > 1 || !decimalMarks.has(mark)) throw doubt;

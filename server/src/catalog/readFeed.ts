@@ -21,6 +21,7 @@ const firstPiece = async (path: string, { encoding }: TextOptions): Promise<stri
 /** Reads a whole file, so any fault in it shows before the first product is stored. The caller closes the grouping. */
 export const readFeed = async (path: string, options: ReadOptions): Promise<{ format: string; grouping: Grouping }> => {
   const opening = await firstPiece(path, options);
+  if (/^\s*<(!doctype )?html/i.test(opening)) throw new FeedError('This is a web page. Did the download fail?');
   const header = /^\s*</.test(opening) ? null : findHeader(opening, [shopify, woocommerce, google, awin]);
   const format = header?.layout ?? google;
   const setting = { storeUrl: options.storeUrl, now: options.now ?? new Date() };

@@ -1,5 +1,5 @@
 import { currencyDigits } from '@pleat/core/money/currency';
-import type { Outcome } from './importFeed.ts';
+import { type Outcome, refusalOf } from './importFeed.ts';
 import { skipReasons } from './listing.ts';
 
 export type Summary = { products: number; lowestPriceSum: string | null; imported: number; skipped: number };
@@ -21,6 +21,7 @@ export const reportOf = (outcome: Outcome): string[] => {
   const { format, products, inStock, imported, lowestPriceSums, skipped, changes } = outcome;
   const sums = [...lowestPriceSums].map((sum) => `${withDigits(sum)} ${sum[0]}`.trim()).sort();
   const reasons = [...skipped].sort(([, a], [, b]) => b.count - a.count || a.line - b.line);
+  const refusal = refusalOf(outcome);
   return [
     `Format: ${format}`,
     `Products: ${figure(products)}, of which ${figure(inStock)} in stock`,
@@ -34,6 +35,7 @@ export const reportOf = (outcome: Outcome): string[] => {
       ([reason, { count, line, title }]) =>
         `  ${figure(count)} ${skipReasons[reason]}, first on line ${line}${title && `: ${title}`}`,
     ),
+    ...(refusal ? [`An import would refuse this file. ${refusal.message}`] : []),
     JSON.stringify(summaryOf(outcome)),
   ];
 };

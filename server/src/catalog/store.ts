@@ -10,7 +10,8 @@ export type Listing = Omit<Product, 'id' | 'available'> & { key: string };
 
 export type Changes = { written: number; withdrawn: number };
 
-const batchSize = 1000;
+/** Small enough that a batch is garbage before the collector would promote it. */
+const batchSize = 250;
 
 /** The same in every import and every database. It is a name-based UUID of version 8. */
 export const productId = ({ source, key }: Pick<Listing, 'source' | 'key'>): string => {
@@ -45,10 +46,13 @@ export const storeListings = (db: Db, listings: Iterable<Listing>, sources: Iter
     await stage(tx, batch);
     await tx.execute(sql`analyze listed (id, source)`);
 
+    // Unchanged rows are left out first, since even a conflict that updates nothing writes a lock to its row.
     const written = await tx.execute(sql`
-      insert into ${products} select * from listed
-      on conflict (id) do update set (${detailsOf('')}) = (${detailsOf('excluded.')})
-      where (${detailsOf('products.')}) is distinct from (${detailsOf('excluded.')})`);
+      insert into ${products}
+      select listed.* from listed left join ${products} as stored using (id)
+      where (${detailsOf('stored.')}) is distinct from (${detailsOf('listed.')})
+      order by id
+      on conflict (id) do update set (${detailsOf('')}) = (${detailsOf('excluded.')})`);
     const withdrawn = await tx.execute(sql`
       update ${products} set available = false
       where available and not exists (select from listed where listed.id = products.id)

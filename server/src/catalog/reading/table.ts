@@ -30,6 +30,13 @@ export const findHeader = <L extends Layout>(opening: string, layouts: L[]): Hea
   throw new FeedError(`This looks like ${best.layout.name}, but has no column ${lacking.join(' or ')}.`, best.line);
 };
 
+/** A blank row, or the sums that a spreadsheet puts under a table. */
+const holdsNoProduct = (cells: string[]): boolean => {
+  const first = cells.findIndex((cell) => cell.trim() !== '');
+  const isSum = /^(grand |sub)?(total|sum)s?:?$/i.test(cells[first] ?? '');
+  return first === -1 || (isSum && !/\p{L}{4}/u.test(cells.slice(first + 1).join(' ')));
+};
+
 export const readTable = async (
   text: AsyncIterable<string>,
   header: Header,
@@ -50,8 +57,7 @@ export const readTable = async (
     unfinished = 0;
     if (fault?.code === 'MissingQuotes') throw new FeedError('A quote is never closed. Is the file cut off?', line);
     if (fault) throw new FeedError('A quoted value has a quote inside it that is not doubled.', line);
-    const first = cells.findIndex((cell) => cell.trim() !== '');
-    if (line <= header.line || first === -1) return;
+    if (line <= header.line || holdsNoProduct(cells)) return;
     // With a cell too few or too many, some other number may stand in the price's column.
     if (cells.length !== keys.length) {
       const cause =

@@ -24,7 +24,6 @@ export const readXml = async (text: AsyncIterable<string>, onRow: (row: Row) => 
     if (++depth > deepest)
       throw new FeedError('The XML is nested deeper than any feed. Is a tag left open?', parser.line);
     if (depth === 1) {
-      if (name === 'html') throw new FeedError('This is a web page, not a feed. Did the download fail?');
       const declared = Object.keys(attributes).find((key) => attributes[key]?.endsWith(googleNamespace));
       if (declared) prefix = `${declared.slice('xmlns:'.length)}:`;
     }

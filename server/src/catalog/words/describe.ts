@@ -60,7 +60,8 @@ export const describeProduct = (facts: Facts): Look | Unwanted | 'children' | 'u
   const broad = only && others.length === 0 && groupOf(only) === goods && goods !== 'top' ? (only as Kind) : goods;
   const kind = mentionedKind(narrowed(broad, `${material ?? ''} ${title}`), read, [title, tags, description]);
 
-  const inColor = read(facts.color);
+  // A shop that sells abroad may translate its colours and nothing else.
+  const inColor = [...read(facts.color), ...readerFor(facts.color ?? '')(facts.color)];
   const [stated, second] = audiences.filter((audience) => audience !== 'children');
   const usual: WearPreference = womensKinds.test(kind) ? 'womenswear' : 'unisex';
   return {
