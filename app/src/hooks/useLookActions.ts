@@ -4,14 +4,15 @@ import { limits } from '@pleat/core/limits';
 import type { Outfit } from '@pleat/core/records/outfit';
 import type { Piece } from '@pleat/core/records/piece';
 import type { Category, Occasion } from '@pleat/core/vocabulary/terms';
-import { compact, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import type { Edit } from '../services/sync/drafts.ts';
 import { toast } from '../stores/overlays.ts';
 import { useDayLabel } from './useDayLabel.ts';
 import { useDevice } from './useDevice.ts';
 import { useEdits } from './useEdits.ts';
-import { useRecordMap, useRecords } from './useRecords.ts';
+import { usePieceLookup } from './usePieces.ts';
+import { useRecords } from './useRecords.ts';
 
 export type ProposedLook = { pieceIds: readonly string[]; occasion: Occasion; source: Outfit['source'] };
 
@@ -35,11 +36,10 @@ export const useLookActions = (): LookActions => {
   const { batch } = useEdits();
   const { newId } = useDevice();
   const dayLabel = useDayLabel();
-  const closet = useRecordMap('piece');
+  const piecesOf = usePieceLookup();
   const outfits = useRecords('outfit');
   const entries = useRecords('plan');
 
-  const piecesOf = (pieceIds: readonly string[]): Piece[] => compact(pieceIds.map((id) => closet.get(id)));
   const savedAs: LookActions['savedAs'] = (pieceIds) => outfits.find((outfit) => holdsExactly(outfit, pieceIds));
 
   const nameFor: LookActions['nameFor'] = (pieceIds) => {

@@ -2,8 +2,10 @@ import type { Piece } from '@pleat/core/records/piece';
 import { compact } from 'es-toolkit';
 import { useRecordMap } from './useRecords.ts';
 
-/** These pieces in this order, less any that were deleted. */
-export const usePieces = (ids: readonly string[]): Piece[] => {
+/** Turns ids into pieces in the same order, less any that were deleted. */
+export const usePieceLookup = (): ((ids: readonly string[]) => Piece[]) => {
   const closet = useRecordMap('piece');
-  return compact(ids.map((id) => closet.get(id)));
+  return (ids) => compact(ids.map((id) => closet.get(id)));
 };
+
+export const usePieces = (ids: readonly string[]): Piece[] => usePieceLookup()(ids);

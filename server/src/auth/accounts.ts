@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
-import { memoize } from 'es-toolkit';
+import { and, eq } from 'drizzle-orm';
 import type { ProfileHints, SignedIn, User } from '@pleat/core/api/auth';
 import { suspended } from '../access/member.ts';
 import type { Db, Tx } from '../db/database.ts';
 import { takeTurn } from '../db/locks.ts';
+import { prepared, type Slot } from '../db/prepared.ts';
 import { notFound } from '../http/errors.ts';
 import { createProfile } from '../profile/createProfile.ts';
 import { profiles } from '../profile/tables.ts';
@@ -14,7 +14,7 @@ import { identities, users } from './tables.ts';
 /** A new identity with a `verifiedEmail` joins the account of that address. */
 export type Identity = { provider: string; subject: string; verifiedEmail?: string };
 
-const userById = memoize((db: Db) =>
+const userById = prepared((db, id: Slot) =>
   db
     .select({
       role: users.role,
@@ -25,12 +25,11 @@ const userById = memoize((db: Db) =>
     .from(users)
     .innerJoin(profiles, eq(profiles.id, users.id))
     .leftJoin(identities, and(eq(identities.userId, users.id), eq(identities.provider, 'email')))
-    .where(eq(users.id, sql.placeholder('id')))
-    .prepare('user_by_id'),
+    .where(eq(users.id, id)),
 );
 
 export const readUser = async (db: Db, id: string): Promise<User> => {
-  const [user] = await userById(db).execute({ id });
+  const [user] = await userById(db, id);
   if (!user) throw notFound();
   return { ...user, id, createdAt: user.createdAt.toISOString() };
 };

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { type Health, healthSchema } from '@pleat/core/api/health';
 import type { Context } from '../context.ts';
 import type { Feature } from '../feature.ts';
@@ -9,7 +8,7 @@ const merged = <Value>(parts: (Record<string, Value> | undefined)[]): Record<str
   Object.fromEntries(parts.flatMap((part) => Object.entries(part ?? {})));
 
 const checkHealth = async (context: Context): Promise<Health> => {
-  await context.db.execute(sql`select 1`).catch(() => {
+  await context.db.$client.query('select 1').catch(() => {
     throw new ApiError(503, 'unavailable', 'The database cannot be reached.');
   });
   const reports = await Promise.all(context.features.map(async (feature) => feature.capabilities?.(context)));

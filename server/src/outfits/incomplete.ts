@@ -2,15 +2,17 @@ import { and, eq, exists, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import type { PieceLookup } from '@pleat/core/wear/incomplete';
 import { pieces } from '../closet/tables.ts';
 import type { Tx } from '../db/database.ts';
+import { isAnyOf, prepared, type Slot } from '../db/prepared.ts';
 import type { OwnerLock } from '../sync/ownerLock.ts';
 import { outfitItems, outfits } from './tables.ts';
 
+const deletions = prepared((db, ids: Slot<string[]>) =>
+  db.select({ id: pieces.id, deletedAt: pieces.deletedAt }).from(pieces).where(isAnyOf(pieces.id, ids)),
+);
+
 export const lookUpPieces = async (tx: Tx, items: { pieceId: string }[]): Promise<PieceLookup> => {
   const ids = items.map((item) => item.pieceId);
-  const rows = await tx
-    .select({ id: pieces.id, deletedAt: pieces.deletedAt })
-    .from(pieces)
-    .where(inArray(pieces.id, ids));
+  const rows = await deletions(tx, ids);
   const byId = new Map(rows.map((row) => [row.id, row]));
   return (id) => byId.get(id);
 };

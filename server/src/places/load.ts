@@ -1,6 +1,5 @@
-import { min, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db, Queries, Tx } from '../db/database.ts';
-import { prepared } from '../db/prepared.ts';
 import { takeTurn } from '../db/locks.ts';
 import { type Entry, readGazetteer } from './gazetteer.ts';
 import { placeNames, places } from './tables.ts';
@@ -8,9 +7,8 @@ import { placeNames, places } from './tables.ts';
 /** Small enough that preparing one never holds up a request noticeably. */
 const batchSize = 500;
 
-const anyPlace = prepared((db) => db.select({ id: min(places.id) }).from(places));
-
-export const hasPlaces = async (db: Queries): Promise<boolean> => (await anyPlace(db))[0]?.id !== null;
+export const hasPlaces = async (db: Queries): Promise<boolean> =>
+  (await db.select({ id: places.id }).from(places).limit(1)).length > 0;
 
 // One JSON parameter a batch, because the query builder is slow at a million rows.
 const insertBatch = async (tx: Tx, batch: Entry[]): Promise<void> => {

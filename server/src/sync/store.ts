@@ -1,11 +1,19 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isEqual, pickBy } from 'es-toolkit';
 import { isLive } from '@pleat/core/sync/merge';
 import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
+import { prepared, type Slot } from '../db/prepared.ts';
 import { ApiError, forbidden } from '../http/errors.ts';
 import type { OwnerLock } from './ownerLock.ts';
 import { storage } from './storage.ts';
 import { syncStates } from './tables.ts';
+
+const storeCounts = prepared((db, ownerId: Slot, counts: Slot) =>
+  db
+    .update(syncStates)
+    .set({ counts: sql`${counts}` })
+    .where(eq(syncStates.ownerId, ownerId)),
+);
 
 export const changeCount = async ({ tx, ownerId, counts }: OwnerLock, type: SyncedType, by: number): Promise<void> => {
   const { limit = Infinity } = registry[type];
@@ -14,7 +22,7 @@ export const changeCount = async ({ tx, ownerId, counts }: OwnerLock, type: Sync
     throw new ApiError(422, 'limit_reached', `An account can hold ${limit.toLocaleString('en')} ${type}s.`, { limit });
   }
   counts[type] = count;
-  await tx.update(syncStates).set({ counts }).where(eq(syncStates.ownerId, ownerId));
+  await storeCounts(tx, ownerId, JSON.stringify(counts));
 };
 
 /** Writes the row as it is, with no rule or hook. */

@@ -1,10 +1,9 @@
 import { arrange } from '@pleat/core/canvas/layouts';
 import type { OutfitItem } from '@pleat/core/records/outfit';
 import { pictureOf } from '@pleat/core/records/piece';
-import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { useRecordMap } from '../../hooks/useRecords.ts';
+import { usePieceLookup } from '../../hooks/usePieces.ts';
 import Picture from '../common/Picture.tsx';
 import CoverTile from './CoverTile.tsx';
 import PlacedPieces from './PlacedPieces.tsx';
@@ -18,8 +17,8 @@ type Props = {
 };
 
 const OutfitCover = ({ look, size, style, children }: Props): ReactElement => {
-  const pieces = useRecordMap('piece');
-  const items = 'items' in look ? look.items : arrange(compact(look.pieceIds.map((id) => pieces.get(id))));
+  const piecesOf = usePieceLookup();
+  const items = 'items' in look ? look.items : arrange(piecesOf(look.pieceIds));
   return (
     <CoverTile style={style}>
       <PlacedPieces items={items} draw={(piece) => <Picture url={pictureOf(piece)} size={size} />} />

@@ -1,5 +1,4 @@
 import type { DayLook } from '@pleat/core/plan/looks';
-import { compact } from 'es-toolkit';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,8 @@ import { View } from 'react-native';
 import { useEdits } from '../../hooks/useEdits.ts';
 import { useLookName } from '../../hooks/useLookName.ts';
 import { usePlanActions } from '../../hooks/usePlanActions.ts';
-import { useRecord, useRecordMap } from '../../hooks/useRecords.ts';
+import { usePieceLookup } from '../../hooks/usePieces.ts';
+import { useRecord } from '../../hooks/useRecords.ts';
 import { useTerms } from '../../hooks/useTerms.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import PieceStrip from '../closet/PieceStrip.tsx';
@@ -27,7 +27,7 @@ type Props = {
 const EntrySheet = ({ look, onClose, onLeave }: Props): ReactElement => {
   const { t } = useTranslation('calendar');
   const navigation = useNavigation();
-  const closet = useRecordMap('piece');
+  const piecesOf = usePieceLookup();
   const today = useToday();
   const nameOf = useLookName();
   const { occasions } = useTerms();
@@ -45,7 +45,7 @@ const EntrySheet = ({ look, onClose, onLeave }: Props): ReactElement => {
 
   return (
     <Sheet title={nameOf(look)} onClose={onClose}>
-      <PieceStrip pieces={compact(pieceIds.map((id) => closet.get(id)))} onPress={({ id }) => open('Piece', id)} />
+      <PieceStrip pieces={piecesOf(pieceIds)} onPress={({ id }) => open('Piece', id)} />
       <View>
         {event ? (
           <DetailRow label={t('entry.trip')} value={event.title} onPress={() => open('Trip', event.tripId)} />

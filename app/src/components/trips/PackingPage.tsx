@@ -1,12 +1,12 @@
 import { limits } from '@pleat/core/limits';
 import { needsWashing } from '@pleat/core/trips/packing';
-import { compact, groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.ts';
 import type { Packing } from '../../hooks/usePacking.ts';
-import { useRecordMap } from '../../hooks/useRecords.ts';
+import { usePieceLookup } from '../../hooks/usePieces.ts';
 import Button from '../common/Button.tsx';
 import ButtonRow from '../common/ButtonRow.tsx';
 import EmptyState from '../common/EmptyState.tsx';
@@ -23,7 +23,7 @@ type Props = { packing: Packing };
 const PackingPage = ({ packing }: Props): ReactElement => {
   const { t } = useTranslation(['trips', 'terms']);
   const navigation = useNavigation();
-  const closet = useRecordMap('piece');
+  const piecesOf = usePieceLookup();
   const [typed, setTyped] = useState('');
   const [choosing, setChoosing] = useState(false);
   const { lines } = packing;
@@ -82,7 +82,7 @@ const PackingPage = ({ packing }: Props): ReactElement => {
       {choosing && (
         <PiecesSheet
           title={t('packing.addPieces')}
-          onChange={(ids) => packing.addPieces(compact(ids.map((id) => closet.get(id))))}
+          onChange={(ids) => packing.addPieces(piecesOf(ids))}
           onClose={() => setChoosing(false)}
         />
       )}
