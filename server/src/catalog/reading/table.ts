@@ -79,6 +79,8 @@ export const readTable = async (
 
   const stream = Readable.from(bounded(), { highWaterMark: 1 });
   await new Promise((complete, error) => {
+    // Papa Parse stops listening at the first fault, and a file may have a second.
+    stream.on('error', error);
     Papa.parse<string[]>(stream, { delimiter, newline: '\n', step: take, complete, error });
   }).finally(() => stream.destroy());
 };

@@ -1,5 +1,7 @@
 import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { noop } from 'es-toolkit';
 import { limits } from '@pleat/core/limits';
 import { FeedError } from './feedError.ts';
 import { lineBreaksIn } from './row.ts';
@@ -23,7 +25,8 @@ async function* bytesOf(path: string, onRead: TextOptions['onRead']): AsyncGener
       throw new FeedError('This is a ZIP archive or a workbook. Unpack it, or save the sheet as "CSV UTF-8".');
 
     const stored = file.createReadStream({ highWaterMark: chunkSize });
-    const unpacked = signature.startsWith('1f8b') ? stored.compose(createGunzip({ chunkSize })) : stored;
+    // The pipeline's errors arrive through the loop below.
+    const unpacked = signature.startsWith('1f8b') ? pipeline(stored, createGunzip({ chunkSize }), noop) : stored;
     let size = 0;
     for await (const chunk of unpacked as AsyncIterable<Buffer>) {
       size += chunk.length;
