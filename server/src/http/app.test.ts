@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { sql } from 'drizzle-orm';
 import { afterAll, expect, test, vi } from 'vitest';
 import { startTestServer } from '../../../test/support/testServer.ts';
@@ -61,4 +63,19 @@ test('the OpenAPI document gives each route its schemas and its need of a token'
   const { security, requestBody } = paths['/auth/verify'].post;
   expect([security, requestBody.content['application/json'].schema.required]).toEqual([[], ['code']]);
   expect(paths['/pieces/{id}'].put.security).toEqual([{ bearer: [] }]);
+});
+
+test("a reply stays out of a phone's cache unless its route says otherwise", async () => {
+  const ana = await server.signIn();
+  const cachingOf = async (url) =>
+    (await server.app.inject({ url, headers: { authorization: `Bearer ${ana.token}` } })).headers['cache-control'];
+  expect(await cachingOf('/conversations')).toBe('no-store');
+  expect(await cachingOf(await ana.uploadPhoto())).toContain('immutable');
+});
+
+test('a connection that has sent nothing does not hold up a shutdown', async () => {
+  const silent = connect(Number(new URL(server.url).port), '127.0.0.1');
+  await once(server.app.server, 'connection');
+  await Promise.all([once(silent, 'close'), server.restart()]);
+  expect((await fetch(`${server.url}/health`)).status).toBe(200);
 });

@@ -12,6 +12,7 @@ import { handleError } from './errorHandler.ts';
 import { notFound } from './errors.ts';
 import { describeRoutes } from './openApi.ts';
 import { RequestLog } from './requestLog.ts';
+import { dropSilentConnectionsOnClose } from './silentConnections.ts';
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
 
@@ -45,6 +46,7 @@ export const createApp = async (context: Context): Promise<App> => {
     if (context.stopping.aborted) reply.header('connection', 'close');
     done();
   });
+  dropSilentConnectionsOnClose(app);
 
   // Ahead of every other hook and route, so that it lets go of each upgrade request that is refused.
   await app.register(websocket, {

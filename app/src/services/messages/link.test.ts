@@ -48,3 +48,11 @@ test('being turned away has the session checked', () => {
   socket.onclose({ code: accessEndedCode });
   expect(onTurnedAway).toHaveBeenCalledOnce();
 });
+
+test('a socket that opens after it was hung up is closed again', () => {
+  const { socket, link } = setUp();
+  link.want(false);
+  socket.onopen();
+  expect(socket.close).toHaveBeenCalledTimes(2);
+  expect(link.state.getState()).toBe('idle');
+});
