@@ -1,4 +1,4 @@
-import { kebabCase } from 'es-toolkit';
+import { kebabCase, lowerFirst, upperFirst } from 'es-toolkit';
 import { categoryOf } from '@pleat/core/vocabulary/subcategories';
 import { wearPreferences, type ColorName } from '@pleat/core/vocabulary/terms';
 import { type Listing, storeListings } from '@pleat/server/catalog/store';
@@ -19,7 +19,7 @@ const samples = wearPreferences.flatMap((wearPreference) =>
       const trim: ColorName[] = pattern ? ['white'] : [];
       return {
         key,
-        title: `${name}, ${color}`,
+        title: upperFirst(`${color} ${lowerFirst(name)}`),
         brand: null,
         price,
         storeName: storeNames[wearPreference],

@@ -13,8 +13,7 @@ test('Acceptance 8: with a budget of 100, every set totals 100 or less', async (
   await page.goto('/shopping');
   await expect(page.getByText('No catalogue yet')).toBeVisible();
   await seedCatalog(server.db);
-  await page.goto('/');
-  await page.getByText('Shopping', { exact: true }).click();
+  await page.reload();
 
   await page.getByLabel('Budget in USD').fill('20,50');
   await button(page, 'Find sets').click();

@@ -7,12 +7,14 @@ import { explain, inDressingOrder } from '../stylist/explain.ts';
 import type { Garment } from '../stylist/garment.ts';
 import { isVeryLike } from '../stylist/likeness.ts';
 import { isComplete } from '../stylist/rules.ts';
+import { say } from '../stylist/say.ts';
 import { shareOfLook } from '../stylist/scorer.ts';
 import { awayFrom, strainAllowance } from '../stylist/variety.ts';
 import { bestWithin } from './bestSet.ts';
 import { cheapestEndings, costOfAll } from './budget.ts';
+import type { Errand } from './errand.ts';
 import { costOf, type Offer } from './offer.ts';
-import { shortlist, type Errand } from './shortlist.ts';
+import { shortlist } from './shortlist.ts';
 
 export type FoundSet<T extends Offer> = { offers: T[]; total: string; reasons: string[] };
 
@@ -29,6 +31,15 @@ const rangeOf = ({ product }: Garment & Partial<Offer>): string => product?.wear
 
 const mixesRanges = (a: Garment, b: Garment): boolean =>
   rangeOf(a) !== rangeOf(b) && rangeOf(a) !== 'unisex' && rangeOf(b) !== 'unisex';
+
+/** Merchants' titles are too long to stand in a sentence. */
+const plainlyNamed = (offer: Offer): Garment => {
+  const description = [
+    ...offer.colors.slice(0, 1).map((color) => say(`color.${color}`)),
+    offer.kind ?? offer.category,
+  ].join(' ');
+  return { ...offer, piece: { ...offer.piece, name: say('shop.product', { description }) } };
+};
 
 /** Up to three sets within the budget, best first. None has an earlier one's main product. */
 export function* findSets<T extends Offer>(errand: Errand, offers: readonly T[], budget: string): Steps<FoundSets<T>> {
@@ -70,7 +81,8 @@ export function* findSets<T extends Offer>(errand: Errand, offers: readonly T[],
     const bought = inDressingOrder(look).filter((garment): garment is T => !base.includes(garment));
     const main = maxBy(bought, ({ category }) => shareOfLook[category]);
     if (sets.length === 0) mostStrain = scorer.strain(look) + strainAllowance;
-    sets.push({ offers: bought, total: priceOfAll(bought, currency), reasons: explain(scorer, look).reasons });
+    const { reasons } = explain(scorer, [...base, ...bought.map(plainlyNamed)]);
+    sets.push({ offers: bought, total: priceOfAll(bought, currency), reasons });
     pool = pool.filter((offer) => offer !== main);
   }
   return { sets, cheapest: null };

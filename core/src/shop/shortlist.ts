@@ -1,10 +1,6 @@
 import { sumBy } from 'es-toolkit';
-import type { Garment } from '../stylist/garment.ts';
-import type { Scorer } from '../stylist/scorer.ts';
+import type { Errand } from './errand.ts';
 import { suitsMember, type Offer } from './offer.ts';
-
-/** What a member shops for: the pieces to finish, if any, and how looks are scored. */
-export type Errand = { scorer: Scorer; base: readonly Garment[] };
 
 type Rated<T> = { offer: T; points: number };
 
@@ -36,5 +32,7 @@ export const shortlist = <T extends Offer>({ scorer, base }: Errand, offers: rea
     .map((offer) => ({ offer, points: scorer.piece(offer) + sumBy(base, (worn) => scorer.pairsWith(worn)(offer)) }))
     .sort((a, b) => a.offer.cost - b.offer.cost || b.points - a.points);
   const varied = unbeaten(rated, ({ category, kind, colors }) => `${category} ${kind} ${colors[0]}`, 2);
-  return unbeaten(varied, ({ category, spot }) => (category === 'accessory' ? category : spot), rivals).map(({ offer }) => offer);
+  return unbeaten(varied, ({ category, spot }) => (category === 'accessory' ? category : spot), rivals).map(
+    ({ offer }) => offer,
+  );
 };

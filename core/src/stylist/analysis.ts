@@ -1,4 +1,4 @@
-import { clamp, groupBy, mapValues, maxBy, orderBy, range, sumBy, upperFirst } from 'es-toolkit';
+import { clamp, groupBy, intersection, mapValues, maxBy, memoize, orderBy, range, sumBy, upperFirst } from 'es-toolkit';
 import { categoryOf, type Subcategory } from '../vocabulary/subcategories.ts';
 import type { Category, ColorName } from '../vocabulary/terms.ts';
 import { garmentOf, type Garment } from './garment.ts';
@@ -69,6 +69,8 @@ const lookCounter = (rails: Rails, goes: Goes, size: number): ((garment: Garment
     ]),
   );
 
+  const shoesFor = memoize((dress: Garment) => matches(dress, 'shoes'));
+
   /** A coat, bag or accessory makes no look, so it counts those that it can be added to. */
   const addedTo = (garment: Garment): number => {
     const [bottoms, shoes] = [matches(garment, 'bottom'), matches(garment, 'shoes')];
@@ -77,7 +79,7 @@ const lookCounter = (rails: Rails, goes: Goes, size: number): ((garment: Garment
       const itsShoes = among(shoes, top);
       return sumBy(among(bottoms, top), (bottom) => among(itsShoes, bottom).length);
     });
-    const dresses = sumBy(matches(garment, 'dress'), (dress) => shoes.filter((pair) => goes(dress, pair)).length);
+    const dresses = sumBy(matches(garment, 'dress'), (dress) => intersection(shoes, shoesFor(dress)).length);
     return (separates * scaleOf('top') * scaleOf('bottom') + dresses * scaleOf('dress')) * scaleOf('shoes');
   };
 

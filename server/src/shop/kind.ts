@@ -1,11 +1,11 @@
 import { type ShopInput, shopInputSchema, shopOutputSchema } from '@pleat/core/api/shop';
 import { findSets } from '@pleat/core/shop/sets';
-import type { Errand } from '@pleat/core/shop/shortlist';
-import { idsOf } from '@pleat/core/stylist/garment';
+import { type Errand, errandFor } from '@pleat/core/shop/errand';
+import { type Garment, idsOf } from '@pleat/core/stylist/garment';
+import { categoriesLacking, nameLack } from '@pleat/core/stylist/missing';
 import { pairsOf } from '@pleat/core/stylist/pairMap';
 import { canBeWornTogether } from '@pleat/core/stylist/rules';
 import { listOf, mention, say } from '@pleat/core/stylist/say';
-import { createScorer } from '@pleat/core/stylist/scorer';
 import { type AiRequest, defineAiKind } from '../ai/kind.ts';
 import { inTurns } from '../ai/inTurns.ts';
 import type { Db } from '../db/database.ts';
@@ -32,7 +32,13 @@ const errandOf = async (db: Db, { ownerId, input }: AiRequest<ShopInput>): Promi
   const clash = pairsOf(base).find(([a, b]) => !canBeWornTogether(a, b));
   if (clash) throw invalid('basePieceIds', say('shop.clash', { a: mention(clash[0]), b: mention(clash[1]) }));
   await assertSoldIn(db, stylist.profile.currency);
-  return { scorer: createScorer(stylist, { occasion, conditions }), base };
+  return errandFor(stylist, { occasion, conditions }, base);
+};
+
+const noSet = (atHand: Garment[], currency: string): ApiError => {
+  const missing = categoriesLacking(atHand);
+  const message = say(missing.length > 0 ? 'shop.lacking' : 'shop.nothingToAdd', { currency, lack: nameLack(missing) });
+  return new ApiError(422, 'no_set', message);
 };
 
 export const shopKind = defineAiKind({
@@ -48,14 +54,9 @@ export const shopKind = defineAiKind({
     const errand = await errandOf(db, request);
     const { stylist } = errand.scorer;
     const { currency } = stylist.profile;
-    const { sets, cheapest } = await inTurns(findSets(errand, await offersFor(db, errand), input.budget), signal);
-    if (sets.length === 0 && cheapest === null) {
-      throw new ApiError(
-        422,
-        'no_set',
-        say(errand.base.length > 0 ? 'shop.nothingToAdd' : 'shop.nothingSuits', { currency }),
-      );
-    }
+    const onSale = await offersFor(db, errand);
+    const { sets, cheapest } = await inTurns(findSets(errand, onSale, input.budget), signal);
+    if (sets.length === 0 && cheapest === null) throw noSet([...errand.base, ...onSale], currency);
 
     const favorites = await favoritesAmong(db, ownerId, idsOf(sets.flatMap(({ offers }) => offers)));
     const cardOf = cardsFor(stylist);

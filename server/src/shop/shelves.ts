@@ -1,6 +1,7 @@
 import { type SQL, sql } from 'drizzle-orm';
+import type { Errand } from '@pleat/core/shop/errand';
 import { type ForSale, type Offer, offerOf, rangesFor } from '@pleat/core/shop/offer';
-import { type Errand, shortlist } from '@pleat/core/shop/shortlist';
+import { shortlist } from '@pleat/core/shop/shortlist';
 import type { StyleProfile } from '@pleat/core/stylist/wardrobe';
 import type { Category, ColorName } from '@pleat/core/vocabulary/terms';
 import { type Product, products } from '../catalog/tables.ts';

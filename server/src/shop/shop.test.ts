@@ -86,8 +86,8 @@ test('a request that cannot be met is refused with its cause, and is free', asyn
   expect((await ana.refusal({ basePieceIds })).message).toMatch(/jeans and the skirt can’t be worn together/);
   expect((await yuki.refusal({ basePieceIds })).message).toMatch(/not in your closet/);
   expect(await yuki.refusal({})).toMatchObject({ code: 'other_currency', currencies: ['USD'] });
-  await sell(tee);
-  expect((await ana.shop({})).error.code).toBe('no_set');
+  await sell(tee, jeans);
+  expect((await ana.shop({})).error).toMatchObject({ code: 'no_set', message: expect.stringMatching(/needs shoes/) });
   expect((await ana.get('/health')).body.capabilities.shop).toBe('ready');
   await sell();
   expect((await ana.refusal({})).code).toBe('no_catalog');

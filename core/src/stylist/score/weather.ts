@@ -73,7 +73,7 @@ export const rainFit = ({ openToe, category, spot, marks }: Garment): number => 
   return spot === 'outerwear' && points <= 0 ? points - 0.55 : points;
 };
 
-const dryFit = ({ kind, category, marks }: Garment): number => {
+export const dryFit = ({ kind, category, marks }: Garment): number => {
   if (kind === 'raincoat') return -0.7;
   return kind === 'rain boots' || (category === 'accessory' && marks.includes('waterproof')) ? -1.6 : 0;
 };
