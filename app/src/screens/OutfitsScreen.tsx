@@ -13,14 +13,16 @@ import TryOnButton from '../components/tryOn/TryOnButton.tsx';
 import { useOutfitDeletion } from '../hooks/useOutfitDeletion.ts';
 import { useOutfitsView } from '../hooks/useOutfitsView.ts';
 import { useSelection } from '../hooks/useSelection.ts';
+import { useTryOnEngine } from '../hooks/useTryOnEngine.ts';
 
 const OutfitsScreen = (): ReactElement => {
-  const { t } = useTranslation('outfits');
+  const { t } = useTranslation(['outfits', 'common']);
   const navigation = useNavigation();
   const view = useOutfitsView();
   const selection = useSelection(view.shown);
   const deleteOutfits = useOutfitDeletion();
-  const [first, second] = selection.chosen;
+  const count = selection.chosen.length;
+  const toTryOn = useTryOnEngine().state !== 'unavailable' && count === 1 && selection.chosen[0];
   const openCanvas = (): void => navigation.navigate('Canvas');
 
   return (
@@ -43,12 +45,12 @@ const OutfitsScreen = (): ReactElement => {
       {selection.active ? (
         <FloatingBar>
           <ButtonRow>
-            {' '}
-            {first && !second && <TryOnButton kind="primary" subject={{ outfitId: first.id }} />}
+            {toTryOn && <TryOnButton kind="primary" subject={{ outfitId: toTryOn.id }} />}
             <Button
               kind="danger"
               icon="trash-can-outline"
-              label={t('delete.selected', { count: selection.chosen.length })}
+              label={toTryOn ? t('common:delete') : t('delete.selected', { count })}
+              accessibilityLabel={t('delete.selected', { count })}
               onPress={() => deleteOutfits(selection.chosen, selection.clear)}
             />
           </ButtonRow>

@@ -100,7 +100,7 @@ const PiecePage = ({ piece }: Props): ReactElement => {
             onPress={() => navigation.navigate('AiOutfit', { pieceId: piece.id })}
           />
         )}
-        {piece.category !== 'accessory' && <TryOnButton subject={{ pieceIds: [piece.id] }} />}
+        <TryOnButton subject={{ pieceIds: [piece.id] }} />
         {!piece.archived && (
           <Button
             kind="secondary"

@@ -21,8 +21,8 @@ const ClothesSheet = ({ subject, onChange, onClose }: Props): ReactElement => {
   const choosePicture = async (): Promise<void> => {
     const [picture] = await pick({ source: 'gallery' });
     if (!picture) return;
-    onClose();
     onChange({ imageUrl: await keepPhoto(picture.uri) });
+    onClose();
   };
 
   if (browsing) {
