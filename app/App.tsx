@@ -14,10 +14,16 @@ import { i18n } from './src/locales/i18n.ts';
 import { watchConnection } from './src/services/api/connection.ts';
 import type { Device } from './src/services/device/Device.ts';
 import { createServices, ServicesContext } from './src/services/services.ts';
+import { confirm } from './src/stores/overlays.ts';
 import { colors } from './src/styles/colors.ts';
 
+const startsAfresh = async (): Promise<boolean> => {
+  const { keep, discard } = i18n.t('earlierWardrobe', { ns: 'sync', returnObjects: true });
+  return !(await confirm(keep)) && confirm({ ...discard, danger: true });
+};
+
 export const createApp = (device: Device): ComponentType => {
-  const services = createServices(device);
+  const services = createServices(device, startsAfresh);
   preventAutoHideAsync().catch(device.reportError);
   watchConnection(device.apiUrl);
   void services.session.getState().restore();

@@ -4,7 +4,7 @@ import { createSessionStore, type SessionStore } from '../stores/session.ts';
 import { createApiClient, type ApiClient } from './api/client.ts';
 import type { Device } from './device/Device.ts';
 import { withoutContent } from './sync/failures.ts';
-import { clearAccount } from './sync/holdAccount.ts';
+import { clearAccount, succeedAccount } from './sync/holdAccount.ts';
 
 export interface Services {
   device: Device;
@@ -12,7 +12,8 @@ export interface Services {
   api: ApiClient;
 }
 
-export const createServices = (device: Device): Services => {
+/** `startsAfresh` asks whether to discard a wardrobe whose account the server no longer has. */
+export const createServices = (device: Device, startsAfresh: () => Promise<boolean>): Services => {
   const session = createSessionStore(device);
   const api = createApiClient({
     baseUrl: device.apiUrl,
@@ -30,7 +31,12 @@ export const createServices = (device: Device): Services => {
     }
     // A member leaves the phone by signing out, suspended or not, or when another signs in over their expired session.
     const left = before.user?.id;
-    if (left && left !== user?.id && !unerased.includes(left)) clearAccount(services, left).catch(report);
+    if (!left || left === user?.id || unerased.includes(left)) return;
+    if (user?.email && user.email === before.user?.email) {
+      succeedAccount(services, { from: left, to: user.id }, startsAfresh).catch(report);
+    } else {
+      clearAccount(services, left).catch(report);
+    }
   });
   return services;
 };
