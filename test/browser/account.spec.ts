@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { button, givePieces } from './harness/closet.ts';
+import { button, givePieces, tile } from './harness/closet.ts';
 import { expect, test } from './harness/fixtures.ts';
 
 const storedImages = (page: Page) => page.evaluate(async () => (await (await caches.open('images')).keys()).length);
@@ -43,5 +43,5 @@ test('a member exports, deletes the account from both phones, and imports into a
   await chooseZip(page, zip);
   await expect(page.getByRole('group', { name: 'Pieces: 2' })).toBeVisible();
   await button(page, 'Open my closet').click();
-  await expect(page.getByRole('button', { name: /Camel coat/ })).toBeVisible();
+  await expect(tile(page, 'Camel coat')).toBeVisible();
 });

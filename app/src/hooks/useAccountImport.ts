@@ -52,8 +52,9 @@ export const useAccountImport = (): ImportFlow => {
         queries.setQueryData(queryKey, state);
       };
       await sendArchive(api, { file, from, signal: attempt.begin(), onProgress });
-      void latest.refetch();
     },
+    // The last part may have arrived although its reply did not.
+    onSettled: () => void latest.refetch(),
   });
 
   return {

@@ -67,7 +67,7 @@ const ImportScreen = (): ReactElement => {
               {sent !== undefined && !isUnderWay(stage) && (
                 <ImportProgress stage="uploading" figure={`${Math.round(sent * 100)}%`} progress={sent} onStop={stop} />
               )}
-              {idle && !!cause && (
+              {idle && !finished && !!cause && (
                 <Notice
                   inline
                   icon="alert-circle-outline"

@@ -27,6 +27,9 @@ const exportsPerHour: RateLimit = {
   message: 'You can export 30 times an hour.',
 };
 
+/** A download that nobody reads for this long is ended. */
+const stalledMs = 5 * 60_000;
+
 const config = { access: 'evenSuspended' } as const;
 
 export const accountRoutes = (app: App, context: Context): void => {
@@ -48,6 +51,7 @@ export const accountRoutes = (app: App, context: Context): void => {
     },
     async ({ member, query }, reply) => {
       await spend(context, exportsPerHour, member.id);
+      reply.raw.setTimeout(stalledMs);
       return reply
         .type('application/zip')
         .headers({

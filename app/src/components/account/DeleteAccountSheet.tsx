@@ -64,11 +64,11 @@ const DeleteAccountSheet = ({ onClose }: Props): ReactElement => {
       }
     >
       {!online && <Notice inline icon="cloud-off-outline" message={t('delete.offline')} />}
-      <TipsCard title={t('delete.final')} icon="close" lines={losses.map((loss) => t(`delete.losses.${loss}`))} />
       <AppText variant="detail" tone="secondary">
         {t('delete.keepCopy')}
       </AppText>
       <ExportPanel flow={exporting} kind="secondary" label={t('delete.exportFirst')} />
+      <TipsCard title={t('delete.final')} icon="close" lines={losses.map((loss) => t(`delete.losses.${loss}`))} />
     </Sheet>
   );
 };

@@ -14,15 +14,13 @@ const ImportResult = ({ added }: Props): ReactElement => {
   const { t } = useTranslation('account');
   const outcome = Object.keys(added).length > 0 ? 'done' : 'nothingNew';
   return (
-    <>
+    <View>
       <EmptyState icon="check" title={t(`import.${outcome}.title`)} message={t(`import.${outcome}.message`)} />
-      <View>
-        {kinds.map(
-          (kind) =>
-            !!added[kind] && <DetailRow key={kind} label={t(`kinds.${kind}`)} value={added[kind].toLocaleString()} />,
-        )}
-      </View>
-    </>
+      {kinds.map(
+        (kind) =>
+          !!added[kind] && <DetailRow key={kind} label={t(`kinds.${kind}`)} value={added[kind].toLocaleString()} />,
+      )}
+    </View>
   );
 };
 
