@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { mediaIdOf } from '@pleat/core/api/media';
 import { aiSessions } from '@pleat/server/ai/tables';
 import { users } from '@pleat/server/auth/tables';
 import { sendMessage } from '@pleat/server/messages/send';
 import { chatThreads, chatTurns } from '@pleat/server/stylistChat/tables';
+import { tryOns } from '@pleat/server/tryon/tables';
 import { directChat } from './chatMembers.ts';
 import { author } from './community.ts';
 import type { TestServer } from './testServer.ts';
@@ -31,7 +33,7 @@ const furnished = async (server: TestServer, name: string, role = 'member') => {
     const { status, body: reply } = await member.write(`${within}/${kind}/${ids[kind]}`, body);
     if (status !== 200) throw new Error(`${kind}: ${reply.message}`);
   }
-  return { ...member, ids, bodies, words, tripWords };
+  return { ...member, ids, bodies: { ...bodies, 'try-ons': { outfitId: null } }, words, tripWords };
 };
 
 const addStylistHistory = async ({ db }: TestServer, { ids, words, user }) => {
@@ -54,10 +56,15 @@ export const accessScene = async (server: TestServer) => {
   await addStylistHistory(server, owner);
   const tryOnPhotoUrl = await owner.uploadPhoto(undefined, 'tryon');
   await owner.saveProfile({ tryOnPhotoUrl });
+  const tryOnUrl = await owner.uploadPhoto(undefined, 'tryon');
+  const tryOn = { id: mediaIdOf(tryOnUrl), ownerId, photoId: mediaIdOf(tryOnPhotoUrl), source: 'outfit' };
   const ownCover = await owner.uploadPhoto();
   const look = await owner.publish({ name: 'Public look', tags: [owner.words], coverUrl: ownCover }, [
     { id: closetIds.pieces },
   ]);
+  await server.db
+    .insert(tryOns)
+    .values({ ...tryOn, input: {}, quality: 'preview', leftOut: [], savedToOutfitId: look.id });
 
   const say = async (conversationId: string, text: string, more = {}) => {
     const imageUrl = await owner.uploadPhoto();
@@ -104,7 +111,7 @@ export const accessScene = async (server: TestServer) => {
     'the closet': {
       seenBy: ['owner'],
       marks: [owner.words, owner.user.email, ...Object.values(closetIds)],
-      images: [owner.shirt.imageUrl, ownCover, tryOnPhotoUrl],
+      images: [owner.shirt.imageUrl, ownCover, tryOnPhotoUrl, tryOnUrl],
     },
     'a trip': {
       seenBy: ['companion', 'owner'],
@@ -134,6 +141,7 @@ export const accessScene = async (server: TestServer) => {
   const ids = {
     ...owner.ids,
     media: owner.shirt.imageUrl.split('/').at(-1),
+    'try-ons': tryOn.id,
     explore: look.id,
     'saved-looks': look.id,
     members: ownerId,

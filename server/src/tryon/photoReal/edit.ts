@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { Category } from '@pleat/core/vocabulary/terms';
 import type { Garment } from '../preview/preview.ts';
@@ -14,6 +15,9 @@ const photoPixels = 2 ** 20;
 const block = 16;
 const sheetSide = 1024;
 
+// Each image holds one of Node's four I/O threads, and a sheet can have dozens.
+const oneAtATime = pLimit(1);
+
 const personImage = async (photo: Buffer): Promise<Buffer> => {
   const { width, height } = await sharp(photo).metadata();
   const scale = Math.sqrt(photoPixels / (width * height));
@@ -25,7 +29,7 @@ const personImage = async (photo: Buffer): Promise<Buffer> => {
 const sheetOf = async (garments: Garment[]): Promise<Buffer> => {
   const columns = Math.ceil(Math.sqrt(garments.length));
   const side = Math.floor(sheetSide / columns);
-  const tiles = garments.map(async ({ image }, index) => ({
+  const tiles = await oneAtATime.map(garments, async ({ image }, index) => ({
     input: await sharp(image)
       .resize(side, side, { fit: 'contain', background: 'white' })
       .png({ compressionLevel: 0 })
@@ -34,7 +38,7 @@ const sheetOf = async (garments: Garment[]): Promise<Buffer> => {
     top: Math.floor(index / columns) * side,
   }));
   return sharp({ create: { width: sheetSide, height: sheetSide, channels: 3, background: 'white' } })
-    .composite(await Promise.all(tiles))
+    .composite(tiles)
     .jpeg({ quality: 92 })
     .toBuffer();
 };
@@ -58,5 +62,7 @@ export const dressingEdit = async (photo: Buffer, garments: Garment[]): Promise<
   const sorted = sortBy(garments, [({ category }) => prominence.indexOf(category)]);
   const alone = sorted.slice(0, references - 1).map((garment) => [garment]);
   const sheets = [...alone, sorted.slice(references - 1)].filter((sheet) => sheet.length > 0);
-  return { prompt: promptFor(sheets), images: await Promise.all([personImage(photo), ...sheets.map(sheetOf)]) };
+  const images = [await personImage(photo)];
+  for (const sheet of sheets) images.push(await sheetOf(sheet));
+  return { prompt: promptFor(sheets), images };
 };
