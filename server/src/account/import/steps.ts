@@ -17,8 +17,11 @@ import { openZip } from './zip.ts';
 type Step = (context: Context, row: ImportRow, archive: Archive) => Promise<unknown>;
 type WantedPhoto = typeof importPhotos.$inferSelect;
 
-/** A job gives up its worker after this long, so that notifications and a shutdown don't wait for a whole import. */
-const turnMs = 5000;
+/**
+ * A job gives up its worker after a turn, so that notifications don't wait for a whole import. Each turn reads the zip's
+ * directory anew, so a large zip gets longer ones.
+ */
+const turnMs = (openingMs: number): number => Math.max(5000, 20 * openingMs);
 const photosAtOnce = 4;
 
 /** Commits `work` and the change that it returns, unless the import was cancelled or moved on meanwhile. */
@@ -108,6 +111,7 @@ const steps = { checking: rehearse, photos: storeBatch, saving: save };
 export const advanceImport = async (context: Context, id: string): Promise<void> => {
   const { db, mediaStore, stopping } = context;
   let archive: Archive | undefined;
+  const startedAt = Date.now();
   let until = Infinity;
 
   while (Date.now() < until && !stopping.aborted) {
@@ -115,7 +119,7 @@ export const advanceImport = async (context: Context, id: string): Promise<void>
     if (!row || !isUnderWay(row.stage)) return;
     try {
       archive ??= await openArchive(await openZip(partReader(mediaStore, id), row.bytes));
-      until = Math.min(until, Date.now() + turnMs);
+      until = Math.min(until, Date.now() + turnMs(Date.now() - startedAt));
       await steps[row.stage](context, row, archive);
     } catch (error) {
       // Anything but a refusal is the server's trouble, and the queue tries again.
