@@ -120,7 +120,7 @@ describe('an import', () => {
     const { version } = await heir.read('/sync?since=0');
     expect(await importing(heir).run(zip)).toMatchObject({
       stage: 'done',
-      added: { pieces: 4, 'try-ons': 1, blocks: 1 },
+      added: { pieces: 4, 'try-ons': manifest.records['try-ons'].count, blocks: 1 },
     });
 
     const again = await exportOf(heir);
