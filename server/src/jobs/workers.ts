@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { mapValues } from 'es-toolkit';
 import { type CronItem, parseCronItems, type Task } from 'graphile-worker';
 import { aiJobName } from '../ai/accept.ts';
@@ -59,6 +60,8 @@ export const startWorkers = async (context: Context): Promise<Workers> => {
       await Promise.all(runners.map((runner) => runner.stop()));
       stopped.abort();
       await beating;
+      // A runner stops without waiting to mark its last job as done, and a pool that is ending serves nobody who waits.
+      while (pgPool.waitingCount > 0) await sleep(10);
       await pgPool.end();
     },
   };
