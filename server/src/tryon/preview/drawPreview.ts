@@ -34,7 +34,7 @@ export const drawPreview = async ({ photo: file, body, garments }: PreviewReques
   // A full skirt or a bag can reach beyond the person's own frame.
   const stage = padded(frame, 0.05, photo);
   const studio = openStudio(photo, stage, body);
-  dress(studio, { body, map, wearer }, outfit);
+  dress(studio, { map, wearer, skinTone: body.skinTone }, outfit);
 
   const { left, top, width, height } = regionOf(stage, photo);
   const painted = { input: Buffer.from(studio.canvas.data), raw: { width, height, channels: 3 as const }, left, top };

@@ -7,6 +7,7 @@ import {
   areaOf,
   blurred,
   boxOf,
+  centreOf,
   grown,
   innerPoints,
   islandsOf,
@@ -19,7 +20,7 @@ import {
   within,
 } from '../../../lens/pixels/mask.ts';
 import { matted } from '../../../lens/pixels/matte.ts';
-import { resized } from '../../../lens/pixels/raster.ts';
+import { resized, type Size } from '../../../lens/pixels/raster.ts';
 import { type Part, type PartMap, parts, type Rgb } from '../body.ts';
 import { distance } from '../geometry/point.ts';
 import { type Rows, rowsOf } from '../geometry/rows.ts';
@@ -46,6 +47,13 @@ const outlined = async ({ outliner }: View, rough: Mask): Promise<Mask> => {
   return (await Promise.all(outlines)).reduce(union, nothing);
 };
 
+/** Where proportions put the head, for when the networks name only the hair or only the face. */
+const skullOf = ({ face, stature }: Build, { width, height }: Size, figure: Mask): Mask =>
+  maskOf(figure, (cell) => {
+    const [x, y] = centreOf(figure, cell);
+    return has(figure, cell) && distance([x * width, y * height], [face[0], face[1] - 0.015 * stature]) < 0.066 * stature;
+  });
+
 export type Reading = { map: PartMap; build: Build; skinTone: Rgb };
 
 /** What each pixel of the person's view shows. Someone with no head in view gives nothing. */
@@ -68,12 +76,12 @@ export const readParts = async (
     bottom: await outlined(view, rough('bottom')),
   };
   const figure = await matted(view.picture, Object.values(coarse).reduce(widest, shape.mask));
-  const head = await matted(view.picture, coarse.head);
   const fine = (mask: Mask): Mask => resampled(blurred(mask, 1), figure);
   const [shoes, bag, bottom] = [fine(coarse.shoes), fine(coarse.bag), fine(coarse.bottom)];
   const [dress, tops] = [fine(rough('dress')), fine(grown(rough('top', 'outerwear', 'scarf'), 3))];
 
-  const build = buildOf(rowsOfMask(figure), rowsOfMask(head), rowsOfMask(shoes));
+  const build = buildOf(rowsOfMask(figure), rowsOfMask(fine(coarse.head)), rowsOfMask(shoes), areaOf(rough('outerwear')) > 0);
+  const head = await matted(view.picture, widest(coarse.head, await outlined(view, skullOf(build, figure, shape.mask))));
   const picture = await resized(view.picture, figure);
   const rowOf = (pixel: number): number => Math.floor(pixel / figure.width);
   const fromFace = (pixel: number): number =>

@@ -1,4 +1,4 @@
-import { median, sortBy } from 'es-toolkit';
+import { meanBy, median, sortBy } from 'es-toolkit';
 import { blurred, hardened, islandsOf, type Mask, maskOf, maskOfCells } from '../../../lens/pixels/mask.ts';
 import type { Raster } from '../../../lens/pixels/raster.ts';
 import type { Rgb } from '../body.ts';
@@ -63,8 +63,15 @@ export const findSkin = (picture: Raster, skinTone: Rgb, { figure, clothes, limb
     const tint = tintOf(colorAt(picture, pixel));
     const asCloth = Math.log(1 + (300 * (counts.get(binOf(tint)) ?? 0)) / total);
     const limb = limbs.data[pixel] ?? 0;
-    return unlikeness(tint, tone) + mix(3, 1.5, limb) * asCloth < mix(4, 8, limb);
+    return unlikeness(tint, tone) + mix(3, 1.5, limb) * asCloth < mix(4, 9 - 2 * (clothes.data[pixel] ?? 0), limb);
   });
+  const solid = blurred(likely, 3);
   const patches = islandsOf(hardened(blurred(likely, 2), 0.45));
-  return maskOfCells(figure, patches.filter(({ length }) => length > figure.data.length / 1500).flat());
+  const isBelievable = (pixels: number[]): boolean => {
+    if (pixels.length < figure.data.length / 1500) return false;
+    if (meanBy(pixels, (pixel) => limbs.data[pixel] ?? 0) > 0.25) return true;
+    // Where no limb was seen, it must be as solid as a hand or a neckline, unlike a belt or a print.
+    return meanBy(pixels, (pixel) => solid.data[pixel] ?? 0) > 0.72;
+  };
+  return maskOfCells(figure, patches.filter(isBelievable).flat());
 };

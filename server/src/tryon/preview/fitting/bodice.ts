@@ -93,7 +93,7 @@ export const bodiceOf = (cloth: Cloth): Bodice => {
   const sidesRead = bothSides((side, at) => {
     const [reach, parting] = [reaches[at], isSleeveless ? undefined : partings[at]];
     const out = (by: number, y: number): Point => [centreAt(y) + side * by, y];
-    const slope = topAt(out(0.6 * Math.min(half, reach(parting ?? top + half)), top)[0])[1];
+    const slope = topAt(out(0.8 * Math.min(half, reach(parting ?? top + half)), top + half)[0])[1];
     const depth = Math.min(parting ?? Infinity, slope + (parting ? reach(parting) : 0.85 * half), top + 0.6 * height);
     const width = isSleeveless
       ? reach(depth)
@@ -101,14 +101,14 @@ export const bodiceOf = (cloth: Cloth): Bodice => {
         ? reach(parting)
         : bodyShare * reach(depth);
     const strap = Math.min(...steps(slope + 0.4 * (depth - slope), depth, 6).map(reach));
-    const tip = topAt(out(isSleeveless ? 0.95 * strap : 0.94 * width, top)[0]);
+    const tip = topAt(out(isSleeveless ? 0.95 * strap : 0.94 * width, depth)[0]);
     const shoulder: Point = [tip[0], Math.min(tip[1], mix(slope, depth, 0.5))];
     const neck = topAt(mix(centreAt(top), shoulder[0], 0.58));
 
     // Below the armpit the seam stays hidden until the sleeve parts from the body, or ends.
     const cuff = isSleeveless ? depth : (parting ?? Math.min(bottom, shoulder[1] + 2.6 * reach(depth)));
     const below = steps(cuff, bottom - 0.06 * height, 16).filter((y) => y >= cuff);
-    const widest = (y: number): number => Math.max(reach(y), reach(Math.max(cuff, y - 0.03 * height)), 0.6 * width);
+    const widest = (y: number): number => clamp(Math.max(reach(y), reach(clamp(y, cuff, Math.max(cuff, bottom - 0.14 * height)))), 0.6 * width, reach(cuff) + 0.6 * (y - cuff));
     const hidden = parting ? [] : steps(depth, cuff - 0.06 * height, 6).filter((y) => y > depth);
     const seam = [
       shoulder,
@@ -118,7 +118,7 @@ export const bodiceOf = (cloth: Cloth): Bodice => {
     ];
     const seamAt = curve(...seam.map(([x, y]): Point => [y, x]));
     const bare: Half = {
-      neck: [neck[0], clamp(neck[1], top, shoulder[1])],
+      neck: [neck[0], clamp(neck[1], shoulder[1] - 0.25 * width, shoulder[1])],
       shoulder,
       armpit: out(width, depth),
       seamAt,

@@ -16,6 +16,9 @@ export type Cloth = {
   sides: Run;
 };
 
+/** A tube of cloth around a limb looks this much narrower than it does laid flat. */
+export const roundness = 2 / Math.PI;
+
 /** About the size at which a garment is drawn. From a much larger one, fine stripes would shimmer. */
 const sideFor = (category: Category, stature: number): number =>
   Math.round(Math.max(160, stature * (['shoes', 'bag', 'accessory'].includes(category) ? 0.22 : 0.62)));

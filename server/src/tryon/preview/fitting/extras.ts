@@ -1,24 +1,25 @@
 import type { Subcategory } from '@pleat/core/vocabulary/subcategories';
 import { maxBy } from 'es-toolkit';
 import { level, pointAt } from '../geometry/band.ts';
-import { mix, type Point } from '../geometry/point.ts';
+import type { Point } from '../geometry/point.ts';
 import { around, midOf, spanOf } from '../geometry/rows.ts';
 import type { Panel } from '../painting/warp.ts';
 import { heightOf, type Landmark } from '../pose/build.ts';
 import { type Cloth, isOneOf } from './cloth.ts';
+import { throatOf } from './neckline.ts';
 import { hullAt, type Wearer } from './wearer.ts';
 
 /** Sizes are in statures. The thing keeps its shape unless that would make it taller than `height`. */
-type Place = { at: Landmark | 'hand' | 'wrist'; width: number; height: number; hangs: number; drop?: number };
+type Place = { at: Landmark | 'crown' | 'hand' | 'wrist'; width: number; height: number; hangs: number; drop?: number };
 
-const onHead = { at: 'eyes', hangs: 0, drop: -0.008 } as const;
+const onHead = { at: 'crown', hangs: 0, drop: 0.062 } as const;
 
 /** `hangs` is the share of the thing that lies below its place. What is not listed is too small to show, or a pair. */
 const places: Partial<Record<Subcategory, Place>> = {
   hat: { ...onHead, width: 0.17, height: 0.09 },
   'sun hat': { ...onHead, width: 0.22, height: 0.1 },
-  cap: { ...onHead, width: 0.112, height: 0.08 },
-  beanie: { ...onHead, width: 0.122, height: 0.09 },
+  cap: { ...onHead, width: 0.12, height: 0.08 },
+  beanie: { ...onHead, width: 0.135, height: 0.09 },
   sunglasses: { at: 'eyes', width: 0.085, height: 0.032, hangs: 0.5 },
   scarf: { at: 'neck', width: 0.15, height: 0.26, hangs: 1, drop: -0.015 },
   necklace: { at: 'neck', width: 0.075, height: 0.1, hangs: 1 },
@@ -35,10 +36,11 @@ const places: Partial<Record<Subcategory, Place>> = {
 };
 
 /** What is worn on the head is drawn over it. Everything else goes under the hair and the hands. */
-export const isOnHead = ({ kind }: Cloth): boolean => kind !== null && places[kind]?.at === 'eyes';
+export const isOnHead = ({ kind }: Cloth): boolean => kind !== null && ['crown', 'eyes'].includes(places[kind]?.at ?? '');
 
 const anchorOf = (wearer: Wearer, at: Place['at']): Point => {
   const { arms, face, shoulders } = wearer;
+  if (at === 'crown') return wearer.crown;
   if (at === 'wrist') return pointAt((arms.findLast(({ hand }) => hand) ?? arms[1]).bare, 1);
   if (at === 'hand')
     return (
@@ -49,7 +51,7 @@ const anchorOf = (wearer: Wearer, at: Place['at']): Point => {
     );
   const y = heightOf(wearer, at);
   if (at === 'waist') return [midOf(hullAt(wearer, y)), y];
-  return [at === 'eyes' ? face[0] : mix(face[0], shoulders[0], 0.6), y];
+  return [at === 'eyes' ? face[0] : throatOf(wearer), y];
 };
 
 /** Bags and accessories are placed, not bent. */

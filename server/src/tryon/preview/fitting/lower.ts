@@ -4,7 +4,7 @@ import { bothSides, mix, type Pair, steps } from '../geometry/point.ts';
 import { around, extentOf, midOf, type Run, runsAt, spanOf } from '../geometry/rows.ts';
 import type { Panel } from '../painting/warp.ts';
 import { heightOf, typicalExtent } from '../pose/build.ts';
-import { type Cloth, isOneOf } from './cloth.ts';
+import { type Cloth, isOneOf, roundness } from './cloth.ts';
 import { hemOf } from './lengths.ts';
 import { hullAt, letOut, type Wearer } from './wearer.ts';
 
@@ -56,7 +56,7 @@ const fitSkirt = (cloth: Cloth, wearer: Wearer, { waistband, scale, across }: Ha
   ];
 };
 
-const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale, across }: Hang): Panel[] => {
+const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale }: Hang): Panel[] => {
   const { top, bottom } = cloth;
   const { stature } = wearer;
   const crotch = heightOf(wearer, 'crotch');
@@ -69,7 +69,7 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale, across }:
   return bothSides((side, at): Panel => {
     const halfOf = (run: Run): Run => (side < 0 ? [run[0], midOf(run)] : [midOf(run), run[1]]);
     const { clothed, foot } = wearer.legs[at];
-    const hem = isLong ? (foot[0]?.[0][1] ?? 0) + 0.012 * stature : hemOf(cloth, wearer, inProportion);
+    const hem = isLong ? (foot[0]?.[0][1] ?? 0) + 0.012 * stature : hemOf(cloth, wearer, Math.max(inProportion, crotch + 0.07 * stature));
     const seat = steps(0, 0.85, 7).map((share) => {
       const [from, y] = [mix(top - 1, fork, share), mix(waistband, crotch, share)];
       const hull = hullAt(wearer, y);
@@ -82,7 +82,7 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale, across }:
       const isPastGap = lastApart !== undefined && from > lastApart && lastApart > mix(top, bottom, 0.8);
       const source = legsAt(cloth, isPastGap ? lastApart : from)?.[at] ?? halfOf(edgesOf(cloth, from));
       const own = edgesAt(clothed, y);
-      const width = Math.max(spanOf(own), spanOf(source) * across * Math.min(1, 0.8 + share));
+      const width = Math.max(spanOf(own), (roundness * spanOf(source) * (hem - waistband)) / (bottom - top));
       return { from: level(from, source), to: level(y, around(midOf(own), width / 2 + ease * stature)) };
     });
     const rows = [...seat, ...leg];
@@ -92,7 +92,7 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale, across }:
         rows.map(({ to }) => to),
         2,
       ),
-      arc: side < 0 ? [0, 0.85] : [0.15, 1],
+      cuts: [side > 0, side < 0], arc: side < 0 ? [0, 0.85] : [0.15, 1],
     };
   });
 };

@@ -1,21 +1,38 @@
+import { traitsOf } from '@pleat/core/vocabulary/subcategories';
 import { clamp, meanBy } from 'es-toolkit';
-import { type Band, lengthOf, level, type Rung, section, smoothed, strip, widened } from '../geometry/band.ts';
+import { type Band, lengthOf, level, type Rung, rungAt, section, smoothed, strip, widened, widthOf } from '../geometry/band.ts';
 import { between, bothSides, curve, mix, type Pair, type Point, steps } from '../geometry/point.ts';
-import { midOf, type Run, spanOf } from '../geometry/rows.ts';
+import { around, midOf, type Run, spanOf } from '../geometry/rows.ts';
 import type { Panel } from '../painting/warp.ts';
 import { heightOf } from '../pose/build.ts';
 import { bodiceOf } from './bodice.ts';
-import type { Cloth } from './cloth.ts';
+import { type Cloth, roundness } from './cloth.ts';
 import { hemOf } from './lengths.ts';
+import { besideNeck, onShoulders, throatOf, type Trim } from './neckline.ts';
 import { hullAt, letOut, type Wearer } from './wearer.ts';
 
-/** `hasCollar` says that cloth stands up around the neck, as on a roll neck. */
-export type UpperFit = { body: Panel; sleeves: Pair<Panel | undefined>; hasCollar: boolean };
+export type UpperFit = { body: Panel; sleeves: Pair<Panel | undefined>; trim: Trim };
 
 /** The chest's width laid flat, in widths across the wearer's arms, and the room at each side, in statures. */
 const cutOf = ({ category }: Cloth): { flatChest: number; ease: number } => {
   if (category === 'outerwear') return { flatChest: 1.12, ease: 0.008 };
-  return { flatChest: category === 'dress' ? 0.92 : 1.04, ease: 0.004 };
+  return { flatChest: category === 'dress' ? 0.88 : 1.04, ease: 0.004 };
+};
+
+/** The share of the arm that the sleeves cover. One that nearly reaches the wrist was only bunched or foreshortened. */
+const reachOf = (cloth: Cloth, length: number): number => {
+  const isLikelyLong = traitsOf({ ...cloth, subcategory: cloth.kind }).layer !== 'base';
+  const reach = length / 0.345;
+  return reach > (isLikelyLong ? 0.45 : 0.72) ? 1 : Math.max(0.25, reach);
+};
+
+const fitSleeve = (sleeve: Band, arm: Band, scale: number, stature: number): Panel => {
+  const from = strip(section(sleeve, 0.03, 0.96, 24), 0.05, 0.95);
+  const to = section(arm, 0, 1, 24).flatMap((rung, index) => {
+    const spare = roundness * scale * widthOf(rungAt(from, index / 23)) - widthOf(rung);
+    return widened([rung], clamp(spare / 2, 0.002 * stature, 0.008 * stature));
+  });
+  return { from, to, cuts: [true, true], arc: [0, 0.9] };
 };
 
 /** Hangs a top, a dress or a coat from the shoulders, and brings its sleeves down along the arms. */
@@ -24,16 +41,18 @@ export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
   const { stature, shoulders, breadth } = wearer;
   const cut = cutOf(cloth);
   const ease = cut.ease * stature;
-  const scale = (cut.flatChest * (breadth + 0.128 * stature)) / chest;
+  const byChest = (cut.flatChest * (breadth + 0.128 * stature)) / chest;
 
   const heightIn = (mark: 'neck' | 'shoulder' | 'armpit'): number => meanBy(halves, (half) => half[mark][1]);
-  const [neck, armpit] = [heightOf(wearer, 'neck') - ease, heightOf(wearer, 'armpit')];
+  const [neck, armpit] = [heightOf(wearer, 'neck') + 0.008 * stature - ease, heightOf(wearer, 'armpit')];
+  const length = Math.max(1, cloth.bottom - heightIn('neck'));
+  const hem = hemOf(cloth, wearer, neck + length * byChest);
+  const scale = Math.max(byChest, (hem - neck) / length);
   const collar = (heightIn('neck') - cloth.top) * scale;
-  const hem = hemOf(cloth, wearer, neck + (cloth.bottom - heightIn('neck')) * scale);
 
   const seams = (y: number): Run => bothSides((_, at) => halves[at].seamAt(y));
   const tips = bothSides(
-    (side, at) => shoulders[0] + side * (halves[at].sleeve ? 0.84 * breadth + ease : 0.7 * breadth),
+    (side, at) => shoulders[0] + side * (halves[at].sleeve ? 0.78 * breadth + ease : 0.7 * breadth),
   );
   const bust = spanOf(hullAt(wearer, armpit)) / 2 + ease;
   const hips = midOf(hullAt(wearer, heightOf(wearer, 'hip')));
@@ -59,9 +78,9 @@ export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
       ...smoothed(rows.map(({ from }) => from)),
     ],
     to: [
-      level(neck - Math.min(collar, 0.04 * stature) - 1, tips),
-      level(neck, tips),
-      level(shoulders[1] - ease, tips),
+      level(neck - Math.min(collar, 0.03 * stature) - 1, around(throatOf(wearer), spanOf(tips) / 2)),
+      level(neck, around(throatOf(wearer), spanOf(tips) / 2)),
+      level(shoulders[1] + 0.006 * stature - ease, tips),
       ...smoothed(
         rows.map(({ to }) => to),
         6,
@@ -69,13 +88,14 @@ export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
     ],
   };
 
-  const sleeves = bothSides((_, at) => {
-    const [from, { clothed }] = [halves[at].sleeve, wearer.arms[at]];
-    if (!from) return undefined;
-    const reach = (lengthOf(from) * scale) / (0.34 * stature);
-    return { from, to: widened(section(clothed, 0, reach > 0.78 ? 1 : Math.max(0.25, reach)), ease / 2) };
-  });
-  return { body, sleeves, hasCollar: cloth.category === 'top' && collar > 0.045 * stature };
+  const reach = reachOf(cloth, (Math.max(...halves.map(({ sleeve = [] }) => lengthOf(sleeve))) * scale) / stature);
+  const [sloped, open] = [onShoulders(wearer, ease), besideNeck(wearer)];
+  const isRollNeck = cloth.kind === 'turtleneck' || (cloth.kind === 'sweater' && collar > 0.04 * stature);
+  return {
+    body: { ...body, arc: [0.04, 0.96], cuts: bothSides((_, at) => Boolean(halves[at].sleeve)) },
+    sleeves: bothSides((_, at) => halves[at].sleeve && fitSleeve(halves[at].sleeve, section(wearer.arms[at].clothed, 0, reach), scale, stature)),
+    trim: isRollNeck ? sloped : (point) => Math.min(sloped(point), open(point)),
+  };
 };
 
 /** The two fronts of a coat, parted to show what is under it. */
@@ -88,14 +108,4 @@ export const opened = ({ from, to }: Panel): Panel[] => {
     ]);
     return { from: strip(from, at, 0.5), to: front, arc: [0, 0.5], cuts: [false, true] };
   });
-};
-
-/** How much of each point a garment keeps. Laid flat it shows the back of its collar, which the neck would hide. */
-export const besideNeck = (wearer: Wearer): ((point: Point) => number) => {
-  const { stature, face, shoulders } = wearer;
-  const [x, y] = [mix(face[0], shoulders[0], 0.6), heightOf(wearer, 'neck') - 0.008 * stature];
-  return (point) => {
-    const [aside, below] = [(point[0] - x) / (0.031 * stature), Math.max(0, point[1] - y) / (0.036 * stature)];
-    return clamp((Math.sqrt(aside * aside + below * below) - 1) * 0.03 * stature + 0.5, 0, 1);
-  };
 };

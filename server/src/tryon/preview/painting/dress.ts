@@ -1,53 +1,61 @@
-import { compact, partition } from 'es-toolkit';
-import { within } from '../../../lens/pixels/mask.ts';
+import { clamp, partition } from 'es-toolkit';
+import { union, within } from '../../../lens/pixels/mask.ts';
 import { partMask } from '../body.ts';
 import { isOneOf } from '../fitting/cloth.ts';
 import { isOnHead } from '../fitting/extras.ts';
-import type { Fitted, Outfit } from '../fitting/outfit.ts';
-import { besideNeck, opened } from '../fitting/upper.ts';
-import { section, widened } from '../geometry/band.ts';
+import type { Trim } from '../fitting/neckline.ts';
+import type { Fitted, FittedUpper, Outfit } from '../fitting/outfit.ts';
+import { belowInstep } from '../fitting/shoes.ts';
+import { opened } from '../fitting/upper.ts';
+import { lengthOf, pointAt, section, widened } from '../geometry/band.ts';
+import { distance } from '../geometry/point.ts';
 import { handOf } from '../pose/extremities.ts';
 import { maskOfBands, type Studio } from './studio.ts';
 import { type Sitter, undress } from './undress.ts';
 
+/** A sleeve shows only if it is longer than every one over it. */
+const shownSleeves = (uppers: FittedUpper[], at: number): Fitted[] => {
+  const reaches = uppers.map(({ sleeves }) => Math.round(lengthOf(sleeves[at]?.to ?? [])));
+  return uppers.flatMap(({ cloth, sleeves: { [at]: sleeve } }, depth) =>
+    sleeve && (reaches[depth] ?? 0) > Math.max(...reaches.slice(depth + 1)) ? [{ cloth, panels: [sleeve] }] : [],
+  );
+};
+
 /** Paints the outfit from the back to the front. */
 export const dress = (studio: Studio, sitter: Sitter, outfit: Outfit): void => {
-  const { body, map, wearer } = sitter;
+  const { map, wearer } = sitter;
+  const { arms, stature } = wearer;
   const { uppers } = outfit;
-  const put = (pieces: Fitted[]): void => pieces.forEach(({ cloth, panels }) => studio.drape(cloth.texture, panels));
-  const putSleeves = (sides: (0 | 1)[]): void => {
-    for (const at of sides)
-      for (const { cloth, sleeves } of uppers) studio.drape(cloth.texture, compact([sleeves[at]]));
+  const put = (pieces: Fitted[], trim?: Trim): void => {
+    for (const { cloth, panels } of pieces) studio.drape(cloth.texture, panels, trim);
   };
-  const [inFront, behind] = partition([0, 1] as const, (at) => wearer.arms[at].hand !== null);
   const [onHead, carried] = partition(outfit.extras, ({ cloth }) => isOnHead(cloth));
-  const forearms = inFront.map((at) => section(wearer.arms[at].bare, 0.5, 1));
-  const hands = inFront.map((at) => handOf(wearer.arms[at], wearer.stature));
+  const { kept, armTone } = undress(studio, sitter, outfit);
 
-  const kept = undress(studio, sitter, outfit);
-  if (uppers.length)
-    studio.paint(
-      body.skinTone,
-      wearer.arms.map(({ bare }) => bare),
-    );
-  putSleeves(behind);
-  put(outfit.shoes);
+  arms.forEach(({ bare }, at) => {
+    if (uppers.length > 0) studio.paint(armTone, [bare]);
+    put(shownSleeves(uppers, at));
+  });
+  for (const pair of outfit.shoes) put([pair], belowInstep(pair.cloth, wearer));
   put(outfit.bottoms);
   if (uppers.length === 0) studio.restore(within(kept, partMask(map, 'upper')));
-
-  uppers.forEach(({ cloth, body: panel, hasCollar }, depth) => {
+  uppers.forEach(({ cloth, body, trim }, depth) => {
     const isOpen = depth > 0 && (cloth.category === 'outerwear' || isOneOf(cloth, 'cardigan'));
-    studio.drape(cloth.texture, isOpen ? opened(panel) : [panel], hasCollar ? undefined : besideNeck(wearer));
+    put([{ cloth, panels: isOpen ? opened(body) : [body] }], trim);
   });
 
-  if (uppers.length) studio.paint(body.skinTone, forearms);
-  const arms = maskOfBands(
-    body.map,
-    [...forearms, ...hands].map((band) => widened(band, 0.014 * wearer.stature)),
-  );
-  studio.restore(within(arms, partMask(map, 'skin')));
-  putSleeves(inFront);
+  // An arm whose hand shows comes out from behind the trunk somewhere above the elbow.
+  const skin = partMask(map, 'skin');
+  arms.forEach((arm, at) => {
+    if (!arm.hand) return;
+    const shoulder = pointAt(arm.bare, 0);
+    const emerging: Trim = (point) => clamp((distance(point, shoulder) / stature - 0.07) / 0.05, 0, 1);
+    if (uppers.length > 0) studio.paint(armTone, [section(arm.bare, 0.3, 1)], (point) => emerging(point) ** 8);
+    const forearm = within(kept, maskOfBands(map, [widened(section(arm.bare, 0.4, 1), 0.008 * stature)]));
+    studio.restore(within(skin, union(forearm, maskOfBands(map, [widened(handOf(arm, stature), 0.016 * stature)]))));
+    put(shownSleeves(uppers, at), emerging);
+  });
   put(carried);
-  studio.restore(partMask(map, 'head'));
+  studio.restore(within(kept, partMask(map, 'head')));
   put(onHead);
 };

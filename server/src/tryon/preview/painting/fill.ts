@@ -1,5 +1,6 @@
 import type { Mask } from '../../../lens/pixels/mask.ts';
 import type { Raster, Size } from '../../../lens/pixels/raster.ts';
+import { mix } from '../geometry/point.ts';
 
 /** Red, green and blue, each multiplied by a fourth number that says how well they are known. */
 type Level = Size & { data: Float32Array };
@@ -66,10 +67,13 @@ export const sceneryBehind = (picture: Raster, known: Mask): Raster => {
       if ((known.data[y * width + x] ?? 0) < 0.99) continue;
       for (let hidden = last + 1; last >= 0 && hidden < x; hidden++) {
         const share = (hidden - last) / (x - last);
+        // Away from the ends it follows the row above, or every speck would draw a streak.
+        const depth = Math.min(hidden - last, x - hidden);
         for (let channel = 0, row = y * width * 3; channel < 3; channel++) {
           const [left, right] = [data[row + last * 3 + channel] ?? 0, data[row + x * 3 + channel] ?? 0];
           const at = row + hidden * 3 + channel;
-          data[at] = 0.65 * (data[at] ?? 0) + 0.35 * (left + (right - left) * share);
+          const guess = mix(data[at] ?? 0, mix(left, right, share), 0.4);
+          data[at] = Math.round(mix(guess, data[at - width * 3] ?? guess, Math.min(0.8, depth / 12)));
         }
       }
       last = x;

@@ -58,7 +58,7 @@ const searchJoints = (build: Build, side: Side, evidence: Evidence): Joints => {
   const { depthAt, isSkin, beside } = evidence;
   const { stature, shoulders, breadth } = build;
   const radius = radiusOf(build);
-  const shoulder: Point = [shoulders[0] + side * (breadth - 1.2 * radius), shoulders[1] + 1.15 * radius];
+  const shoulder: Point = [shoulders[0] + side * (breadth - 1.2 * radius), shoulders[1] + 1.2 * radius];
 
   // A bone that points at the camera looks shorter.
   const bones = (from: Point, length: number, degrees: number[], unexplained: Point[]) =>
@@ -85,7 +85,8 @@ const searchJoints = (build: Build, side: Side, evidence: Evidence): Joints => {
     .flatMap((upper) =>
       bones(upper.to, lengths.forearm, range(-176, 180, 8), upper.rest).map((forearm) => {
         const joints = { shoulder, elbow: upper.to, wrist: forearm.to };
-        const strain = Math.abs(forearm.angle - upper.angle) / 130;
+        const crossing = Math.max(0, (side * (shoulders[0] - forearm.to[0])) / breadth + 0.25);
+ const strain = Math.abs(forearm.angle - upper.angle) / 130 + 2.5 * crossing;
         return { joints, score: upper.score + forearm.score + 1.6 * handShare(joints, build, evidence) - strain };
       }),
     );
@@ -98,7 +99,7 @@ const bandAlong = ({ shoulder, elbow, wrist }: Joints, radius: number, side: Sid
   return steps(-0.09, 1, 25).map((share) => {
     const outward = across(direction(centre(share - 0.1), centre(share + 0.1)), side);
     // Above the joint the arm rounds off into the shoulder.
-    const dome = Math.sqrt(1 - (Math.min(0, share) / 0.093) ** 2);
+    const dome = Math.sqrt(1 - (Math.min(0, share) / 0.1) ** 2);
     const half = radius * taper(share);
     return [moved(centre(share), outward, half * dome), moved(centre(share), outward, -half)];
   });
@@ -138,7 +139,11 @@ export const findArms = (map: PartMap, build: Build, torso: Band): Pair<Arm> => 
     const hip = heightOf(build, 'hip') + 0.02 * stature;
     const pocket: Point = [edgesAt(torso, hip)[at] - side * 0.02 * stature, hip];
     const isHeldAway = side * (joints.wrist[0] - pocket[0]) > 0.08 * stature;
-    const bare = bandAlong(hand || isHeldAway ? joints : { ...joints, wrist: pocket }, radiusOf(build), side);
+    const cuff = steps(0, 1, 6)
+      .map((share) => between(joints.wrist, hand ?? joints.wrist, share))
+      .find(evidence.isSkin);
+    const wrist = hand || isHeldAway ? (cuff ?? joints.wrist) : pocket;
+    const bare = bandAlong({ ...joints, wrist }, radiusOf(build), side);
     return { bare: smoothed(bare), clothed: withSleeve(bare, evidence, radiusOf(build)), hand };
   });
 };

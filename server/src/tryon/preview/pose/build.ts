@@ -10,20 +10,24 @@ export type Build = {
   shoulders: Point;
   /** Half the width across the upper arms. */
   breadth: number;
+  /** How far a coat in the photo stands off the body. */
+  padding: number;
   face: Point;
+  /** The top of the hair, or of a hat. */
+  crown: Point;
   /** The lowest row that shows them. */
   end: number;
 };
 
 /** How far below the shoulders each lies, in statures, after Drillis and Contini (1966). The ankle allows for shoes. */
 const drops = {
-  crown: -0.182,
   eyes: -0.118,
   chin: -0.052,
   neck: -0.028,
   shoulder: 0,
   armpit: 0.085,
   waist: 0.2,
+  belt: 0.245,
   hip: 0.288,
   crotch: 0.34,
   thigh: 0.43,
@@ -67,7 +71,7 @@ const statureFromAbove = (figure: Rows, head: Rows): number => {
   return median([headWidth / 0.105, (shoulder - crown) / 0.175, arms / (2 * usualBreadth)]);
 };
 
-export const buildOf = (figure: Rows, head: Rows, shoes: Rows): Build => {
+export const buildOf = (figure: Rows, head: Rows, shoes: Rows, wearsCoat = false): Build => {
   const [crown, end] = [topOf(figure), bottomOf(figure)];
   const [seen, suggested] = [end - crown, statureFromAbove(figure, head)];
   // Floor below the figure and shoes at its end each make it likelier that all of it shows.
@@ -84,12 +88,15 @@ export const buildOf = (figure: Rows, head: Rows, shoes: Rows): Build => {
   const stature = isWhole ? (end - shoulder) / drops.sole : rough;
 
   const upperArms = typicalExtent(figure, shoulder + 0.03 * stature, shoulder + 0.06 * stature) ?? arms;
+  const padding = wearsCoat ? 0.008 * stature : 0;
   const nose = shoulder - 0.097 * stature;
   return {
     stature,
     shoulders: [midOf(upperArms), shoulder],
-    breadth: clamp(spanOf(upperArms) / 2, 0.08 * stature, 0.19 * stature),
-    face: [midOf(typicalExtent(figure, nose - 0.03 * stature, nose) ?? upperArms), nose],
+    breadth: clamp(spanOf(upperArms) / 2 - padding, 0.08 * stature, 0.19 * stature),
+ padding,
+    face: [midOf(typicalExtent(head, nose - 0.03 * stature, nose + 0.03 * stature) ?? upperArms), nose],
+ crown: [midOf(typicalExtent(figure, crown, crown + 0.06 * stature) ?? upperArms), crown],
     end,
   };
 };

@@ -4,15 +4,19 @@ import { around } from '../geometry/rows.ts';
 import type { Arm } from './arms.ts';
 import type { Build } from './build.ts';
 
+export const faceOf = ({ face, stature }: Build): Band =>
+  steps(-1, 1, 13).map((down) =>
+    level(face[1] + 0.066 * down * stature, around(face[0], 0.05 * Math.sqrt(1 - down ** 2) * stature)),
+  );
+
 /** From behind the jaw, out along the slope of the shoulders, and down as far as a neckline goes. */
 export const neckOf = ({ face, shoulders, stature, breadth }: Build): Band => {
   const half = curve(
     [-0.04, 0.028 * stature],
-    [-0.024, 0.036 * stature],
-    [0.006, 0.78 * breadth],
+    [-0.02, 0.034 * stature], [0.01, 0.74 * breadth],
     [0.09, 0.62 * breadth],
   );
-  const lean = curve([-0.08, 0], [0, 1]);
+  const lean = curve([-0.08, 0], [-0.02, 0.4], [0.01, 1]);
   return smoothed(
     steps(-0.08, 0.09, 24).map((drop) =>
       level(shoulders[1] + drop * stature, around(mix(face[0], shoulders[0], lean(drop)), half(drop))),

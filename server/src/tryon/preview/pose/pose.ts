@@ -14,6 +14,6 @@ export const poseOf = (map: PartMap, build: Build): Pose => {
   const figure = figureRows(map);
   const expected = expectedTorso(figure, build);
   const arms = findArms(map, build, expected);
-  const torso = measuredTorso(figure, expected, arms);
+  const torso = measuredTorso(figure, expected, arms, build);
   return { ...build, torso, arms, legs: findLegs(figure, partRows(map, 'upper'), build, torso) };
 };

@@ -8,8 +8,8 @@ import { type Build, heightOf, type Landmark, typicalExtent } from './build.ts';
 /** Half widths, as shares of the breadth. */
 const girths: [Landmark, number][] = [
   ['shoulder', 0.8],
-  ['armpit', 0.72],
-  ['waist', 0.64],
+  ['armpit', 0.68],
+  ['waist', 0.62],
   ['hip', 0.78],
   ['crotch', 0.8],
 ];
@@ -25,7 +25,7 @@ export const expectedTorso = (figure: Rows, build: Build): Band => {
 };
 
 /** Each edge moves out to the figure's, or to the arm that lies along it, as far as a body could reach. */
-export const measuredTorso = (figure: Rows, expected: Band, arms: Pair<Arm>): Band => {
+export const measuredTorso = (figure: Rows, expected: Band, arms: Pair<Arm>, { padding }: Build): Band => {
   const measured = expected.map((rung, index) => {
     const [[x, y], usual] = [middleOf(rung), widthOf(rung) / 2];
     const extent = extentOf(runsAt(figure, y), around(x, 0.6 * usual));
@@ -34,7 +34,7 @@ export const measuredTorso = (figure: Rows, expected: Band, arms: Pair<Arm>): Ba
       const reach = side * (extent[at] - x);
       const arm = arms[at].clothed.find((each) => distance(middleOf(each), [extent[at], y]) < 0.8 * widthOf(each));
       const half = arm ? Math.max(reach - 0.8 * widthOf(arm), Math.min(reach, usual)) : reach;
-      return x + side * clamp(half, 0.8 * usual, 1.3 * usual);
+      return x + side * clamp(half, 0.8 * usual, (padding ? 1.1 : 1.35) * usual);
     });
     return level(y, edges);
   });
