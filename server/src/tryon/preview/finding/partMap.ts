@@ -98,7 +98,7 @@ export const readParts = async (
     const y = rowOf(pixel);
     if (!has(figure, pixel)) return 'background';
     if (y < build.face[1] || fromFace(pixel) < 0.04) return 'head';
-    if (has(head, pixel) || (y < chin && has(skin, pixel))) return 'head';
+    if (has(head, pixel) || ((y < chin || fromFace(pixel) < 0.07) && has(skin, pixel))) return 'head';
     if (y > knee && has(shoes, pixel)) return 'shoes';
     if (has(skin, pixel)) return 'skin';
     if (y > waist && has(bag, pixel)) return 'bag';

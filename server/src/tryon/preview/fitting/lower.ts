@@ -8,8 +8,8 @@ import { type Cloth, isOneOf, roundness } from './cloth.ts';
 import { hemOf } from './lengths.ts';
 import { hullAt, letOut, type Wearer } from './wearer.ts';
 
-/** In statures: the room at each side, and how far below the waist a waistband sits. */
-const [ease, rise] = [0.002, 0.02];
+/** In statures: the room at each side, and how far from the waist a waistband can sit. */
+const [ease, rise] = [0.002, 0.03];
 
 /** The cutout's two legs in a row where they lie apart. */
 const legsAt = ({ rows }: Cloth, y: number): Pair<Run> | undefined => {
@@ -100,7 +100,8 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale }: Hang): 
 /** Trousers follow each leg, and a skirt hangs from the hips. */
 export const fitLower = (cloth: Cloth, wearer: Wearer): Panel[] => {
   const { rows, top, bottom, sides, kind } = cloth;
-  const waistband = heightOf(wearer, 'waist') + rise * wearer.stature;
+  // It comes up to meet a top that is tucked in high.
+  const waistband = clamp(wearer.topHem, ...around(heightOf(wearer, 'waist'), rise * wearer.stature));
   const waist = spanOf(typicalExtent(rows, top + 0.08 * spanOf(sides), top + 0.25 * spanOf(sides)) ?? sides);
   // Just below its band, a garment laid flat is 0.23 statures wide. Around a body it looks narrower.
   const hang = {

@@ -27,10 +27,10 @@ const reachOf = (cloth: Cloth, length: number): number => {
 };
 
 const fitSleeve = (sleeve: Band, arm: Band, scale: number, stature: number): Panel => {
-  const from = strip(section(sleeve, 0.03, 0.96, 24), 0.05, 0.95);
+  const from = strip(section(sleeve, 0.12, 0.95, 24), 0.12, 0.92);
   const to = section(arm, 0, 1, 24).flatMap((rung, index) => {
     const spare = roundness * scale * widthOf(rungAt(from, index / 23)) - widthOf(rung);
-    return widened([rung], clamp(spare / 2, 0.002 * stature, 0.008 * stature));
+    return widened([rung], clamp(spare / 2, 0.002 * stature, 0.007 * stature) * Math.min(1, 0.3 + index / 12));
   });
   return { from, to, cuts: [true, true], arc: [0, 0.9] };
 };

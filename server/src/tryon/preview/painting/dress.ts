@@ -33,8 +33,9 @@ export const dress = (studio: Studio, sitter: Sitter, outfit: Outfit): void => {
   const { kept, armTone } = undress(studio, sitter, outfit);
 
   arms.forEach(({ bare }, at) => {
-    if (uppers.length > 0) studio.paint(armTone, [bare]);
-    put(shownSleeves(uppers, at));
+    const sleeves = shownSleeves(uppers, at);
+    if (uppers.length > 0) studio.paint(armTone, [section(bare, sleeves.length > 0 ? 0.2 : 0, 1)]);
+    put(sleeves);
   });
   for (const pair of outfit.shoes) put([pair], belowInstep(pair.cloth, wearer));
   put(outfit.bottoms);
