@@ -19,11 +19,32 @@ export const maskOfCells = ({ width, height }: Size, cells: number[]): Mask => {
   return { width, height, data };
 };
 
-export const hardened = (mask: Mask, least = 0.5): Mask => maskOf(mask, (i) => (mask.data[i] ?? 0) > least);
-export const inverse = (mask: Mask): Mask => maskOf(mask, (i) => 1 - (mask.data[i] ?? 0));
-export const union = (a: Mask, b: Mask): Mask => maskOf(a, (i) => Math.min(1, (a.data[i] ?? 0) + (b.data[i] ?? 0)));
-export const within = (a: Mask, b: Mask): Mask => maskOf(a, (i) => Math.min(a.data[i] ?? 0, b.data[i] ?? 0));
-export const without = (a: Mask, b: Mask): Mask => maskOf(a, (i) => Math.min(a.data[i] ?? 0, 1 - (b.data[i] ?? 0)));
+// These are used so often that each has its own loop, several times faster than a call for every cell.
+export const hardened = ({ data: covers, width, height }: Mask, least = 0.5): Mask => {
+  const data = new Float32Array(covers.length);
+  for (let i = 0; i < data.length; i++) if ((covers[i] ?? 0) > least) data[i] = 1;
+  return { width, height, data };
+};
+
+export const inverse = ({ data: covers, width, height }: Mask): Mask => {
+  const data = new Float32Array(covers.length);
+  for (let i = 0; i < data.length; i++) data[i] = 1 - (covers[i] ?? 0);
+  return { width, height, data };
+};
+
+export const union = ({ data: a, width, height }: Mask, { data: b }: Mask): Mask => {
+  const data = new Float32Array(a.length);
+  for (let i = 0; i < data.length; i++) data[i] = Math.min(1, (a[i] ?? 0) + (b[i] ?? 0));
+  return { width, height, data };
+};
+
+export const within = ({ data: a, width, height }: Mask, { data: b }: Mask): Mask => {
+  const data = new Float32Array(a.length);
+  for (let i = 0; i < data.length; i++) data[i] = Math.min(a[i] ?? 0, b[i] ?? 0);
+  return { width, height, data };
+};
+
+export const without = (a: Mask, b: Mask): Mask => within(a, inverse(b));
 
 /** As a fraction of the picture. */
 export const areaOf = ({ data }: Mask): number => {

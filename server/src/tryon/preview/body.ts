@@ -1,11 +1,11 @@
 import { deflateSync, inflateSync } from 'node:zlib';
-import { type Mask, maskOf } from '../../lens/pixels/mask.ts';
+import type { Mask } from '../../lens/pixels/mask.ts';
 import type { Box, Size } from '../../lens/pixels/raster.ts';
 import { type Rows, rowsOf } from './geometry/rows.ts';
 import type { Pose } from './pose/pose.ts';
 
 /** A stored body of another version is found again. */
-export const bodyVersion = 2;
+export const bodyVersion = 3;
 
 /** `head` includes hair and hat. `upper` and `lower` are the clothes in the photo, a dress being both. */
 export const parts = ['background', 'head', 'skin', 'upper', 'lower', 'shoes', 'bag'] as const;
@@ -37,13 +37,14 @@ export const unpackMap = ({ packed, ...size }: Body['map']): PartMap => ({
   data: inflateSync(Buffer.from(packed, 'base64')),
 });
 
-const shows = ({ data }: PartMap, wanted: Part[]): ((pixel: number) => boolean) => {
-  const isWanted = parts.map((part) => wanted.includes(part));
-  return (pixel) => isWanted[data[pixel] ?? 0] ?? false;
+export const partMask = ({ data: shown, width, height }: PartMap, ...wanted: Part[]): Mask => {
+  const covers = Float32Array.from(parts, (part) => Number(wanted.includes(part)));
+  const data = new Float32Array(shown.length);
+  for (let pixel = 0; pixel < data.length; pixel++) data[pixel] = covers[shown[pixel] ?? 0] ?? 0;
+  return { data, width, height };
 };
 
-export const partMask = (map: PartMap, ...wanted: Part[]): Mask => maskOf(map, shows(map, wanted));
-export const partRows = (map: PartMap, ...wanted: Part[]): Rows => rowsOf(map, shows(map, wanted));
+export const partRows = (map: PartMap, ...wanted: Part[]): Rows => rowsOf(partMask(map, ...wanted));
 
 /** The person without what they carry. */
 export const figureRows = (map: PartMap): Rows => partRows(map, 'head', 'skin', 'upper', 'lower', 'shoes');

@@ -23,7 +23,7 @@ import { matted } from '../../../lens/pixels/matte.ts';
 import { resized, type Size } from '../../../lens/pixels/raster.ts';
 import { type Part, type PartMap, parts, type Rgb } from '../body.ts';
 import { distance } from '../geometry/point.ts';
-import { type Rows, rowsOf } from '../geometry/rows.ts';
+import { rowsOf } from '../geometry/rows.ts';
 import { type Build, buildOf, heightOf } from '../pose/build.ts';
 import { findSkin, skinToneOf } from './skin.ts';
 
@@ -32,7 +32,6 @@ const nothing = maskOfCells(samGrid, []);
 /** Unlike a union, it does not add up two doubts to a certainty. */
 const widest = (a: Mask, b: Mask): Mask => maskOf(a, (cell) => Math.max(a.data[cell] ?? 0, b.data[cell] ?? 0));
 const has = (mask: Mask, pixel: number): boolean => (mask.data[pixel] ?? 0) > 0.5;
-const rowsOfMask = (mask: Mask): Rows => rowsOf(mask, (pixel) => has(mask, pixel));
 
 /** One prompt for each part of a rough region, where the lens would try five. */
 const outlined = async ({ outliner }: View, rough: Mask): Promise<Mask> => {
@@ -80,7 +79,7 @@ export const readParts = async (
   const [shoes, bag, bottom] = [fine(coarse.shoes), fine(coarse.bag), fine(coarse.bottom)];
   const [dress, tops] = [fine(rough('dress')), fine(grown(rough('top', 'outerwear', 'scarf'), 3))];
 
-  const build = buildOf(rowsOfMask(figure), rowsOfMask(fine(coarse.head)), rowsOfMask(shoes), areaOf(rough('outerwear')) > 0);
+  const build = buildOf(rowsOf(figure), rowsOf(fine(coarse.head)), rowsOf(shoes), areaOf(rough('outerwear')) > 0);
   const head = await matted(view.picture, widest(coarse.head, await outlined(view, skullOf(build, figure, shape.mask))));
   const picture = await resized(view.picture, figure);
   const rowOf = (pixel: number): number => Math.floor(pixel / figure.width);

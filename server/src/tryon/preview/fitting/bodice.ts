@@ -46,7 +46,7 @@ const hasArmhole = (reach: Reach, top: number, half: number): boolean =>
   });
 
 const sleeveOf = (cloth: Cloth, { shoulder, armpit, seamAt }: Half, side: Side, cuff: number): Band | undefined => {
-  const points = pointsOf(cloth.rows, 2).filter(([x, y]) => {
+  const points = pointsOf(cloth.rows, spanOf(cloth.sides) / 100).filter(([x, y]) => {
     const beyond = side * (x - seamAt(y));
     return beyond > 0 && (y < cuff || !steps(0, beyond, 12).every((by) => holds(cloth.rows, [x - side * by, y])));
   });

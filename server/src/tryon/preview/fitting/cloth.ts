@@ -1,6 +1,7 @@
 import { knownSubcategory, type Subcategory } from '@pleat/core/vocabulary/subcategories';
 import type { Category } from '@pleat/core/vocabulary/terms';
 import sharp from 'sharp';
+import { maskOf } from '../../../lens/pixels/mask.ts';
 import { bottomOf, type Rows, rowsOf, type Run, topOf } from '../geometry/rows.ts';
 import type { Texture } from '../painting/layer.ts';
 import type { Garment } from '../preview.ts';
@@ -37,7 +38,7 @@ export const readCloth = async (garment: Garment, stature: number): Promise<Clot
   const data = new Uint8ClampedArray(bytes);
   for (let at = 0; at < data.length; at++) if (at % 4 < 3) data[at] = ((data[at] ?? 0) * (data[at | 3] ?? 0)) / 255;
 
-  const rows = rowsOf(info, (pixel) => (data[pixel * 4 + 3] ?? 0) > 127);
+  const rows = rowsOf(maskOf(info, (pixel) => (data[pixel * 4 + 3] ?? 0) > 127));
   const [top, bottom] = [topOf(rows), bottomOf(rows)];
   if (bottom <= top) return undefined;
   const sides = rows.flat().reduce((a, b): Run => [Math.min(a[0], b[0]), Math.max(a[1], b[1])]);

@@ -1,5 +1,5 @@
 import { maxBy } from 'es-toolkit';
-import type { Size } from '../../../lens/pixels/raster.ts';
+import type { Mask } from '../../../lens/pixels/mask.ts';
 import type { Pair, Point } from './point.ts';
 
 /** Where a shape starts and stops along one row of pixels. */
@@ -7,12 +7,12 @@ export type Run = Pair<number>;
 /** A shape as the runs in each of its rows. */
 export type Rows = Run[][];
 
-export const rowsOf = ({ width, height }: Size, isInside: (pixel: number) => boolean): Rows =>
+export const rowsOf = ({ data, width, height }: Mask): Rows =>
   Array.from({ length: height }, (_, y) => {
     const runs: Run[] = [];
     for (let x = 0; x < width; x++) {
       const start = x;
-      while (x < width && isInside(y * width + x)) x++;
+      while (x < width && (data[y * width + x] ?? 0) > 0.5) x++;
       if (x > start) runs.push([start, x]);
     }
     return runs;

@@ -1,10 +1,12 @@
 import { blurred, type Mask, maskOf } from '../../../lens/pixels/mask.ts';
 import type { Raster, Size } from '../../../lens/pixels/raster.ts';
+import { mix } from '../geometry/point.ts';
 
 /** Red, green, blue and opacity bytes, row by row, with the colours multiplied by the opacity. */
 export type Texture = Size & { data: Uint8ClampedArray };
-/** A texture placed on the canvas. */
+/** A texture or a mask placed on the canvas. */
 export type Layer = Texture & { left: number; top: number };
+export type Stencil = Mask & { left: number; top: number };
 
 /** `figure` is how much of each pixel is the person or their clothes so far, since shadows fall only on those. */
 export type Canvas = Raster & { figure: Float32Array };
@@ -40,11 +42,18 @@ export const lay = (canvas: Canvas, layer: Layer, shadow: number): void => {
   }
 };
 
-/** Puts the masked part of a picture of the same size on another. */
-export const blend = (target: Raster, picture: Raster, { data: covers }: Mask): void => {
-  for (let pixel = 0; pixel < covers.length; pixel++) {
-    const cover = covers[pixel] ?? 0;
-    for (let at = pixel * 3; cover > 0.004 && at < pixel * 3 + 3; at++)
-      target.data[at] = (target.data[at] ?? 0) * (1 - cover) + (picture.data[at] ?? 0) * cover + 0.4;
+/** Puts part of a picture of the canvas's size on it. `figure` is 1 if that part is the person, and 0 if scenery. */
+export const blend = (canvas: Canvas, picture: Raster, stencil: Stencil, figure: number): void => {
+  const { data, width, height, left, top } = stencil;
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      // Enlarging softened the edge.
+      const cover = Math.min(1, 1.4 * (data[y * width + x] ?? 0) - 0.2);
+      if (cover <= 0) continue;
+      const pixel = (top + y) * canvas.width + left + x;
+      for (let at = pixel * 3; at < pixel * 3 + 3; at++)
+        canvas.data[at] = Math.round(mix(canvas.data[at] ?? 0, picture.data[at] ?? 0, cover));
+      canvas.figure[pixel] = mix(canvas.figure[pixel] ?? 0, figure, cover);
+    }
   }
 };

@@ -1,12 +1,12 @@
-import { clamp, median } from 'es-toolkit';
-import { blurred, inverse, type Mask, maskOf, shrunk, union, without } from '../../../lens/pixels/mask.ts';
-import { type Box, cropped, type Raster, type Size } from '../../../lens/pixels/raster.ts';
-import { inFrame, maskIn } from '../../../lens/pixels/shape.ts';
+import { median } from 'es-toolkit';
+import { blurred, boxOf, inverse, type Mask, maskOfCells } from '../../../lens/pixels/mask.ts';
+import { type Box, cropped, type Raster, regionOf, type Size } from '../../../lens/pixels/raster.ts';
+import { inFrame, inPhoto, maskIn, padded } from '../../../lens/pixels/shape.ts';
 import type { Body, Rgb } from '../body.ts';
 import { type Band, level, type Rung } from '../geometry/band.ts';
 import type { Trim } from '../fitting/neckline.ts';
 import { sceneryBehind } from './fill.ts';
-import { blend, type Canvas, lay, type Texture, trim } from './layer.ts';
+import { blend, type Canvas, lay, type Stencil, type Texture, trim } from './layer.ts';
 import { type Panel, warp } from './warp.ts';
 
 /** Paints on a part of the photo. It is given shapes and masks in the pixels of the body's map, which is coarser. */
@@ -32,8 +32,11 @@ const solid = (to: Band): Panel => ({ from: [level(1, [1, 1])], to, cuts: [true,
 
 /** The bands' pixels on a grid of the given size. */
 export const maskOfBands = (size: Size, bands: Band[]): Mask => {
-  const { data } = warp(plain([0, 0, 0]), bands.map(solid), size, Infinity);
-  return maskOf(size, (pixel) => (data[pixel * 4 + 3] ?? 0) > 0);
+  const mask = maskOfCells(size, []);
+  const { data, left, top, width, height } = warp(plain([0, 0, 0]), bands.map(solid), size);
+  for (let y = 0; y < height; y++)
+    for (let x = 0; x < width; x++) if (data[(y * width + x) * 4 + 3]) mask.data[(top + y) * size.width + left + x] = 1;
+  return mask;
 };
 
 export const openStudio = (photo: Raster, stage: Box, { frame, map, pose }: Body): Studio => {
@@ -48,9 +51,13 @@ export const openStudio = (photo: Raster, stage: Box, { frame, map, pose }: Body
   });
   const shadow = 0.013 * pose.stature * zoomY;
 
-  const enlarged = (mask: Mask): Mask => {
-    const soft = maskIn({ frame, mask: blurred(mask, 1) }, stage, canvas);
-    return maskOf(soft, (pixel) => clamp(((soft.data[pixel] ?? 0) - 0.5) * 1.4 + 0.5, 0, 1));
+  /** The part of the canvas that a mask covers, with a smooth edge. */
+  const enlarged = (mask: Mask): Stencil => {
+    const soft = blurred(mask, 1);
+    const region = regionOf(inFrame(inPhoto(padded(boxOf(soft, 0.1), 0.01, map), frame), stage), canvas);
+    const { width, height } = canvas;
+    const box: Box = [region.left / width, region.top / height, region.width / width, region.height / height];
+    return { ...region, ...maskIn({ frame, mask: soft }, inPhoto(box, stage), region) };
   };
 
   const put = (texture: Texture, panels: Panel[], reach: number, keptAt?: Trim): void => {
@@ -63,12 +70,8 @@ export const openStudio = (photo: Raster, stage: Box, { frame, map, pose }: Body
     canvas,
     drape: (texture, panels, keptAt) => put(texture, panels, shadow, keptAt),
     paint: (color, bands, keptAt) => bands.forEach((band) => put(plain(color), [solid(band)], 0, keptAt)),
-    erase: (mask, figure) => {
-      const hidden = enlarged(figure);
-      const erased = enlarged(mask);
-      blend(canvas, sceneryBehind(original, inverse(hidden)), erased);
-      canvas.figure = without(hidden, enlarged(union(mask, inverse(shrunk(figure, 4))))).data;
-    },
+    erase: (mask, figure) =>
+      blend(canvas, sceneryBehind(original, inverse(maskIn({ frame, mask: figure }, stage, canvas))), enlarged(mask), 0),
     colorOf: ({ data, width }) => {
       const pixels: number[] = [];
       for (let cell = 0; cell < data.length && pixels.length < 1000; cell += 3) {
@@ -78,6 +81,6 @@ export const openStudio = (photo: Raster, stage: Box, { frame, map, pose }: Body
       }
       return [0, 1, 2].map((channel) => median(pixels.map((at) => original.data[at * 3 + channel] ?? 0)) || 0) as Rgb;
     },
-    restore: (mask) => blend(canvas, original, enlarged(mask)),
+    restore: (mask) => blend(canvas, original, enlarged(mask), 1),
   };
 };
