@@ -10,6 +10,7 @@ import {
   boxOf,
   innerPoints,
   largestIsland,
+  type Mask,
   maskOfCells,
   overlap,
   resampled,
@@ -44,6 +45,13 @@ export const showsPerson = async (networks: Networks, view: View, glance: Glance
   return seesFace && shareInside(head, view.marks.clothing) < 0.75;
 };
 
+/** Outlines a rough figure again from closer. */
+export const personAt = async (networks: Networks, whole: View, figure: Mask): Promise<Person> => {
+  const view = await viewOf(networks, whole.picture, padded(boxOf(figure), 0.08, whole.picture), 720);
+  const mask = await outlineOf(view.outliner, maskIn({ frame: whole.frame, mask: figure }, view.frame, samGrid));
+  return { view, shape: { frame: view.frame, mask } };
+};
+
 export const findPerson = async (networks: Networks, whole: View): Promise<Person | undefined> => {
   const marked = resampled(whole.marks.clothing, samGrid);
   const clothes = largestIsland(marked);
@@ -55,9 +63,5 @@ export const findPerson = async (networks: Networks, whole: View): Promise<Perso
     .flat()
     .filter((each) => overlap(each, clothes) > 0.25);
   const tallest = maxBy(outlines, (each) => shareInside(clothes, each) + each.quality + 0.5 * boxOf(each)[3]);
-  const figure = union(tidied(tallest ?? clothes, marked), clothes);
-
-  const view = await viewOf(networks, whole.picture, padded(boxOf(figure), 0.08, whole.picture), 720);
-  const mask = await outlineOf(view.outliner, maskIn({ frame: whole.frame, mask: figure }, view.frame, samGrid));
-  return { view, shape: { frame: view.frame, mask } };
+  return personAt(networks, whole, union(tidied(tallest ?? clothes, marked), clothes));
 };

@@ -50,7 +50,9 @@ const outlined = async ({ outliner }: View, rough: Mask): Promise<Mask> => {
 const skullOf = ({ face, stature }: Build, { width, height }: Size, figure: Mask): Mask =>
   maskOf(figure, (cell) => {
     const [x, y] = centreOf(figure, cell);
-    return has(figure, cell) && distance([x * width, y * height], [face[0], face[1] - 0.015 * stature]) < 0.066 * stature;
+    return (
+      has(figure, cell) && distance([x * width, y * height], [face[0], face[1] - 0.015 * stature]) < 0.066 * stature
+    );
   });
 
 export type Reading = { map: PartMap; build: Build; skinTone: Rgb };
@@ -80,7 +82,10 @@ export const readParts = async (
   const [dress, tops] = [fine(rough('dress')), fine(grown(rough('top', 'outerwear', 'scarf'), 3))];
 
   const build = buildOf(rowsOf(figure), rowsOf(fine(coarse.head)), rowsOf(shoes), areaOf(rough('outerwear')) > 0);
-  const head = await matted(view.picture, widest(coarse.head, await outlined(view, skullOf(build, figure, shape.mask))));
+  const head = await matted(
+    view.picture,
+    widest(coarse.head, await outlined(view, skullOf(build, figure, shape.mask))),
+  );
   const picture = await resized(view.picture, figure);
   const rowOf = (pixel: number): number => Math.floor(pixel / figure.width);
   const fromFace = (pixel: number): number =>
@@ -96,7 +101,7 @@ export const readParts = async (
   const partAt = (pixel: number): Part => {
     const y = rowOf(pixel);
     if (!has(figure, pixel)) return 'background';
-    if (y < build.face[1] || fromFace(pixel) < 0.04) return 'head';
+    if (fromFace(pixel) < (y < build.face[1] ? 0.15 : 0.04)) return 'head';
     if (has(head, pixel) || ((y < chin || fromFace(pixel) < 0.07) && has(skin, pixel))) return 'head';
     if (y > knee && has(shoes, pixel)) return 'shoes';
     if (has(skin, pixel)) return 'skin';

@@ -1,4 +1,4 @@
-import { knownSubcategory, type Subcategory } from '@pleat/core/vocabulary/subcategories';
+import { knownSubcategory, type Layer, type Subcategory, traitsOf } from '@pleat/core/vocabulary/subcategories';
 import type { Category } from '@pleat/core/vocabulary/terms';
 import sharp from 'sharp';
 import { maskOf } from '../../../lens/pixels/mask.ts';
@@ -45,5 +45,7 @@ export const readCloth = async (garment: Garment, stature: number): Promise<Clot
   const texture = { data, width: info.width, height: info.height };
   return { category, kind: knownSubcategory(subcategory), texture, rows, top, bottom, sides };
 };
+
+export const layerOf = ({ category, kind }: Cloth): Layer => traitsOf({ category, subcategory: kind }).layer;
 
 export const isOneOf = ({ kind }: Cloth, ...kinds: Subcategory[]): boolean => kind !== null && kinds.includes(kind);

@@ -21,7 +21,7 @@ const places: Partial<Record<Subcategory, Place>> = {
   cap: { ...onHead, width: 0.12, height: 0.08 },
   beanie: { ...onHead, width: 0.135, height: 0.09 },
   sunglasses: { at: 'eyes', width: 0.085, height: 0.032, hangs: 0.5 },
-  scarf: { at: 'neck', width: 0.15, height: 0.26, hangs: 1, drop: -0.015 },
+  scarf: { at: 'neck', width: 0.11, height: 0.26, hangs: 1, drop: -0.015 },
   necklace: { at: 'neck', width: 0.075, height: 0.1, hangs: 1 },
   tie: { at: 'shoulder', width: 0.05, height: 0.23, hangs: 1, drop: -0.01 },
   belt: { at: 'waist', width: 0.17, height: 0.024, hangs: 0.5, drop: 0.028 },
@@ -36,7 +36,8 @@ const places: Partial<Record<Subcategory, Place>> = {
 };
 
 /** What is worn on the head is drawn over it. Everything else goes under the hair and the hands. */
-export const isOnHead = ({ kind }: Cloth): boolean => kind !== null && ['crown', 'eyes'].includes(places[kind]?.at ?? '');
+export const isOnHead = ({ kind }: Cloth): boolean =>
+  kind !== null && ['crown', 'eyes'].includes(places[kind]?.at ?? '');
 
 const anchorOf = (wearer: Wearer, at: Place['at']): Point => {
   const { arms, face, shoulders } = wearer;

@@ -30,11 +30,11 @@ const hems: Partial<Record<Category | Subcategory, [Landmark, Landmark]>> = {
   'maxi skirt': ['ankle', 'ankle'],
 };
 
-/** Where the hem falls. It drops a little further if that hides the hem of what the person has on. */
+/** Where the hem falls. Within a hand's breadth of the hem in the photo it goes there, which leaves least to retouch. */
 export const hemOf = ({ kind, category }: Cloth, wearer: Wearer, inProportion: number): number => {
   const [highest, lowest] = hems[kind ?? category] ?? hems[category] ?? ['crotch', 'ankle'];
   const natural = clamp(inProportion, heightOf(wearer, highest), heightOf(wearer, lowest));
   const own =
-    (category === 'top' || category === 'outerwear' ? wearer.topHem : wearer.lowestHem) + 0.01 * wearer.stature;
-  return own > natural && own < natural + 0.06 * wearer.stature ? own : natural;
+    (category === 'top' || category === 'outerwear' ? wearer.topHem : wearer.lowestHem) + 0.006 * wearer.stature;
+  return Math.abs(own - natural) < 0.06 * wearer.stature ? own : natural;
 };

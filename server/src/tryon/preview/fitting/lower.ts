@@ -1,10 +1,10 @@
 import { clamp, range, sortBy } from 'es-toolkit';
-import { edgesAt, level, smoothed } from '../geometry/band.ts';
+import { edgesAt, level, pointAt, smoothed } from '../geometry/band.ts';
 import { bothSides, mix, type Pair, steps } from '../geometry/point.ts';
 import { around, extentOf, midOf, type Run, runsAt, spanOf } from '../geometry/rows.ts';
 import type { Panel } from '../painting/warp.ts';
 import { heightOf, typicalExtent } from '../pose/build.ts';
-import { type Cloth, isOneOf, roundness } from './cloth.ts';
+import { type Cloth, roundness } from './cloth.ts';
 import { hemOf } from './lengths.ts';
 import { hullAt, letOut, type Wearer } from './wearer.ts';
 
@@ -62,14 +62,14 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale }: Hang): 
   const crotch = heightOf(wearer, 'crotch');
   const fork = Math.min(top + (1.15 * (crotch - waistband)) / scale, mix(top, bottom, 0.75));
   const inProportion = crotch + (bottom - fork) * scale;
-  const isLong =
-    isOneOf(cloth, 'jeans', 'trousers', 'chinos', 'suit trousers', 'cargo trousers', 'leggings', 'joggers') ||
-    inProportion > mix(heightOf(wearer, 'knee'), heightOf(wearer, 'calf'), 0.5);
+  // Cut out from under a long top, trousers are only two legs.
+  const lacksSeat = legsAt(cloth, mix(top, bottom, 0.15)) !== undefined;
+  const isLong = cloth.kind ? !cloth.kind.endsWith('shorts') : lacksSeat || inProportion > heightOf(wearer, 'knee');
 
   return bothSides((side, at): Panel => {
     const halfOf = (run: Run): Run => (side < 0 ? [run[0], midOf(run)] : [midOf(run), run[1]]);
     const { clothed, foot } = wearer.legs[at];
-    const hem = isLong ? (foot[0]?.[0][1] ?? 0) + 0.012 * stature : hemOf(cloth, wearer, Math.max(inProportion, crotch + 0.07 * stature));
+    const hem = hemOf(cloth, wearer, isLong ? pointAt(foot, 0.1)[1] : Math.max(inProportion, crotch + 0.07 * stature));
     const seat = steps(0, 0.85, 7).map((share) => {
       const [from, y] = [mix(top - 1, fork, share), mix(waistband, crotch, share)];
       const hull = hullAt(wearer, y);
@@ -92,7 +92,8 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale }: Hang): 
         rows.map(({ to }) => to),
         2,
       ),
-      cuts: [side > 0, side < 0], arc: side < 0 ? [0, 0.85] : [0.15, 1],
+      cuts: [side > 0, side < 0],
+      arc: side < 0 ? [0, 0.85] : [0.15, 1],
     };
   });
 };
@@ -103,10 +104,10 @@ export const fitLower = (cloth: Cloth, wearer: Wearer): Panel[] => {
   // It comes up to meet a top that is tucked in high.
   const waistband = clamp(wearer.topHem, ...around(heightOf(wearer, 'waist'), rise * wearer.stature));
   const waist = spanOf(typicalExtent(rows, top + 0.08 * spanOf(sides), top + 0.25 * spanOf(sides)) ?? sides);
-  // Just below its band, a garment laid flat is 0.23 statures wide. Around a body it looks narrower.
+  // Just below its band a garment is 0.23 statures wide laid flat, and 0.18 around a body.
   const hang = {
     waistband,
-    scale: (0.22 * wearer.stature) / waist,
+    scale: (0.205 * wearer.stature) / waist,
     across: spanOf(hullAt(wearer, waistband + 0.04 * wearer.stature)) / waist,
   };
   const apart = steps(mix(top, bottom, 0.5), bottom, 20).filter((y) => legsAt(cloth, y)).length;

@@ -1,9 +1,8 @@
-import { traitsOf } from '@pleat/core/vocabulary/subcategories';
 import type { Category } from '@pleat/core/vocabulary/terms';
 import { sortBy } from 'es-toolkit';
 import type { Panel } from '../painting/warp.ts';
 import { isInView } from '../pose/build.ts';
-import type { Cloth } from './cloth.ts';
+import { type Cloth, layerOf } from './cloth.ts';
 import { fitExtra } from './extras.ts';
 import { fitLower } from './lower.ts';
 import { fitShoes } from './shoes.ts';
@@ -16,8 +15,8 @@ export type FittedUpper = { cloth: Cloth } & UpperFit;
 /** `uppers` runs from the skin outward. */
 export type Outfit = { uppers: FittedUpper[]; bottoms: Fitted[]; shoes: Fitted[]; extras: Fitted[] };
 
-const depthOf = ({ category, kind }: Cloth): number =>
-  ['base', 'mid', 'outer'].indexOf(traitsOf({ category, subcategory: kind }).layer) + (category === 'dress' ? 0.5 : 0);
+const depthOf = (cloth: Cloth): number =>
+  ['base', 'mid', 'outer'].indexOf(layerOf(cloth)) + (cloth.category === 'dress' ? 0.5 : 0);
 
 /** Fits whatever has a place on this wearer. */
 export const fitOutfit = (clothes: Cloth[], wearer: Wearer): Outfit => {

@@ -43,7 +43,9 @@ export const belowInstep = (cloth: Cloth, { legs, stature }: Wearer): Trim => {
     return { y, edges: edgesAt(y < pointAt(foot, 0)[1] ? bare : foot, y + depth / 2) };
   });
   return ([x, y]) => {
-    const outside = dips.map((dip) => Math.hypot((2 * (x - midOf(dip.edges))) / spanOf(dip.edges), (y - dip.y) / depth));
+    const outside = dips.map((dip) =>
+      Math.hypot((2 * (x - midOf(dip.edges))) / spanOf(dip.edges), (y - dip.y) / depth),
+    );
     return clamp((Math.min(...outside) - 1) * depth + 0.5, 0, 1);
   };
 };
@@ -54,7 +56,9 @@ export const fitShoes = (cloth: Cloth, { legs, stature }: Wearer): Panel[] => {
   const lean = (band: Band): number => pointAt(band, 0.85)[0] - pointAt(band, 0.2)[0];
   return legs.map(({ bare, foot }) => {
     const [ankle, sole] = [pointAt(foot, 0)[1], pointAt(foot, 1)[1]];
-    const to = steps(sole - heightOf(cloth, stature), sole, 40).map((y) => level(y, edgesAt(y < ankle ? bare : foot, y)));
+    const to = steps(sole - heightOf(cloth, stature), sole, 40).map((y) =>
+      level(y, edgesAt(y < ankle ? bare : foot, y)),
+    );
     const from = lean(shoe) * lean(foot) < 0 ? strip(shoe, 1, 0) : shoe;
     return { from, to: smoothed(to, 8), cuts: [true, true] };
   });

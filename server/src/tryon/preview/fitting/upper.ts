@@ -1,29 +1,45 @@
-import { traitsOf } from '@pleat/core/vocabulary/subcategories';
 import { clamp, meanBy } from 'es-toolkit';
-import { type Band, lengthOf, level, type Rung, rungAt, section, smoothed, strip, widened, widthOf } from '../geometry/band.ts';
+import {
+  type Band,
+  lengthOf,
+  level,
+  type Rung,
+  rungAt,
+  section,
+  smoothed,
+  strip,
+  widened,
+  widthOf,
+} from '../geometry/band.ts';
 import { between, bothSides, curve, mix, type Pair, type Point, steps } from '../geometry/point.ts';
 import { around, midOf, type Run, spanOf } from '../geometry/rows.ts';
 import type { Panel } from '../painting/warp.ts';
-import { heightOf } from '../pose/build.ts';
-import { bodiceOf } from './bodice.ts';
-import { type Cloth, roundness } from './cloth.ts';
+import { heightOf, usualBreadth } from '../pose/build.ts';
+import { type Cloth, layerOf, roundness } from './cloth.ts';
+import { flatBodice } from './flatBodice.ts';
+import { hangingBodice } from './hangingBodice.ts';
 import { hemOf } from './lengths.ts';
 import { besideNeck, onShoulders, throatOf, type Trim } from './neckline.ts';
+import type { Bodice } from './outline.ts';
 import { hullAt, letOut, type Wearer } from './wearer.ts';
 
 export type UpperFit = { body: Panel; sleeves: Pair<Panel | undefined>; trim: Trim };
 
-/** The chest's width laid flat, in widths across the wearer's arms, and the room at each side, in statures. */
-const cutOf = ({ category }: Cloth): { flatChest: number; ease: number } => {
-  if (category === 'outerwear') return { flatChest: 1.12, ease: 0.008 };
-  return { flatChest: category === 'dress' ? 0.88 : 1.04, ease: 0.004 };
+/** The width that the bodice's chest would have in the photo, if it were in the wearer's size. */
+const chestFor = ({ category }: Cloth, { lie }: Bodice, { breadth, padding, stature }: Wearer): number => {
+  if (lie === 'hanging') return 2.1 * (breadth + padding);
+  // Someone turned aside looks narrower than they are.
+  const arms = breadth + usualBreadth * stature;
+  if (category === 'outerwear') return 1.12 * arms;
+  return (category === 'dress' ? 0.88 : 1.04) * (lie === 'sleeveless' ? 0.88 : 1) * arms;
 };
 
 /** The share of the arm that the sleeves cover. One that nearly reaches the wrist was only bunched or foreshortened. */
-const reachOf = (cloth: Cloth, length: number): number => {
-  const isLikelyLong = traitsOf({ ...cloth, subcategory: cloth.kind }).layer !== 'base';
+const reachOf = (cloth: Cloth, { lie }: Bodice, length: number): number => {
+  const forBase = lie === 'hanging' ? 0.85 : 0.75;
+  const nearly = layerOf(cloth) === 'base' ? forBase : 0.45;
   const reach = length / 0.345;
-  return reach > (isLikelyLong ? 0.45 : 0.72) ? 1 : Math.max(0.25, reach);
+  return reach > nearly ? 1 : Math.max(0.25, reach);
 };
 
 const fitSleeve = (sleeve: Band, arm: Band, scale: number, stature: number): Panel => {
@@ -37,17 +53,18 @@ const fitSleeve = (sleeve: Band, arm: Band, scale: number, stature: number): Pan
 
 /** Hangs a top, a dress or a coat from the shoulders, and brings its sleeves down along the arms. */
 export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
-  const { halves, chest } = bodiceOf(cloth);
+  const bodice = flatBodice(cloth) ?? hangingBodice(cloth);
+  const { halves } = bodice;
   const { stature, shoulders, breadth } = wearer;
-  const cut = cutOf(cloth);
-  const ease = cut.ease * stature;
-  const byChest = (cut.flatChest * (breadth + 0.128 * stature)) / chest;
+  const isCoat = cloth.category === 'outerwear';
+  const ease = isCoat ? 0.008 * stature + wearer.padding / 2 : 0.004 * stature;
+  const byChest = chestFor(cloth, bodice, wearer) / bodice.chest;
 
   const heightIn = (mark: 'neck' | 'shoulder' | 'armpit'): number => meanBy(halves, (half) => half[mark][1]);
   const [neck, armpit] = [heightOf(wearer, 'neck') + 0.008 * stature - ease, heightOf(wearer, 'armpit')];
-  const length = Math.max(1, cloth.bottom - heightIn('neck'));
+  const length = Math.max(1, bodice.hem - heightIn('neck'));
   const hem = hemOf(cloth, wearer, neck + length * byChest);
-  const scale = Math.max(byChest, (hem - neck) / length);
+  const scale = Math.max(byChest, mix(byChest, (hem - neck) / length, 0.5));
   const collar = (heightIn('neck') - cloth.top) * scale;
 
   const seams = (y: number): Run => bothSides((_, at) => halves[at].seamAt(y));
@@ -57,9 +74,10 @@ export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
   const bust = spanOf(hullAt(wearer, armpit)) / 2 + ease;
   const hips = midOf(hullAt(wearer, heightOf(wearer, 'hip')));
   const rows = steps(0, 1, 24).map((share) => {
-    const [from, y] = [mix(heightIn('armpit'), cloth.bottom + 2, share), mix(armpit, hem, share)];
+    const [from, y] = [mix(heightIn('armpit'), bodice.hem + 2, share), mix(armpit, hem, share)];
     // Cloth that spreads wide on a floor falls in folds on a body.
-    const drape = bust * (spanOf(seams(from)) / spanOf(seams(heightIn('armpit'))) || 1) ** 0.75;
+    const drape =
+      bust * (spanOf(seams(from)) / spanOf(seams(heightIn('armpit'))) || 1) ** (bodice.lie === 'hanging' ? 1 : 0.75);
     const hull = hullAt(wearer, y);
     const middle = y > heightOf(wearer, 'hip') ? mix(hips, midOf(hull), 0.6) : midOf(hull);
     const edges = bothSides((side, at) => middle + side * Math.max(drape, side * (hull[at] - middle) + ease));
@@ -88,12 +106,15 @@ export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
     ],
   };
 
-  const reach = reachOf(cloth, (Math.max(...halves.map(({ sleeve = [] }) => lengthOf(sleeve))) * scale) / stature);
+  const reach = reachOf(cloth, bodice, (Math.max(...halves.map(({ sleeve = [] }) => lengthOf(sleeve))) * scale) / stature);
   const [sloped, open] = [onShoulders(wearer, ease), besideNeck(wearer)];
   const isRollNeck = cloth.kind === 'turtleneck' || (cloth.kind === 'sweater' && collar > 0.04 * stature);
   return {
     body: { ...body, arc: [0.04, 0.96], cuts: bothSides((_, at) => Boolean(halves[at].sleeve)) },
-    sleeves: bothSides((_, at) => halves[at].sleeve && fitSleeve(halves[at].sleeve, section(wearer.arms[at].clothed, 0, reach), scale, stature)),
+    sleeves: bothSides(
+      (_, at) =>
+        halves[at].sleeve && fitSleeve(halves[at].sleeve, section(wearer.arms[at].clothed, 0, reach), scale, stature),
+    ),
     trim: isRollNeck ? sloped : (point) => Math.min(sloped(point), open(point)),
   };
 };

@@ -2,12 +2,12 @@ import { median, range } from 'es-toolkit';
 import { type PartMap, partRows } from '../body.ts';
 import { edgesAt } from '../geometry/band.ts';
 import { bothSides, mix, steps } from '../geometry/point.ts';
-import { extentOf, holds, type Rows, type Run, runsAt } from '../geometry/rows.ts';
+import { extentOf, holds, pointsOf, type Rows, type Run, runsAt } from '../geometry/rows.ts';
 import { heightOf } from '../pose/build.ts';
 import type { Pose } from '../pose/pose.ts';
 
 /** A pose with the clothes that the person already has on: their outline, and the heights at which they end. */
-export type Wearer = Pose & { clothes: Rows; topHem: number; lowestHem: number };
+export type Wearer = Pose & { clothes: Rows; topHem: number; lowestHem: number; carriesBag: boolean };
 
 /** The left and right edges of the torso, or of both legs together. */
 export const hullAt = (pose: Pose, y: number): Run => {
@@ -27,8 +27,13 @@ export const wearerOf = (pose: Pose, map: PartMap): Wearer => {
     );
     return median(ends.map((end) => end?.y ?? 0));
   };
+  // A pocket or a belt can be taken for a bag, but it does not stand out from the body.
+  const carriesBag = pointsOf(partRows(map, 'bag'), 4).some(([x, y]) => {
+    const [left, right] = hullAt(pose, y);
+    return Math.max(left - x, x - right) > 0.03 * pose.stature;
+  });
   const clothes = partRows(map, 'upper', 'lower');
-  return { ...pose, clothes, topHem: hemOf(partRows(map, 'upper')), lowestHem: hemOf(clothes) };
+  return { ...pose, clothes, topHem: hemOf(partRows(map, 'upper')), lowestHem: hemOf(clothes), carriesBag };
 };
 
 /** Edges let out to cover the clothes in the photo where those are only a little wider, which beats painting them out. */

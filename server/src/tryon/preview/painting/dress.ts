@@ -5,11 +5,13 @@ import { isOneOf } from '../fitting/cloth.ts';
 import { isOnHead } from '../fitting/extras.ts';
 import type { Trim } from '../fitting/neckline.ts';
 import type { Fitted, FittedUpper, Outfit } from '../fitting/outfit.ts';
+import { liesOpen } from '../fitting/outline.ts';
 import { belowInstep } from '../fitting/shoes.ts';
 import { opened } from '../fitting/upper.ts';
-import { lengthOf, pointAt, section, widened } from '../geometry/band.ts';
+import { lengthOf, pointAt, section, strip, widened } from '../geometry/band.ts';
 import { distance } from '../geometry/point.ts';
 import { handOf } from '../pose/extremities.ts';
+import { meanColorOf } from './layer.ts';
 import { maskOfBands, type Studio } from './studio.ts';
 import { type Sitter, undress } from './undress.ts';
 
@@ -29,6 +31,12 @@ export const dress = (studio: Studio, sitter: Sitter, outfit: Outfit): void => {
   const put = (pieces: Fitted[], trim?: Trim): void => {
     for (const { cloth, panels } of pieces) studio.drape(cloth.texture, panels, trim);
   };
+  // A garment cut out of someone's photo has gaps where an arm or a bag was, and the trunk must not show through.
+  const line = ({ cloth, panels }: Fitted, from: number, to: number): void =>
+    studio.paint(
+      meanColorOf(cloth.texture),
+      panels.map((panel) => strip(section(panel.to, from, to), 0.06, 0.94)),
+    );
   const [onHead, carried] = partition(outfit.extras, ({ cloth }) => isOnHead(cloth));
   const { kept, armTone } = undress(studio, sitter, outfit);
 
@@ -38,12 +46,15 @@ export const dress = (studio: Studio, sitter: Sitter, outfit: Outfit): void => {
     put(sleeves);
   });
   for (const pair of outfit.shoes) put([pair], belowInstep(pair.cloth, wearer));
+  for (const bottom of outfit.bottoms) line(bottom, 0.05, 0.3);
   put(outfit.bottoms);
   if (uppers.length === 0) studio.restore(within(kept, partMask(map, 'upper')));
   uppers.forEach(({ cloth, body, trim }, depth) => {
-    const isOpen = depth > 0 && (cloth.category === 'outerwear' || isOneOf(cloth, 'cardigan'));
+    const isOpen = depth > 0 && (cloth.category === 'outerwear' || isOneOf(cloth, 'cardigan')) && !liesOpen(cloth);
+    if (depth === 0 && cloth.category !== 'outerwear') line({ cloth, panels: [body] }, 0.12, 0.8);
     put([{ cloth, panels: isOpen ? opened(body) : [body] }], trim);
   });
+  if (wearer.carriesBag) studio.restore(within(kept, partMask(map, 'bag')));
 
   // An arm whose hand shows comes out from behind the trunk somewhere above the elbow.
   const skin = partMask(map, 'skin');

@@ -1,5 +1,7 @@
+import { range, sumBy } from 'es-toolkit';
 import { blurred, type Mask, maskOf } from '../../../lens/pixels/mask.ts';
 import type { Raster, Size } from '../../../lens/pixels/raster.ts';
+import type { Rgb } from '../body.ts';
 import { mix } from '../geometry/point.ts';
 
 /** Red, green, blue and opacity bytes, row by row, with the colours multiplied by the opacity. */
@@ -10,6 +12,11 @@ export type Stencil = Mask & { left: number; top: number };
 
 /** `figure` is how much of each pixel is the person or their clothes so far, since shadows fall only on those. */
 export type Canvas = Raster & { figure: Float32Array };
+
+export const meanColorOf = ({ data }: Texture): Rgb => {
+  const total = (channel: number): number => sumBy(range(channel, data.length, 4 * 53), (at) => data[at] ?? 0);
+  return [0, 1, 2].map((channel) => (255 * total(channel)) / (total(3) || 1)) as Rgb;
+};
 
 /** Keeps the given share of each pixel. */
 export const trim = (layer: Layer, keptAt: (x: number, y: number) => number): void => {

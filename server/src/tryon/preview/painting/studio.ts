@@ -71,7 +71,12 @@ export const openStudio = (photo: Raster, stage: Box, { frame, map, pose }: Body
     drape: (texture, panels, keptAt) => put(texture, panels, shadow, keptAt),
     paint: (color, bands, keptAt) => bands.forEach((band) => put(plain(color), [solid(band)], 0, keptAt)),
     erase: (mask, figure) =>
-      blend(canvas, sceneryBehind(original, inverse(maskIn({ frame, mask: figure }, stage, canvas))), enlarged(mask), 0),
+      blend(
+        canvas,
+        sceneryBehind(original, inverse(maskIn({ frame, mask: figure }, stage, canvas))),
+        enlarged(mask),
+        0,
+      ),
     colorOf: ({ data, width }) => {
       const pixels: number[] = [];
       for (let cell = 0; cell < data.length && pixels.length < 1000; cell += 3) {

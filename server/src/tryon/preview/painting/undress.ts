@@ -12,7 +12,7 @@ import {
 import { type PartMap, partMask, type Rgb } from '../body.ts';
 import type { Outfit } from '../fitting/outfit.ts';
 import type { Wearer } from '../fitting/wearer.ts';
-import { type Band, section, widened } from '../geometry/band.ts';
+import { type Band, section, strip, widened } from '../geometry/band.ts';
 import { mix } from '../geometry/point.ts';
 import { heightOf, type Landmark } from '../pose/build.ts';
 import { faceOf, handOf, neckOf } from '../pose/extremities.ts';
@@ -29,7 +29,14 @@ const below = ({ map, wearer }: Sitter, landmark: Landmark): Mask => {
 };
 
 const near = ({ map, wearer }: Sitter, bands: Band[]): Mask =>
-  maskOfBands(map, bands.map((band) => widened(band, 0.014 * wearer.stature)));
+  maskOfBands(
+    map,
+    bands.map((band) => widened(band, 0.014 * wearer.stature)),
+  );
+
+/** A coat tried on alone goes over the person's own top. */
+const underCoat = ({ uppers }: Outfit, { map, wearer }: Sitter): Mask =>
+  maskOfBands(map, uppers.every(({ cloth }) => cloth.category === 'outerwear') ? [strip(wearer.torso, 0.1, 0.9)] : []);
 
 /** The part of the photo that the outfit takes the place of. */
 const replacedBy = (outfit: Outfit, sitter: Sitter): Mask => {
@@ -39,7 +46,7 @@ const replacedBy = (outfit: Outfit, sitter: Sitter): Mask => {
   const skirts = within(upper, below(sitter, wearer.topHem > heightOf(wearer, 'thigh') ? 'hip' : 'thigh'));
   const masks = [maskOf(map, () => 0)];
   if (coversLegs(outfit)) masks.push(lower, skirts);
-  if (outfit.uppers.length > 0) masks.push(without(upper, skirts));
+  if (outfit.uppers.length > 0) masks.push(without(upper, union(skirts, underCoat(outfit, sitter))));
   if (outfit.shoes.length > 0) masks.push(partMask(map, 'shoes'));
   if (outfit.extras.some(({ cloth }) => cloth.category === 'bag')) masks.push(partMask(map, 'bag'));
   return masks.reduce(union);
@@ -56,8 +63,14 @@ export const undress = (studio: Studio, sitter: Sitter, outfit: Outfit): { kept:
   const replaced = replacedBy(outfit, sitter);
   if (areaOf(replaced) === 0) return { kept: figure, armTone: skinTone };
 
-  const nearArms = near(sitter, arms.flatMap((arm) => [arm.bare, handOf(arm, stature)]));
-  const nearLegs = near(sitter, legs.flatMap(({ bare, foot }) => [bare, foot]));
+  const nearArms = near(
+    sitter,
+    arms.flatMap((arm) => [arm.bare, handOf(arm, stature)]),
+  );
+  const nearLegs = near(
+    sitter,
+    legs.flatMap(({ bare, foot }) => [bare, foot]),
+  );
   // Beige cloth can pass for skin, but not where there is no limb.
   const strays = within(without(skin, union(nearArms, nearLegs)), grown(replaced, Math.round(0.015 * stature)));
   const gone = union(replaced, strays);
@@ -72,8 +85,14 @@ export const undress = (studio: Studio, sitter: Sitter, outfit: Outfit): { kept:
     const trust = Math.min(0.85, (areaOf(own) * own.data.length) / (0.05 * stature) ** 2);
     return studio.colorOf(own).map((value, channel) => 1.05 * mix(skinTone[channel] ?? 0, value, trust)) as Rgb;
   };
-  const shins = legs.map(({ bare, foot }) => [...section(bare, 0.5, 1), ...widened(section(foot, 0.1, 0.6), -0.003 * stature)]);
-  const bared = [...(coversLegs(outfit) ? legs.map(({ bare }) => bare) : []), ...(outfit.shoes.length > 0 ? shins : [])];
+  const shins = legs.map(({ bare, foot }) => [
+    ...section(bare, 0.5, 1),
+    ...widened(section(foot, 0.1, 0.6), -0.003 * stature),
+  ]);
+  const bared = [
+    ...(coversLegs(outfit) ? legs.map(({ bare }) => bare) : []),
+    ...(outfit.shoes.length > 0 ? shins : []),
+  ];
   studio.paint(toneIn(nearLegs), bared);
 
   if (outfit.uppers.length > 0) {

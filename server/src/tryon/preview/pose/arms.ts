@@ -86,7 +86,7 @@ const searchJoints = (build: Build, side: Side, evidence: Evidence): Joints => {
       bones(upper.to, lengths.forearm, range(-176, 180, 8), upper.rest).map((forearm) => {
         const joints = { shoulder, elbow: upper.to, wrist: forearm.to };
         const crossing = Math.max(0, (side * (shoulders[0] - forearm.to[0])) / breadth + 0.25);
- const strain = Math.abs(forearm.angle - upper.angle) / 130 + 2.5 * crossing;
+        const strain = Math.abs(forearm.angle - upper.angle) / 130 + 2.5 * crossing;
         return { joints, score: upper.score + forearm.score + 1.6 * handShare(joints, build, evidence) - strain };
       }),
     );

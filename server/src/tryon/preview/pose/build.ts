@@ -63,9 +63,7 @@ const statureFromAbove = (figure: Rows, head: Rows): number => {
   const headAt = (y: number): number => sumBy(runsAt(head, y), spanOf);
   const temples = range(crown + 4, figure.length).find((y) => y - crown > 0.65 * widthAt(figure, y)) ?? crown;
   const headWidth = widthAt(figure, temples);
-  const shoulder = range(temples, figure.length).find(
-    (y) => widthAt(figure, y) > 1.6 * headWidth && headAt(y) < 0.7 * widthAt(figure, y),
-  );
+  const shoulder = range(temples, figure.length).find((y) => widthAt(figure, y) - headAt(y) > 1.05 * headWidth);
   if (shoulder === undefined) return Math.max(headWidth, ...range(head.length).map(headAt)) / 0.105;
   const arms = widthAt(figure, Math.min(bottomOf(figure), shoulder + 0.6 * headWidth));
   return median([headWidth / 0.105, (shoulder - crown) / 0.175, arms / (2 * usualBreadth)]);
@@ -94,9 +92,9 @@ export const buildOf = (figure: Rows, head: Rows, shoes: Rows, wearsCoat = false
     stature,
     shoulders: [midOf(upperArms), shoulder],
     breadth: clamp(spanOf(upperArms) / 2 - padding, 0.08 * stature, 0.19 * stature),
- padding,
+    padding,
     face: [midOf(typicalExtent(head, nose - 0.03 * stature, nose + 0.03 * stature) ?? upperArms), nose],
- crown: [midOf(typicalExtent(figure, crown, crown + 0.06 * stature) ?? upperArms), crown],
+    crown: [midOf(typicalExtent(figure, crown, crown + 0.06 * stature) ?? upperArms), crown],
     end,
   };
 };

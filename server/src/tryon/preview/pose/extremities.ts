@@ -13,7 +13,8 @@ export const faceOf = ({ face, stature }: Build): Band =>
 export const neckOf = ({ face, shoulders, stature, breadth }: Build): Band => {
   const half = curve(
     [-0.04, 0.028 * stature],
-    [-0.02, 0.034 * stature], [0.01, 0.74 * breadth],
+    [-0.02, 0.034 * stature],
+    [0.01, 0.74 * breadth],
     [0.09, 0.62 * breadth],
   );
   const lean = curve([-0.08, 0], [-0.02, 0.4], [0.01, 1]);
