@@ -1,6 +1,7 @@
 import type { Subcategory } from '@pleat/core/vocabulary/subcategories';
 import type { Category } from '@pleat/core/vocabulary/terms';
 import { clamp } from 'es-toolkit';
+import { mix } from '../geometry/point.ts';
 import { heightOf, type Landmark } from '../pose/build.ts';
 import type { Cloth } from './cloth.ts';
 import type { Wearer } from './wearer.ts';
@@ -30,11 +31,13 @@ const hems: Partial<Record<Category | Subcategory, [Landmark, Landmark]>> = {
   'maxi skirt': ['ankle', 'ankle'],
 };
 
-/** Where the hem falls. Within a hand's breadth of the hem in the photo it goes there, which leaves least to retouch. */
+/** Where the hem falls. If that is near the hem in the photo it goes there, which leaves least to retouch. */
 export const hemOf = ({ kind, category }: Cloth, wearer: Wearer, inProportion: number): number => {
   const [highest, lowest] = hems[kind ?? category] ?? hems[category] ?? ['crotch', 'ankle'];
   const natural = clamp(inProportion, heightOf(wearer, highest), heightOf(wearer, lowest));
   const own =
     (category === 'top' || category === 'outerwear' ? wearer.topHem : wearer.lowestHem) + 0.006 * wearer.stature;
-  return Math.abs(own - natural) < 0.06 * wearer.stature ? own : natural;
+  // Any shorter, and it would look like another garment.
+  const shortest = mix(natural, heightOf(wearer, category === 'bottom' ? 'waist' : 'neck'), 1 / 8);
+  return own > shortest && own < natural + 0.06 * wearer.stature ? own : natural;
 };

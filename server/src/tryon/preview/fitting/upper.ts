@@ -106,7 +106,11 @@ export const fitUpper = (cloth: Cloth, wearer: Wearer): UpperFit => {
     ],
   };
 
-  const reach = reachOf(cloth, bodice, (Math.max(...halves.map(({ sleeve = [] }) => lengthOf(sleeve))) * scale) / stature);
+  const reach = reachOf(
+    cloth,
+    bodice,
+    (Math.max(...halves.map(({ sleeve = [] }) => lengthOf(sleeve))) * scale) / stature,
+  );
   const [sloped, open] = [onShoulders(wearer, ease), besideNeck(wearer)];
   const isRollNeck = cloth.kind === 'turtleneck' || (cloth.kind === 'sweater' && collar > 0.04 * stature);
   return {
