@@ -1,6 +1,6 @@
 import { union } from 'es-toolkit';
 import { mediaIdOf } from '@pleat/core/api/media';
-import { isSameStyle } from '@pleat/core/records/onboarding';
+import { isSameStyle, statesTaste } from '@pleat/core/records/onboarding';
 import { logInOneGo } from '../activity/log.ts';
 import { deleteWithDerived, findImage } from '../media/images.ts';
 import { assertOwnMedia } from '../media/ownership.ts';
@@ -16,8 +16,8 @@ export const profileHooks: Hooks<'profile'> = {
     }
   },
 
-  settle: (_writing, before, profile) =>
-    before && !isSameStyle(before, profile)
+  settle: (_writing, _before, profile) =>
+    statesTaste(profile)
       ? { ...profile, onboardingSteps: union(profile.onboardingSteps, ['profile']) }
       : profile,
 

@@ -28,6 +28,7 @@ test('the other steps are ticked once each by real records, never by a write tha
     displayName: 'Ana',
     onboardingSteps: [],
   });
+  expect((await ana.saveProfile({ homeCity: 'Lisbon', lat: 38.7, lon: -9.1 })).onboardingSteps).toEqual([]);
   expect((await ana.saveProfile({ styleTags: ['classic'] })).onboardingSteps).toEqual(['profile']);
   await ana.saveProfile({ styleTags: [] });
   const pieces = [await ana.savePiece()];
