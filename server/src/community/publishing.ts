@@ -5,6 +5,7 @@ import type { Outfit } from '@pleat/core/records/outfit';
 import { isLive } from '@pleat/core/sync/merge';
 import type { Tx } from '../db/database.ts';
 import { deleteImages } from '../media/images.ts';
+import { announceLookChange } from '../messages/membership.ts';
 import { freezeCover } from '../outfits/frozenCover.ts';
 import { outfits } from '../outfits/tables.ts';
 import type { Writing } from '../sync/hooks.ts';
@@ -37,6 +38,8 @@ export const keepPublication = async (writing: Writing, before: Outfit | undefin
     const frozen = await freezeCover({ ...context, db: tx }, ownerId, items);
     await tx.insert(publications).values({ outfitId, ownerId, publishedAt, ...filters, ...frozen });
   }
+  // A private look that was sent in a chat goes from there only by being deleted.
+  if (before && (isPublic(before) || isPublic(outfit) || !isLive(outfit))) await announceLookChange(tx, outfitId);
 };
 
 /** A look can't be shown without its cover, so deleting that makes it private. */
@@ -48,4 +51,5 @@ export const forgetCover = async (tx: Tx, { ownerId, url }: { ownerId: string; u
     .update(outfits)
     .set({ visibility: 'private', publishedAt: null, version })
     .where(eq(outfits.id, gone.outfitId));
+  await announceLookChange(tx, gone.outfitId);
 };

@@ -6,6 +6,7 @@ import type { Queries } from '../db/database.ts';
 import { ApiError } from '../http/errors.ts';
 import { addJob } from '../jobs/addJob.ts';
 import { deleteImages } from '../media/images.ts';
+import { announceLookChange } from '../messages/membership.ts';
 import { freezeCover } from '../outfits/frozenCover.ts';
 import { outfitItems } from '../outfits/tables.ts';
 import { lockOwner, type OwnerLock } from '../sync/ownerLock.ts';
@@ -41,6 +42,7 @@ const redrawLook = (context: Context, ownerId: string, outfitId: string): Promis
     try {
       const frozen = await freezeCover({ ...context, db: tx }, ownerId, outfit.items, look.pieces);
       await tx.update(publications).set(frozen).where(isLook);
+      await announceLookChange(tx, outfitId);
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'nothing_to_show')) throw error;
       await forgetCover(tx, { ownerId, url: look.coverUrl });

@@ -57,6 +57,7 @@ test('sharing a private outfit grants its frozen cover and nothing else, until i
   expect(await ben.say(await directChat(ben, stranger), { outfitId: outfit.id })).toMatchObject({ status: 404 });
 
   await ana.delete(`/outfits/${outfit.id}`);
+  await ben.hears({ type: 'conversation.changed', conversationId: id });
   expect((await ben.read(history)).items).toMatchObject([{ outfitId: outfit.id, look: null }]);
   expect(await statuses(look.coverUrl, ben)).toEqual([404]);
 });
@@ -70,6 +71,7 @@ test('anyone may share a public look, and it leaves the conversation when it goe
   expect(await statuses(look.coverUrl, ben)).toEqual([200]);
 
   await stranger.saveOutfit(pieces, { id: outfit.id, visibility: 'private' });
+  await ben.hears({ type: 'conversation.changed', conversationId: id });
   expect((await ben.read(history)).items).toMatchObject([{ look: null }]);
   expect(await statuses(look.coverUrl, ana, ben)).toEqual([404, 404]);
 });

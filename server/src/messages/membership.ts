@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queries } from '../db/database.ts';
 import { signal } from './signals.ts';
-import { conversationMembers } from './tables.ts';
+import { conversationMembers, messages } from './tables.ts';
 
 export const isMember = (conversationId: string, userId: string): SQL | undefined =>
   and(eq(conversationMembers.conversationId, conversationId), eq(conversationMembers.userId, userId));
@@ -13,6 +13,15 @@ export const announceChange = async (db: Queries, conversationId: string): Promi
     .from(conversationMembers)
     .where(eq(conversationMembers.conversationId, conversationId));
   await signal(db, { type: 'conversation.changed', conversationId, to: members.map(({ id }) => id) });
+};
+
+/** Open threads that show the look then lose its card, or get its new one. */
+export const announceLookChange = async (db: Queries, outfitId: string): Promise<void> => {
+  const showing = await db
+    .selectDistinct({ id: messages.conversationId })
+    .from(messages)
+    .where(eq(messages.outfitId, outfitId));
+  for (const { id } of showing) await announceChange(db, id);
 };
 
 export const addToConversation = async (db: Queries, conversationId: string, userId: string): Promise<void> => {

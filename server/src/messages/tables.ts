@@ -64,6 +64,7 @@ export const messages = pgTable(
     uniqueIndex().on(table.senderId, table.clientId),
     index().on(table.imageUrl).where(isNotNull(table.imageUrl)),
     index().on(table.coverUrl).where(isNotNull(table.coverUrl)),
+    index().on(table.outfitId).where(isNotNull(table.outfitId)),
   ],
 );
 export type MessageRow = typeof messages.$inferSelect;

@@ -5,6 +5,7 @@ import { users } from '../auth/tables.ts';
 import type { Db, Tx } from '../db/database.ts';
 import { takeTurn } from '../db/locks.ts';
 import { ApiError } from '../http/errors.ts';
+import { announceLookChange } from '../messages/membership.ts';
 import { hideMessage } from '../messages/moderation.ts';
 import { recheckSockets } from '../messages/signals.ts';
 import { outfits } from '../outfits/tables.ts';
@@ -19,6 +20,7 @@ const setHidden = async (tx: Tx, { targetType, targetId, subject }: Report, at: 
     .update(outfits)
     .set({ hiddenAt: at?.toISOString() ?? null, version })
     .where(eq(outfits.id, targetId));
+  await announceLookChange(tx, targetId);
 };
 
 /** Hiding answers everyone who reported the same thing. */

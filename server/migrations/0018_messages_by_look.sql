@@ -1,0 +1,1 @@
+CREATE INDEX "messages_outfit_id_index" ON "messages" USING btree ("outfit_id") WHERE "messages"."outfit_id" is not null;
