@@ -22,6 +22,8 @@ export type Climate = {
 };
 
 export const coldBelow = 11;
+/** Below this a blazer is no longer outerwear enough. */
+export const coatBelow = 7;
 export const hotFrom = 22;
 
 const typicalWeather: Record<Conditions, Weather> = {

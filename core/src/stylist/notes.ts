@@ -1,5 +1,5 @@
-import { maxBy, minBy, sumBy } from 'es-toolkit';
-import { coldBelow, type Climate } from './climate.ts';
+import { difference, maxBy, minBy, sumBy } from 'es-toolkit';
+import { coatBelow, coldBelow, type Climate } from './climate.ts';
 import { holds, ofCategory, type Garment } from './garment.ts';
 import { degrees, mention, say } from './say.ts';
 import { occasionFit } from './score/occasion.ts';
@@ -43,6 +43,18 @@ const missingCoat: Note = (scorer, look, climate) => {
   return climate.source === 'season' ? undefined : say('note.noCoat');
 };
 
+/** A week's cap or a pin can leave a freezing day with only a blazer or a denim jacket. */
+const thinCoat: Note = (scorer, look, climate) => {
+  const isWarmEnough = (garment: Garment): boolean =>
+    garment.spot === 'outerwear' ? discomfort(garment, climate) > -5 : climate.feels >= coatBelow;
+  const worn = ofCategory(look, 'outerwear');
+  const warmest = maxBy(worn, ({ warmth }) => warmth);
+  if (!warmest || climate.feels >= coatBelow || worn.some(isWarmEnough)) return undefined;
+  const coats = ofCategory(scorer.stylist.wearable, 'outerwear').filter(isWarmEnough);
+  const coat = layerToTake(scorer, difference(look, worn), climate, coats);
+  return coat && say('note.thinCoat', { worn: mention(warmest), piece: mention(coat) });
+};
+
 const missingJacket: Note = (scorer, look, climate) => {
   if (climate.allowsOuterwear || !look.some(({ kind }) => kind === 'suit trousers')) return undefined;
   const jackets = scorer.stylist.wearable.filter(
@@ -76,7 +88,7 @@ const stretch = ({ setting: { occasion } }: Scorer, look: Garment[]): string[] =
   return [say('note.stretch', { piece: mention(worst), occasion: say(`occasion.${occasion}`) })];
 };
 
-const weatherNotes = [coldMorning, missingCoat, missingJacket, rain, wetFeet, unknownWeather];
+const weatherNotes = [coldMorning, missingCoat, thinCoat, missingJacket, rain, wetFeet, unknownWeather];
 
 export const notesOn = (scorer: Scorer, look: Garment[]): string[] => {
   const { climate, setting } = scorer;

@@ -32,6 +32,14 @@ it('gives the only coat to the coldest days, and names it as a layer on the othe
   expect(week.days[0].look.notes.join()).toMatch(/take your parka/);
 });
 
+it('names the warm coat on a freezing day that the cap leaves with a thin jacket', () => {
+  const days = daysOf().map((day) => ({ ...day, weather: { high: -3, low: -9, rainChance: 0 } }));
+  const week = planWeek(stylistOf(closet(7, 7, { outerwear: ['Parka', 'Denim jacket'] })), { days });
+  const notesWith = (id) => wearing(week, id).map((day) => week.days[day].look.notes.join());
+  expect(notesWith('Denim jacket')).toEqual(range(2).map(() => expect.stringMatching(/take your parka/)));
+  expect(notesWith('Parka')).toEqual(['', '']);
+});
+
 it('counts kept days and entries that stay toward the cap, and not entries that will be replaced', () => {
   const pieces = closet(1, 7);
   const filled = (plan, input = {}) =>

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { opinionOf, rate, type Opinions } from '../../vocabulary/marks.ts';
 import type { Category } from '../../vocabulary/terms.ts';
-import { coldBelow, hotFrom, type Climate } from '../climate.ts';
+import { coatBelow, coldBelow, hotFrom, type Climate } from '../climate.ts';
 import { holds, type Garment } from '../garment.ts';
 
 const any = Infinity;
@@ -123,6 +123,6 @@ export const layeringFit = (look: readonly Garment[], climate: Climate): number 
   const points = -0.32 * Math.max(0, -surplus - 2) - 0.18 * Math.max(0, surplus - 3);
   if (!climate.allowsOuterwear || look.some(({ spot }) => spot === 'outerwear')) return points;
   // A blazer is outerwear enough for a cool day, and not for a freezing or a wet one.
-  const isCovered = holds(look, 'outerwear') && climate.feels >= 7;
+  const isCovered = holds(look, 'outerwear') && climate.feels >= coatBelow;
   return points - (climate.feels < coldBelow && !isCovered ? 4 : 0) - (climate.isWet ? 0.8 : 0);
 };
