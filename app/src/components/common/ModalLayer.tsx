@@ -1,3 +1,4 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { createLayers, LayersContext } from '../../stores/layers.ts';
@@ -6,16 +7,20 @@ import InnerLayers from './InnerLayers.tsx';
 
 type Props = { label: string; onRequestClose: () => void; children: ReactNode };
 
+/** A modal would stay above a screen that a notification or a link opens, so it waits for the member to come back. */
+const WhileFocused = ({ children }: Pick<Props, 'children'>): ReactNode => useIsFocused() && children;
+
 /**
  * Covers the whole screen. When a modal closes together with one inside it, iOS dismisses only the inner one and the
  * app is left frozen. So there a layer inside another shares its modal.
  */
 const ModalLayer = ({ label, onRequestClose, children }: Props): ReactElement => {
   const outerLayers = use(LayersContext);
+  const isInScreen = use(NavigationContext) !== undefined;
   const [layers] = useState(createLayers);
 
   if (outerLayers && Platform.OS === 'ios') return <InnerLayer layers={outerLayers}>{children}</InnerLayer>;
-  return (
+  const modal = (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onRequestClose} aria-label={label}>
       <LayersContext value={layers}>
         {children}
@@ -23,6 +28,7 @@ const ModalLayer = ({ label, onRequestClose, children }: Props): ReactElement =>
       </LayersContext>
     </Modal>
   );
+  return isInScreen ? <WhileFocused>{modal}</WhileFocused> : modal;
 };
 
 export default ModalLayer;
