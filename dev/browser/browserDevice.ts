@@ -1,7 +1,8 @@
 import { authorize } from '@pleat/app/src/services/device/authorize.ts';
+import { cropPhoto } from '@pleat/app/src/services/device/cropPhoto.ts';
 import type { Device } from '@pleat/app/src/services/device/Device.ts';
 import { localeHints } from '@pleat/app/src/services/device/localeHints.ts';
-import { pickPhotos } from '@pleat/app/src/services/device/pickPhotos.ts';
+import { interruptedPhotos, pickPhotos } from '@pleat/app/src/services/device/pickPhotos.ts';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { browserArchives } from './browserArchives.ts';
 import { browserImages, browserPhotos, saveImage } from './browserFiles.ts';
@@ -44,6 +45,8 @@ export const createBrowserDevice = (): Device => {
       // A file dialog, unlike a phone's gallery, lets one choose a document, and the picker then throws.
       return pickPhotos(request).catch(() => ({ status: 'picked', photos: [], unreadable: 1 }));
     },
+    interruptedPhotos,
+    cropPhoto,
     shareImage: saveImage,
     authorize,
     push: browserPush,

@@ -21,6 +21,8 @@ export const createMemoryDevice = (apiUrl: string) => {
     deleteDatabase: async () => {},
     newId: randomUUID,
     pickPhotos: jest.fn(),
+    interruptedPhotos: async () => [],
+    cropPhoto: async (uri) => uri,
     shareImage: shareFromPhone,
     authorize: async () => null,
     push: { address: async () => null, onOpen: () => () => {} },

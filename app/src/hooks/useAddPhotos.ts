@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import type { AddAction } from '../components/common/AddMenu.tsx';
-import type { PickRequest } from '../services/device/Device.ts';
 import { useAccount } from './useAccount.ts';
 import { useCapabilities } from './useCapabilities.ts';
 import { useOnline } from './useOnline.ts';
-import { usePhotoPicker } from './usePhotoPicker.ts';
+import { type PhotoSource, usePhotoPicker } from './usePhotoPicker.ts';
 import { useShownFailure } from './useShownFailure.ts';
 
 /** The ways to bring photos of new pieces in. They lead to the review, or straight to the form if the lens is out. */
@@ -17,7 +16,7 @@ export const useAddPhotos = (): AddAction[] => {
   const capabilities = useCapabilities();
   const lensIsOut = !useOnline() || (capabilities !== undefined && capabilities.lens !== 'ready');
 
-  const addFrom = async (source: PickRequest['source']): Promise<void> => {
+  const addFrom = async (source: PhotoSource['source']): Promise<void> => {
     const onProgress = (done: number, total: number): void => imports.state.setState({ preparing: { done, total } });
     const photos = await pick({ source, multiple: true, onProgress });
     const [first] = (await showingFailure(imports.add(photos.map(({ uri }) => uri))).catch(noop)) ?? [];

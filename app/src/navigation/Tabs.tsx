@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import InterruptedPhotos from '../components/lens/InterruptedPhotos.tsx';
 import NoticeBar from '../components/moderation/NoticeBar.tsx';
 import PushListener from '../components/push/PushListener.tsx';
 import TabBar from './TabBar.tsx';
@@ -9,7 +10,12 @@ import { homeTab } from './routes/home.ts';
 import { outfitsTab } from './routes/outfits.ts';
 
 export const Tabs = createBottomTabNavigator({
-  layout: ({ children }) => <PushListener>{children}</PushListener>,
+  layout: ({ children }) => (
+    <PushListener>
+      <InterruptedPhotos />
+      {children}
+    </PushListener>
+  ),
   tabBar: (props) => (
     <>
       <NoticeBar />

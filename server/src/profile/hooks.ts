@@ -17,9 +17,7 @@ export const profileHooks: Hooks<'profile'> = {
   },
 
   settle: (_writing, _before, profile) =>
-    statesTaste(profile)
-      ? { ...profile, onboardingSteps: union(profile.onboardingSteps, ['profile']) }
-      : profile,
+    statesTaste(profile) ? { ...profile, onboardingSteps: union(profile.onboardingSteps, ['profile']) } : profile,
 
   afterSave: async (writing, before, profile) => {
     if (!before || isSameStyle(before, profile)) return;

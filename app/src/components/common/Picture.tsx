@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit, type ImageStyle } from 'expo-image';
+import { Image, type ImageContentFit, type ImageLoadEventData, type ImageStyle } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp } from 'react-native';
 import { useImageSource } from '../../hooks/useImageSource.ts';
@@ -12,7 +12,7 @@ type Props = {
   /** A photo of the member, which the image library must not keep on disk, where deleting it would not reach. */
   personal?: boolean;
   style?: StyleProp<ImageStyle>;
-  onLoad?: () => void;
+  onLoad?: (event: ImageLoadEventData) => void;
 };
 
 /** A member's image, from the server or still on the phone. It fills its parent. */

@@ -8,6 +8,7 @@ import { isComplete } from '../../services/lens/proposal.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space, touchTarget } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
+import Button from '../common/Button.tsx';
 import Card from '../common/Card.tsx';
 import CheckCircle from '../common/CheckCircle.tsx';
 import IconButton from '../common/IconButton.tsx';
@@ -16,12 +17,12 @@ import Picture from '../common/Picture.tsx';
 import Touchable from '../common/Touchable.tsx';
 import ProposalFacts from './ProposalFacts.tsx';
 
-type Props = { item: ReviewItem; review: Review; showCutout: boolean };
+type Props = { item: ReviewItem; review: Review; showCutout: boolean; onMissed: () => void };
 
-const ProposalCard = ({ item, review, showCutout }: Props): ReactElement => {
+const ProposalCard = ({ item, review, showCutout, onMissed }: Props): ReactElement => {
   const { t } = useTranslation('lens');
   const navigation = useNavigation();
-  const { proposal, repeats, chosen } = item;
+  const { proposal, repeats, chosen, endsPhoto } = item;
   const name = proposal.fields.name || t(`card.title.${proposal.status}`);
 
   return (
@@ -68,6 +69,7 @@ const ProposalCard = ({ item, review, showCutout }: Props): ReactElement => {
           </AppText>
         </View>
       )}
+      {endsPhoto && <Button kind="plain" icon="crop" label={t('card.missed')} onPress={onMissed} />}
     </Card>
   );
 };

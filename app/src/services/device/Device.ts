@@ -37,6 +37,9 @@ export interface PickedPhoto {
   height: number;
 }
 
+/** A rectangle, in fractions of a photo's width and height. */
+export type PhotoPart = Record<'x' | 'y' | 'width' | 'height', number>;
+
 export interface PickRequest {
   source: 'camera' | 'gallery';
   multiple?: boolean;
@@ -97,6 +100,10 @@ export interface Device {
   deleteDatabase: (name: string) => Promise<void>;
   newId: () => string;
   pickPhotos: (request: PickRequest) => Promise<PickResult>;
+  /** What the camera or gallery answered after Android had ended the app. It is given once. */
+  interruptedPhotos: () => Promise<PickedPhoto[]>;
+  /** Gives a temporary URI. */
+  cropPhoto: (uri: string, part: PhotoPart) => Promise<string>;
   /** Offers an image (a file or `data:` URI) to other apps. */
   shareImage: (uri: string) => Promise<void>;
   /** Shows a provider's sign-in page. Null if the member leaves it. */

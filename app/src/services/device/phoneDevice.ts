@@ -6,13 +6,14 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { z } from 'zod';
 import { authorize } from './authorize.ts';
 import { startCrashReports } from './crashReports.ts';
+import { cropPhoto } from './cropPhoto.ts';
 import type { Device } from './Device.ts';
 import { localeHints } from './localeHints.ts';
 import { phoneArchives } from './phoneArchives.ts';
 import { clearScratchPhotos, phonePhotos, shareFromPhone } from './phoneFiles.ts';
 import { phoneImages } from './phoneImages.ts';
 import { createPhonePush } from './phonePush.ts';
-import { pickPhotos } from './pickPhotos.ts';
+import { interruptedPhotos, pickPhotos } from './pickPhotos.ts';
 
 const page = (setting: string): z.ZodType<string> =>
   z
@@ -29,13 +30,16 @@ const settingsSchema = z.object({
   privacy: page('EXPO_PUBLIC_PRIVACY_URL'),
 });
 
+const cameraVisitMs = 3_600_000;
+
 const vaultKey = 'session';
 // The token stays out of backups, so restoring one onto another phone does not sign that phone in.
 const vaultOptions = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const createPhoneDevice = (settings: Record<keyof typeof settingsSchema.shape, unknown>): Device => {
   const { apiUrl, sentryDsn, ...pages } = settingsSchema.parse(settings);
-  attempt(clearScratchPhotos);
+  // If Android ended the app while the camera was open, this launch is the camera handing back its photo.
+  attempt(() => clearScratchPhotos(Date.now() - cameraVisitMs));
   return {
     apiUrl,
     linkPrefixes: [createURL('/')],
@@ -51,6 +55,8 @@ export const createPhoneDevice = (settings: Record<keyof typeof settingsSchema.s
     deleteDatabase: deleteDatabaseAsync,
     newId: randomUUID,
     pickPhotos,
+    interruptedPhotos,
+    cropPhoto,
     shareImage: shareFromPhone,
     authorize,
     push: createPhonePush(),

@@ -46,9 +46,11 @@ export const shareFromPhone = async (uri: string): Promise<void> => {
 };
 
 /** The picker leaves a full-size copy of each chosen photo, location included, and the resizer leaves another. */
-export const clearScratchPhotos = (): void => {
+export const clearScratchPhotos = (writtenBefore = Infinity): void => {
   for (const name of ['ImagePicker', 'ImageManipulator', sharedFolder]) {
     const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
+    for (const entry of folder.exists ? folder.list() : []) {
+      if (entry instanceof Directory || (entry.lastModified ?? 0) < writtenBefore) entry.delete();
+    }
   }
 };

@@ -28,14 +28,10 @@ const resize = async (asset: ImagePicker.ImagePickerAsset): Promise<PickedPhoto>
   }
 };
 
-export const pickPhotos = async ({ source, multiple = false, onProgress }: PickRequest): Promise<PickResult> => {
-  // The system's gallery picker needs no permission.
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return { status: 'denied' };
-  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const { assets } = await launch({ mediaTypes: ['images'], allowsMultipleSelection: multiple, quality: 1 });
-  if (!assets) return { status: 'cancelled' };
-
-  const pickerGone = delay(pickerExitMs);
+const resizeAll = async (
+  assets: ImagePicker.ImagePickerAsset[],
+  onProgress?: PickRequest['onProgress'],
+): Promise<PickedPhoto[]> => {
   const photos: PickedPhoto[] = [];
   // One at a time: a decoded photo takes 50 MB or more.
   for (const [done, asset] of assets.entries()) {
@@ -47,6 +43,23 @@ export const pickPhotos = async ({ source, multiple = false, onProgress }: PickR
       if (isHeic(asset)) photos.push({ uri: asset.uri, width: asset.width, height: asset.height });
     }
   }
+  return photos;
+};
+
+export const interruptedPhotos = async (): Promise<PickedPhoto[]> => {
+  const result = await ImagePicker.getPendingResultAsync();
+  return resizeAll(result && 'assets' in result ? (result.assets ?? []) : []);
+};
+
+export const pickPhotos = async ({ source, multiple = false, onProgress }: PickRequest): Promise<PickResult> => {
+  // The system's gallery picker needs no permission.
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const { assets } = await launch({ mediaTypes: ['images'], allowsMultipleSelection: multiple, quality: 1 });
+  if (!assets) return { status: 'cancelled' };
+
+  const pickerGone = delay(pickerExitMs);
+  const photos = await resizeAll(assets, onProgress);
   await pickerGone;
   return { status: 'picked', photos, unreadable: assets.length - photos.length };
 };

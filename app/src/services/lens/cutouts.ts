@@ -58,7 +58,8 @@ export const createCutouts = ({ api, records, edit, signal }: CutoutParts): Cuto
       }
       // Meanwhile the piece may have been deleted, or given another photo.
       if (records.find('piece', id)?.imageUrl === imageUrl) {
-        const fields = { cutoutUrl: item.cutoutUrl, showCutout: true, fromPerson: item.fromPerson };
+        // A small cut from a photo of a person may show too little of them for the lens to tell.
+        const fields = { cutoutUrl: item.cutoutUrl, showCutout: true, fromPerson: item.fromPerson || piece.fromPerson };
         await edit([{ action: 'update', type: 'piece', id, fields }]);
       }
       show(undefined);

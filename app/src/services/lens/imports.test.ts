@@ -1,4 +1,5 @@
 import { aiSessions } from '@pleat/server/ai/tables';
+import { lensProposals } from '@pleat/server/lens/tables';
 import { eq } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
@@ -163,4 +164,34 @@ it('keeps a proposal whose drop was undone, with its tick and its repeats, acros
   await read();
   await phone.restart();
   expect(proposals()).toMatchObject([{ id: first.id, chosen: false }, { repeats: { id: first.id } }]);
+});
+
+it('tells the server of a proposal that was dropped offline, even after a restart', async () => {
+  const { phone, member, server, imports, proposals, read } = await importing([1]);
+  const onServer = () => server.db.$count(lensProposals, eq(lensProposals.ownerId, member.user.id));
+  await read();
+  phone.goOffline();
+  await imports().drop(proposals());
+  await phone.restart();
+  expect([proposals().length, phone.account().unsentCount(), await onServer()]).toEqual([0, 0, 1]);
+
+  phone.goOnline();
+  await read();
+  await phone.restart();
+  expect([await onServer(), phone.files.size]).toEqual([0, 0]);
+});
+
+it('adds a piece that the lens missed on a person, as a piece from a person and at no cost', async () => {
+  vision.answer = () => [{ ...cannedShirt, fromPerson: true }];
+  const { phone, member, imports, proposals, read, requestsUsed } = await importing([1, 2]);
+  await read();
+  const { id } = await imports().addMissed(proposals()[0], uriOf(await plainPhoto('red', 3, 3)));
+  await phone.restart();
+  await read();
+  expect(proposals()[1].id).toBe(id);
+
+  await imports().accept([proposals()[1]], { name: 'Red shoes', category: 'shoes' });
+  await phone.sync();
+  expect((await member.get(`/pieces/${id}`)).body).toMatchObject({ category: 'shoes', fromPerson: true });
+  expect([proposals().length, await requestsUsed()]).toEqual([2, 1]);
 });

@@ -1,5 +1,5 @@
 import type { PieceFields } from '@pleat/core/records/piece';
-import { delay, differenceBy, noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/client.ts';
 import type { KeptPhotos } from '../photos/keptPhotos.ts';
@@ -7,7 +7,7 @@ import type { Thumbnails } from '../photos/thumbnails.ts';
 import type { LocalStore } from '../storage/LocalStore.ts';
 import type { Edit } from '../sync/drafts.ts';
 import { createScheduler, type Scheduler } from '../sync/scheduler.ts';
-import { blankProposal, isUnread, type Proposal, proposalsFrom, type Reading } from './proposal.ts';
+import { blankProposal, isUnread, missedProposal, type Proposal, proposalsFrom, type Reading } from './proposal.ts';
 import { createProposalList, type ImportState } from './proposalList.ts';
 import { createReader, pauseFor } from './reader.ts';
 
@@ -17,6 +17,8 @@ export interface Imports {
   /** Decides when the lens is asked. */
   reading: Scheduler;
   add: (pickedUris: string[]) => Promise<Proposal[]>;
+  /** Proposes a piece that the lens missed in the photo of `beside`, for the member to describe. */
+  addMissed: (beside: Proposal, cutUri: string) => Promise<Proposal>;
   /** Adds them to the closet as they stand, or as the member described them. */
   accept: (proposals: Proposal[], described?: Partial<PieceFields>) => Promise<void>;
   choose: (id: string, chosen: boolean) => Promise<void>;
@@ -39,23 +41,30 @@ interface ImportParts {
   signal: AbortSignal;
 }
 
+const asDropped = (proposals: Proposal[]): Proposal[] =>
+  proposals.filter(({ status }) => status === 'done').map((item) => ({ ...item, dropped: true }));
+
 export const createImports = (parts: ImportParts): Imports => {
   const { api, photos, thumbnails, signal } = parts;
-  const { state, change } = createProposalList(parts.store, parts.stored);
+  const { state, dropped, change } = createProposalList(parts.store, parts.stored);
+
+  const undoable = new WeakSet<Proposal>();
 
   /** The server would otherwise keep their pictures, and flag later photos as repeats of them. */
-  const withdraw = async (items: { id: string }[]): Promise<void> => {
-    for (const { id } of items) await api.delete(`/lens/proposals/${id}`, { signal });
+  const withdrawDropped = async (): Promise<void> => {
+    for (const item of dropped().filter((one) => !undoable.has(one))) {
+      await api.delete(`/lens/proposals/${item.id}`, { signal });
+      await change(() => ({ remove: [item] }));
+    }
   };
 
   const onReading = async (photo: Proposal, result: Reading): Promise<void> => {
-    await change((proposals) => {
-      if (proposals.some(({ id }) => id === photo.id)) {
-        return { remove: [photo], put: proposalsFrom(photo, result), read: 1 };
-      }
-      withdraw(result.items).catch(noop);
-      return {};
-    });
+    const found = proposalsFrom(photo, result);
+    await change((proposals) =>
+      proposals.some(({ id }) => id === photo.id)
+        ? { remove: [photo], put: found, read: 1 }
+        : { put: asDropped(found) },
+    );
     thumbnails.want(result.items.flatMap(({ cutoutUrl, imageUrl }) => [cutoutUrl, imageUrl]));
     void thumbnails.fetchWanted();
   };
@@ -65,18 +74,29 @@ export const createImports = (parts: ImportParts): Imports => {
   const readAll = createReader({ api, photos, signal, unread, onReading, onResumed });
   const reading = createScheduler({
     isAwake: parts.isAwake,
-    round: () =>
-      readAll().then(onResumed, (error: unknown) => {
+    round: async () => {
+      try {
+        await readAll();
+        onResumed();
+      } catch (error) {
         state.setState({ pause: pauseFor(error) });
         throw error;
-      }),
+      } finally {
+        // What does not go through waits for the next round.
+        await withdrawDropped().catch(noop);
+      }
+    },
   });
 
   const drop = async (proposals: Proposal[], undoMs = 0): Promise<void> => {
-    await change(() => ({ remove: proposals }));
-    const items = proposals.filter(({ status }) => status === 'done');
+    const items = asDropped(proposals);
+    for (const item of items) undoable.add(item);
+    await change(() => ({ remove: proposals, put: items }));
     delay(undoMs, { signal })
-      .then(() => withdraw(differenceBy(items, state.getState().proposals, ({ id }) => id)))
+      .then(() => {
+        for (const item of items) undoable.delete(item);
+        return withdrawDropped();
+      })
       .catch(noop);
   };
 
@@ -103,6 +123,11 @@ export const createImports = (parts: ImportParts): Imports => {
         reading.nudge();
       }
       return added;
+    },
+    addMissed: async (beside, cutUri) => {
+      const missed = missedProposal(parts.newId(), await photos.keep(cutUri), beside);
+      await change(() => ({ put: [missed] }));
+      return missed;
     },
     accept: async (proposals, described) => {
       const { showCutouts: showCutout } = state.getState();

@@ -29,6 +29,8 @@ export interface Proposal {
   chosen?: boolean;
   /** The member wants a new reading, so the answer of a finished session won't do. */
   askedAgain?: boolean;
+  /** The member has dropped it. It is stored, unseen, until the server knows. */
+  dropped?: boolean;
 }
 
 export const isUnread = ({ status }: Proposal): boolean => status === 'pending';
@@ -52,6 +54,12 @@ export const blankProposal = (id: string, photo: string, order: number): Proposa
     fromPerson: false,
   },
 });
+
+/** A piece that the member has cut from the photo of a proposal. If that shows a person, so may the cut. */
+export const missedProposal = (id: string, cut: string, { order, fields: { fromPerson } }: Proposal): Proposal => {
+  const blank = blankProposal(id, cut, order + 0.5 / limits.lensItems);
+  return { ...blank, status: 'done', fields: { ...blank.fields, fromPerson } };
+};
 
 export type Reading = Omit<LensPhoto, 'imageUrl'>;
 

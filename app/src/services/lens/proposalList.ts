@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { partition, sortBy, uniqBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { takeTurns } from '../storage/inTurn.ts';
 import type { LocalStore } from '../storage/LocalStore.ts';
@@ -27,19 +27,24 @@ interface ListChange {
 
 export interface ProposalList {
   state: StoreApi<ImportState>;
+  /** The dropped proposals that the server has yet to hear of. */
+  dropped: () => Proposal[];
   /** Saves a change, then shows it. `decide` sees the list as all earlier changes left it. */
   change: (decide: (proposals: Proposal[]) => ListChange) => Promise<void>;
 }
 
+const isDropped = ({ dropped }: Proposal): boolean => dropped === true;
+
 export const createProposalList = (store: LocalStore, stored: Proposal[]): ProposalList => {
   const inTurn = takeTurns();
+  let [dropped, shown] = partition(stored, isDropped);
   const readEarlier = uniqBy(
-    stored.filter((one) => !isUnread(one)),
+    shown.filter((one) => !isUnread(one)),
     ({ photo }) => photo,
   );
   const state = createStore<ImportState>(() => ({
-    proposals: sortBy(stored, ['order']),
-    read: stored.some(isUnread) ? readEarlier.length : 0,
+    proposals: sortBy(shown, ['order']),
+    read: shown.some(isUnread) ? readEarlier.length : 0,
     pause: undefined,
     preparing: undefined,
     showCutouts: true,
@@ -47,6 +52,7 @@ export const createProposalList = (store: LocalStore, stored: Proposal[]): Propo
 
   return {
     state,
+    dropped: () => dropped,
     change: (decide) =>
       inTurn(async () => {
         const before = state.getState();
@@ -55,8 +61,9 @@ export const createProposalList = (store: LocalStore, stored: Proposal[]): Propo
         const gone = new Set(remove.map(({ id }) => id).filter((id) => !putIds.has(id)));
         await store.commit({ proposals: put, dropProposals: [...gone] });
 
-        const kept = before.proposals.filter(({ id }) => !gone.has(id) && !putIds.has(id));
-        const proposals = sortBy([...kept, ...put], ['order']);
+        const kept = [...shown, ...dropped].filter(({ id }) => !gone.has(id) && !putIds.has(id));
+        [dropped, shown] = partition([...kept, ...put], isDropped);
+        const proposals = sortBy(shown, ['order']);
         state.setState({ proposals, read: proposals.some(isUnread) ? before.read + read : 0 });
       }),
   };
