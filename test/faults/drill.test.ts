@@ -21,18 +21,22 @@ afterAll(async () => {
   await database.drop();
 });
 
-/** Takes the API down with the worker, and skips the half minute after which the worker's silence would be noticed. */
-const killBoth = async (site) => {
-  const check = await killWorker(
-    { ...site, end: (signal) => site.end(signal, 'api', 'worker'), start: () => site.start('api', 'worker') },
-    0,
+/** Skips the half minute after which a runner's silence would be noticed. */
+const skippingAhead = (fault) => async (site, outageMs) => {
+  const check = await fault(site, outageMs);
+  await site.db.$client.query(
+    `update graphile_worker._private_jobs set locked_by = 'silent', locked_at = locked_at - interval '31 seconds'
+     where locked_at is not null`,
   );
-  await site.db.$client.query(`
-    update job_runners set seen_at = now() - interval '31 seconds' where id in (select locked_by from graphile_worker.jobs);
-    update graphile_worker._private_jobs set locked_at = locked_at - interval '31 seconds'`);
   await freeAbandonedJobs(site.db, log);
   return check;
 };
+
+const killBoth = (site) =>
+  killWorker(
+    { ...site, end: (signal) => site.end(signal, 'api', 'worker'), start: () => site.start('api', 'worker') },
+    0,
+  );
 
 const stallBoth = async (site) => {
   const checks = await Promise.all([stallMail(site, 1500), stallWeather(site, 0)]);
@@ -40,8 +44,8 @@ const stallBoth = async (site) => {
 };
 
 test.each([
-  ['the database is cut off', cutDatabase],
-  ['the API and the worker are killed', killBoth],
+  ['the database is cut off', skippingAhead(cutDatabase)],
+  ['the API and the worker are killed', skippingAhead(killBoth)],
   ['mail and weather stall', stallBoth],
 ])('no write is lost, and all goes on by itself, when %s', { timeout: 150_000 }, async (_name, fault) => {
   const { writes, lost } = await runDrill(site, writers, fault, 600);
@@ -54,14 +58,18 @@ test('both processes leave cleanly on SIGTERM, and wrote nothing but JSON', asyn
   expect(site.log.map((line) => JSON.parse(line).msg).filter((message) => message === 'Stopped')).toHaveLength(2);
 });
 
-test('a long job is left with a worker that is still heard from', async () => {
+test.each([
+  [20, 'worker'],
+  [31, null],
+])('a long job whose worker was last heard from %i seconds ago is held by %s', async (seconds, holder) => {
   await site.db.$client.query(`
-    select graphile_worker.add_job('slow', job_key => 'slow');
-    update graphile_worker._private_jobs set locked_by = 'alive', locked_at = now() - interval '1 hour' where key = 'slow';
-    insert into job_runners values ('alive')`);
+    delete from job_runners; delete from graphile_worker._private_jobs; select graphile_worker.add_job('slow');
+    update graphile_worker._private_jobs set locked_by = 'worker', locked_at = now() - interval '1 hour';
+    insert into job_runners values ('worker', now() - interval '${seconds} seconds')`);
   await freeAbandonedJobs(site.db, log);
-  const { rows } = await site.db.execute(sql`select locked_by from graphile_worker.jobs where key = 'slow'`);
-  expect(rows).toEqual([{ locked_by: 'alive' }]);
+  expect((await site.db.execute(sql`select locked_by from graphile_worker.jobs`)).rows).toEqual([
+    { locked_by: holder },
+  ]);
 });
 
 test('a connection that dies as a transaction begins leaves its place in the pool', async () => {
