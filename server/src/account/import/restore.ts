@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { pickBy } from 'es-toolkit';
+import { groupBy, isEqual, pickBy } from 'es-toolkit';
 import pg from 'pg';
 import { mediaIdOf, type MediaPurpose } from '@pleat/core/api/media';
 import type { Piece } from '@pleat/core/records/piece';
+import { withWears } from '@pleat/core/wear/pieceWear';
 import type { Tx } from '../../db/database.ts';
-import { recountPieces } from '../../plan/wears.ts';
+import { readWears, recountPieces } from '../../plan/wears.ts';
 import { lockOwner } from '../../sync/ownerLock.ts';
 import { listedPhotoSchema, photoFile, photoList } from '../format.ts';
 import { allKinds } from '../kinds/allKinds.ts';
@@ -37,6 +38,16 @@ const photoPurposes = async (archive: Archive): Promise<Map<string, MediaPurpose
     for (const { id, purpose } of file.records(listedPhotoSchema)) purposes.set(id, purpose);
   }
   return purposes;
+};
+
+/** Wear counts follow from the calendar, whatever the archive says. A piece that is right stays out of the next pull. */
+const correctWearCounts = async (tx: Tx, ownerId: string): Promise<void> => {
+  for await (const pieces of pagesOf<Piece>(tx, pieceKind, ownerId)) {
+    const ids = pieces.map(({ id }) => id);
+    const history = groupBy(await readWears(tx, ids), (wear) => wear.pieceId);
+    const off = pieces.filter((piece) => !isEqual(piece, withWears(piece, history[piece.id] ?? [])));
+    if (off.length > 0) await recountPieces(await lockOwner(tx, ownerId), off);
+  }
 };
 
 /** A value that PostgreSQL cannot hold, or one that breaks a constraint. Trying again would not help. */
@@ -91,9 +102,6 @@ export const restoreRecords = async (
       added[name] = (added[name] ?? 0) + count;
     }
   }
-  // Wear counts are the server's own, so they follow from the calendar, whatever the archive says.
-  for await (const pieces of pagesOf<Piece>(tx, pieceKind, ownerId)) {
-    await recountPieces(await lockOwner(tx, ownerId), pieces);
-  }
+  await correctWearCounts(tx, ownerId);
   return pickBy(added, (count) => count > 0) as typeof added;
 };
