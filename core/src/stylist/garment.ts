@@ -76,6 +76,7 @@ type Reading = Pick<Garment, 'colors' | 'materials' | 'ownWords'> & {
 };
 
 const traitsOfKind = memoize((kind: Subcategory) => traitsOf({ category: categoryOf(kind), subcategory: kind }));
+const traitsOfCategory = memoize((category: Category) => traitsOf({ category, subcategory: null }));
 
 const kindOf = ({ category, subcategory }: StylePiece, kinds: Subcategory[]): Subcategory | null => {
   // Members file cardigans and hoodies under outerwear as often as under tops.
@@ -142,7 +143,7 @@ export const garmentOf = (piece: StylePiece): Garment => {
   const main = colors[0];
   const stated = piece.pattern ?? patterns[0] ?? 'solid';
   const pattern = stated === 'solid' ? null : stated;
-  const usual = kind ? traitsOfKind(kind) : traitsOf({ category, subcategory: null });
+  const usual = kind ? traitsOfKind(kind) : traitsOfCategory(category);
 
   const marks: Mark[] = kind ? [kind] : [];
   if (category === 'dress' && kind !== 'jumpsuit') addTo(marks, category);

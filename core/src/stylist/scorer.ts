@@ -72,7 +72,11 @@ const composition = (look: readonly Garment[]): number => {
 
 const fault = (points: number): number => Math.max(0, -points - 0.3);
 
-export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
+/** The pair terms that are the same in every setting, so that the days of a week or a trip work them out once. */
+export const affinitiesFor = ({ habits }: Stylist): Scorer['pairsWith'] =>
+  memoize((a: Garment) => memoize((b: Garment) => harmony(a, b) + pairHabit(habits, a, b)));
+
+export const createScorer = (stylist: Stylist, setting: Setting, affinities = affinitiesFor(stylist)): Scorer => {
   const { occasion, date, style } = setting;
   const { habits, profile } = stylist;
   const climate = climateOf(setting, profile.lat);
@@ -103,9 +107,8 @@ export const createScorer = (stylist: Stylist, setting: Setting): Scorer => {
       shareOfLook[garment.category] * (fit.occasion + fit.weather - 0.5 * faultOf(garment) + personal + rested)
     );
   });
-  const pairsWith = memoize((a: Garment) =>
-    memoize((b: Garment) => harmony(a, b) + pairHabit(habits, a, b) + (strict ? 0 : (rotation?.pair(a, b) ?? 0))),
-  );
+  const pairsWith: Scorer['pairsWith'] =
+    rotation && !strict ? (a) => (b) => affinities(a)(b) + rotation.pair(a, b) : affinities;
   const layering = (look: readonly Garment[]): number => (climate ? layeringFit(look, climate) : 0);
   const whole = (look: readonly Garment[]): number => composition(look) + layering(look);
 

@@ -64,10 +64,12 @@ export const leadingLooks = (search: Search): Garment[][][] => {
   /** Offers `next` the draft with each of the first `limit` pieces on the rail that may join it. */
   const extend = ({ look, points }: Draft, rail: Hanger[], next: Beam, limit = optionsPerStep): void => {
     const seated = look.map((worn) => ({ worn, seat: seatOf(worn) }));
+    const spots = look.map(({ spot }) => spot);
     const hasRoomFor = roomIn?.(look);
     let tried = 0;
     for (const hanger of rail) {
-      if (hasRoomFor?.(hanger.garment) === false) continue;
+      // `link` would refuse a taken spot too, but only after working out the piece's other pairs.
+      if (spots.includes(hanger.garment.spot) || hasRoomFor?.(hanger.garment) === false) continue;
       const links = (hanger.links ??= []);
       let total = points + hanger.worth;
       for (const { worn, seat } of seated) total += links[seat] ??= link(worn, hanger.garment);

@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import { groupBy, sortBy } from 'es-toolkit';
 import type { WeekInput, WeekOutput } from '../api/stylist.ts';
 import { addDays } from '../dates.ts';
+import { atOnce, type Steps } from '../steps.ts';
 import { poolFor } from './brief.ts';
 import { coldBelow } from './climate.ts';
 import { explain } from './explain.ts';
@@ -9,7 +10,7 @@ import { holds, type Garment } from './garment.ts';
 import { categoriesLacking, nameLack } from './missing.ts';
 import { isWearable } from './rules.ts';
 import { listOf, mention, say } from './say.ts';
-import { createScorer } from './scorer.ts';
+import { affinitiesFor, createScorer } from './scorer.ts';
 import type { Stylist } from './stylist.ts';
 import { isDirtyAfter, isWithinCap, ledgerOf, type Ledger, type Wearing } from './weekLedger.ts';
 import { solveWeek, type OpenDay } from './weekSolver.ts';
@@ -57,9 +58,10 @@ const shortageOf = (stylist: Stylist, { search }: OpenDay, left: Garment[]): str
 };
 
 /** A look for each day that the rules allow one, in the order asked. Each day's weather is already in `input`. */
-export const planWeek = (stylist: Stylist, input: WeekInput): WeekOutput => {
+export function* weekSteps(stylist: Stylist, input: WeekInput): Steps<WeekOutput> {
+  const affinities = affinitiesFor(stylist);
   const days = input.days.map(({ keptPieceIds, shown = [], ...setting }) => {
-    const scorer = createScorer(stylist, { ...setting, style: input.style });
+    const scorer = createScorer(stylist, { ...setting, style: input.style }, affinities);
     return {
       date: setting.date,
       search: { scorer, pool: poolFor(scorer, input.excludedIds) },
@@ -69,16 +71,8 @@ export const planWeek = (stylist: Stylist, input: WeekInput): WeekOutput => {
   });
   const kept = days.flatMap((day) => (day.kept ? { date: day.date, look: day.kept } : []));
   const calendar = staying(stylist, input);
-  const week = [
-    ...kept,
-    ...solveWeek(
-      sortBy(
-        days.filter((day) => !day.kept),
-        ['date'],
-      ),
-      [...calendar, ...kept],
-    ),
-  ];
+  const open = days.filter((day) => !day.kept);
+  const week = [...kept, ...(yield* solveWeek(sortBy(open, ['date']), [...calendar, ...kept]))];
   const ledger = ledgerOf([...calendar, ...week]);
 
   return {
@@ -92,4 +86,6 @@ export const planWeek = (stylist: Stylist, input: WeekInput): WeekOutput => {
       return { date, occasion, weather, look: explain(search.scorer, wearing.look, { notes }) };
     }),
   };
-};
+}
+
+export const planWeek = (stylist: Stylist, input: WeekInput): WeekOutput => atOnce(weekSteps(stylist, input));

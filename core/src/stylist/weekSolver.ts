@@ -1,4 +1,5 @@
 import { difference, orderBy, sumBy } from 'es-toolkit';
+import type { Steps } from '../steps.ts';
 import type { Garment } from './garment.ts';
 import { pairsOf } from './pairMap.ts';
 import { bestLook, type Search } from './search.ts';
@@ -35,9 +36,10 @@ const choose = (day: OpenDay, others: Wearing[], clothes?: Garment[]): Choice | 
 };
 
 /** Each day in turn takes its best look, unless that would leave a later day with none. */
-const fill = (days: OpenDay[], fixed: Wearing[]): Choice[] => {
+function* fill(days: OpenDay[], fixed: Wearing[]): Steps<Choice[]> {
   const choices: Choice[] = [];
   for (const [index, day] of days.entries()) {
+    yield;
     const supplyAfter = (wearings: Wearing[], wanted: number): Garment[][] => {
       const ledger = ledgerOf(wearings);
       return supplyOfClothes(
@@ -55,24 +57,25 @@ const fill = (days: OpenDay[], fixed: Wearing[]): Choice[] => {
     if (choice) choices.push(choice);
   }
   return choices;
-};
+}
 
 /** The pairs of days in which the first would gain by having a piece of the second's, the greatest gain first. */
-const rivalries = (choices: Choice[], fixed: Wearing[]): [OpenDay, OpenDay][] => {
-  const claims = choices.flatMap(({ day, look }) => {
+function* rivalries(choices: Choice[], fixed: Wearing[]): Steps<[OpenDay, OpenDay][]> {
+  const claims: { day: OpenDay; holder: OpenDay; gain: number }[] = [];
+  for (const { day, look } of choices) {
+    yield;
     const ideal = choose(day, fixed)?.look ?? look;
     const regret = day.search.scorer.score(ideal) - day.search.scorer.score(look);
     const wanted = difference(ideal, look);
     const holders = choices.filter(
       (other) => other.day !== day && other.look.some((garment) => wanted.includes(garment)),
     );
-    // What the holder would lose by taking this day's look in exchange.
-    return holders.map(({ day: holder, look: held }) => ({
-      day,
-      holder,
-      gain: regret - Math.min(regret, holder.search.scorer.score(held) - holder.search.scorer.score(look)) * 0.8,
-    }));
-  });
+    for (const { day: holder, look: held } of holders) {
+      // What the holder would lose by taking this day's look in exchange.
+      const loss = holder.search.scorer.score(held) - holder.search.scorer.score(look);
+      claims.push({ day, holder, gain: regret - Math.min(regret, loss) * 0.8 });
+    }
+  }
   return orderBy(
     claims.filter(({ gain }) => gain > 0.05),
     ['gain'],
@@ -80,22 +83,23 @@ const rivalries = (choices: Choice[], fixed: Wearing[]): [OpenDay, OpenDay][] =>
   )
     .slice(0, mostTrades)
     .map(({ day, holder }) => [day, holder]);
-};
+}
 
 /**
  * Looks for the open days, solved together: as many days as the rules allow are filled, and then days trade pieces
  * while that raises the week's total, so that the only coat goes to the coldest days and not to the first.
  */
-export const solveWeek = (days: OpenDay[], fixed: Wearing[]): Wearing[] => {
+export function* solveWeek(days: OpenDay[], fixed: Wearing[]): Steps<Wearing[]> {
   const total = (week: Choice[]): number =>
     sumBy(week, ({ day, look }) => day.search.scorer.score(look)) - totalRepeatCost(fixed, week);
 
-  let choices = fill(days, fixed);
-  for (const [day, holder] of rivalries(choices, fixed)) {
+  let choices = yield* fill(days, fixed);
+  for (const [day, holder] of yield* rivalries(choices, fixed)) {
+    yield;
     const rest = choices.filter((choice) => choice.day !== day && choice.day !== holder);
     const first = choose(day, [...fixed, ...rest]);
     const second = first && choose(holder, [...fixed, ...rest, first]);
     if (second && total([...rest, first, second]) > total(choices)) choices = [...rest, first, second];
   }
   return choices;
-};
+}

@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, gte, isNull } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { Trip } from '@pleat/core/records/trip';
 import type { Stylist } from '@pleat/core/stylist/stylist';
@@ -6,8 +6,8 @@ import type { Brief } from '@pleat/core/stylist/wardrobe';
 import { tripOnDay } from '@pleat/core/trips/days';
 import type { Context } from '../context.ts';
 import type { Db } from '../db/database.ts';
-import { allRecords, recordsWhere } from '../sync/read.ts';
-import { packingItems } from '../trips/tables.ts';
+import { recordsWhere } from '../sync/read.ts';
+import { packingItems, trips } from '../trips/tables.ts';
 import { eventsOf } from './trip.ts';
 import { withWeather } from './wardrobe.ts';
 
@@ -33,7 +33,8 @@ export const tripOn = async (
   stylist: Stylist,
   date: string,
 ): Promise<(Trip & { packedIds: string[] }) | undefined> => {
-  const trip = tripOnDay(await allRecords(db, 'trip', ownerId), date);
+  const notOver = await recordsWhere(db, 'trip', ownerId, and(gte(trips.endDate, date), isNull(trips.deletedAt)));
+  const trip = tripOnDay(notOver, date);
   return trip && { ...trip, packedIds: await suitcaseOf(db, ownerId, stylist, trip.id) };
 };
 

@@ -6,6 +6,8 @@ export type Slot = { leg: Leg; options: Option[]; chosen: Option };
 
 const mostUndone = 16;
 
+const wears = (option: Option, item?: Item): boolean => !!item && option.items.includes(item);
+
 export const cheapest = (
   suitcase: Suitcase,
   { leg, options, chosen }: Slot,
@@ -14,8 +16,9 @@ export const cheapest = (
   let [best, lowest] = [chosen, Infinity];
   for (const option of options) {
     if (option.cost >= lowest) break;
-    const plain = suitcase.costOf(option, leg);
-    const cost = plain < lowest ? plain + surcharge(option) : plain;
+    const plain = suitcase.costOf(option, leg, lowest);
+    if (plain >= lowest) continue;
+    const cost = plain + surcharge(option);
     if (cost < lowest) [best, lowest] = [option, cost];
   }
   return best;
@@ -43,7 +46,6 @@ export function* repack(suitcase: Suitcase, slots: Slot[], steps: number): Steps
   for (let step = 0; step < steps; step++) {
     const [dropped, other] = [anyOf(anyOf(slots)?.chosen.items), anyOf(anyOf(slots)?.chosen.items)];
     const loosened = random() < 0.5 ? other : undefined;
-    const wears = (option: Option, item?: Item): boolean => !!item && option.items.includes(item);
     const undone = slots
       .filter(({ chosen }) => wears(chosen, dropped) || wears(chosen, loosened) || random() < 1.5 / slots.length)
       .map((slot) => ({ slot, turn: random() }))

@@ -10,7 +10,7 @@ import { explain, inDressingOrder } from '../explain.ts';
 import { holds, idsOf, ofCategory, type Garment } from '../garment.ts';
 import { isWearable } from '../rules.ts';
 import { listOf, mention, say } from '../say.ts';
-import { createScorer } from '../scorer.ts';
+import { affinitiesFor, createScorer } from '../scorer.ts';
 import { bestLook, type Search } from '../search.ts';
 import type { Stylist } from '../stylist.ts';
 import { otherThan, strainAllowance } from '../variety.ts';
@@ -78,8 +78,9 @@ export function* tripSteps(stylist: Stylist, itinerary: Itinerary, options: Trip
       .map(({ entry, usedIds }) => [entry.id, usedIds] as const),
   ]);
 
+  const affinities = affinitiesFor(stylist);
   const searchIn = (setting: Setting): Search => {
-    const scorer = createScorer(stylist, { ...setting, conditions, lat, style, ignoresRotation: true });
+    const scorer = createScorer(stylist, { ...setting, conditions, lat, style, ignoresRotation: true }, affinities);
     return { scorer, pool: poolFor(scorer, excludedIds) };
   };
   const searches = new Map<string, Search>();

@@ -50,9 +50,13 @@ export class Suitcase {
     return item.cap === Infinity ? 0 : this.prices.rewearing;
   }
 
-  costOf(option: Option, leg: Leg): number {
+  /** Stops adding up at `enough`. */
+  costOf(option: Option, leg: Leg, enough = Infinity): number {
     let cost = option.cost + repeating * option.outing.count;
-    for (const item of option.items) cost += this.itemCost(item, leg);
+    for (const item of option.items) {
+      cost += this.itemCost(item, leg);
+      if (cost >= enough) break;
+    }
     return cost;
   }
 
