@@ -3,6 +3,8 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { addDays } from '@pleat/core/dates';
 import { monday } from '../../../test/support/closets.ts';
 import { startTestServer } from '../../../test/support/testServer.ts';
+import { itemsOf } from '../../../test/support/wardrobe.ts';
+import { forgetWardrobe, loadStylist } from './wardrobe.ts';
 
 const friday = addDays(monday, 4);
 const warm = { high: 28, low: 20, rainChance: 0 };
@@ -45,6 +47,33 @@ const memberWith = async (closet) => {
   const namesOf = ({ pieceIds }) => Object.keys(ids).filter((name) => pieceIds.includes(ids[name]));
   return { ...member, imageUrl, save, ids, namesOf };
 };
+
+it('reads the same wardrobe by its changes as it does whole', async () => {
+  const ana = await memberWith(wardrobe);
+  const { Tee, Sweater, Jeans, Parka } = ana.ids;
+  const read = async () => {
+    const { closet, calendar, feedback, habits } = await loadStylist(server.db, ana.user.id);
+    return [closet, calendar, feedback, habits.signals].map((list) => new Set(list));
+  };
+  const [outfitId, entryId, banId] = [randomUUID(), randomUUID(), randomUUID()];
+  const changes = [
+    () => ana.save('/outfits', { name: 'Look', items: itemsOf([Tee, Jeans]) }, outfitId),
+    () => ana.save('/plan', { date: '2026-01-01', occasion: 'work', status: 'worn', outfitId }, entryId),
+    () => ana.save('/outfits', { name: 'Look', items: itemsOf([Sweater, Jeans]) }, outfitId),
+    () => ana.save('/feedback', { kind: 'banned', pieceIds: [Tee, Parka] }, banId),
+    ...[`/pieces/${Sweater}`, `/feedback/${banId}`, `/outfits/${outfitId}`, `/plan/${entryId}`].map(
+      (path) => () => ana.delete(path),
+    ),
+  ];
+  for (const change of changes) {
+    const before = await read();
+    await change();
+    const byChanges = await read();
+    expect(byChanges).not.toEqual(before);
+    forgetWardrobe(ana.user.id);
+    expect(byChanges).toEqual(await read());
+  }
+});
 
 it('names the missing categories, and does not count the request', async () => {
   const ana = await memberWith({ Tee: 'top' });

@@ -9,6 +9,7 @@ import { recheckSockets } from '../../messages/signals.ts';
 import { conversationMembers, conversations, messages } from '../../messages/tables.ts';
 import { reports } from '../../moderation/tables.ts';
 import { profiles } from '../../profile/tables.ts';
+import { forgetWardrobe } from '../../stylist/wardrobe.ts';
 import { lockOwner } from '../../sync/ownerLock.ts';
 import { tripMembers } from '../../trips/tables.ts';
 import { discardImport } from '../import/imports.ts';
@@ -58,6 +59,7 @@ export const closeAccount = (db: Db, userId: string): Promise<void> =>
       .where(and(eq(aiSessions.ownerId, userId), eq(aiSessions.status, 'pending')))
       .returning({ id: aiSessions.id });
     await forgetTraces(tx, [userId, ...(await endAccess(tx, userId)), ...waiting.map(({ id }) => id)]);
+    forgetWardrobe(userId);
 
     await tx.insert(closedAccounts).values({ userId }).onConflictDoNothing();
     await addJob(tx, 'eraseClosedAccounts', {});
