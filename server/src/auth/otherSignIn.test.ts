@@ -1,7 +1,8 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startIssuer } from '../../../dev/server/issuer.ts';
 import { startSmsGateway } from '../../../dev/server/smsGateway.ts';
+import { authorizationFrom } from '../../../test/support/authorization.ts';
 import { startTestServer } from '../../../test/support/testServer.ts';
 
 const texts = [];
@@ -14,17 +15,7 @@ afterAll(() => Promise.all([server.stop(), gateway.stop(), issuer.stop()]));
 
 const signInWith = async (claims, changes = {}) => {
   issuer.claims = { sub: randomUUID(), ...claims };
-  const proof = { codeVerifier: randomBytes(32).toString('hex'), nonce: randomUUID(), redirectUri: 'pleat://sign-in' };
-  const query = new URLSearchParams({
-    response_type: 'code',
-    redirect_uri: proof.redirectUri,
-    nonce: proof.nonce,
-    code_challenge: createHash('sha256').update(proof.codeVerifier).digest('base64url'),
-    code_challenge_method: 'S256',
-  });
-  const page = await fetch(`${issuer.provider.issuer}/authorize?${query}`, { redirect: 'manual' });
-  const code = new URL(page.headers.get('location')).searchParams.get('code');
-  return server.nobody.post('/auth/social', { issuer: issuer.provider.issuer, code, ...proof, ...changes });
+  return server.nobody.post('/auth/social', { ...(await authorizationFrom(issuer.provider.issuer)), ...changes });
 };
 
 test('the methods that are set up are listed, without secrets', async () => {
