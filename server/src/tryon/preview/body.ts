@@ -5,7 +5,7 @@ import { type Rows, rowsOf } from './geometry/rows.ts';
 import type { Pose } from './pose/pose.ts';
 
 /** A stored body of another version is found again. */
-export const bodyVersion = 3;
+export const bodyVersion = 4;
 
 /** `head` includes hair and hat. `upper` and `lower` are the clothes in the photo, a dress being both. */
 export const parts = ['background', 'head', 'skin', 'upper', 'lower', 'shoes', 'bag'] as const;

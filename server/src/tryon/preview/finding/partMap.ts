@@ -98,6 +98,8 @@ export const readParts = async (
   const skin = findSkin(picture, skinTone, { figure, clothes, limbs: resampled(limbs, figure) });
 
   const [chin, waist, knee] = [heightOf(build, 'chin'), heightOf(build, 'waist'), heightOf(build, 'knee')];
+  const cuff = heightOf(build, 'thigh');
+  const [hasBottom, nearBottom] = [areaOf(coarse.bottom) > 0, fine(grown(union(coarse.bottom, rough('bottom')), 3))];
   const partAt = (pixel: number): Part => {
     const y = rowOf(pixel);
     if (!has(figure, pixel)) return 'background';
@@ -108,7 +110,9 @@ export const readParts = async (
     if (y > waist && has(bag, pixel)) return 'bag';
     if (y > heightOf(build, 'ankle')) return 'shoes';
     if (has(bottom, pixel)) return 'lower';
-    return y < waist || (has(tops, pixel) && !has(dress, pixel)) ? 'upper' : 'lower';
+    if (y < waist || (has(tops, pixel) && !has(dress, pixel))) return 'upper';
+    // What hangs beside the hips, and is no part of the skirt or the trousers, is a cuff.
+    return y < cuff && hasBottom && !has(nearBottom, pixel) ? 'upper' : 'lower';
   };
   const data = new Uint8Array(figure.data.length).map((_, pixel) => parts.indexOf(partAt(pixel)));
   return { map: { ...figure, data }, build, skinTone };

@@ -1,6 +1,6 @@
 import { clamp, range, sumBy } from 'es-toolkit';
 import { type Band, level, smoothed } from '../geometry/band.ts';
-import { bothSides, curve, type Point, type Side, steps } from '../geometry/point.ts';
+import { bothSides, curve, mix, type Point, type Side, steps } from '../geometry/point.ts';
 import { extentOf, midOf, runsAt, spanOf } from '../geometry/rows.ts';
 import { typicalExtent } from '../pose/build.ts';
 import { type Cloth, isOneOf, layerOf } from './cloth.ts';
@@ -27,9 +27,17 @@ const sleeveOf = ({ rows }: Cloth, side: Side, heights: number[], centre: number
   return rungs.length > 2 ? smoothed(rungs) : undefined;
 };
 
+/** The top of the garment, not counting a hood or an unrolled collar. */
+const belowHood = ({ rows, top, bottom, sides }: Cloth): number => {
+  const chest = spanOf(typicalExtent(rows, mix(top, bottom, 0.25), mix(top, bottom, 0.45)) ?? sides);
+  const shoulders = range(top, bottom).find((y) => spanOf(extentOf(runsAt(rows, y)) ?? [0, 0]) > 0.6 * chest) ?? top;
+  return Math.max(top, Math.round(shoulders - 0.14 * chest));
+};
+
 /** Reads a garment that has no sleeves, or whose sleeves hang at its sides, as on a person or a hanger. */
 export const hangingBodice = (cloth: Cloth): Bodice => {
-  const { rows, top, bottom, sides } = cloth;
+  const { rows, bottom, sides } = cloth;
+  const top = belowHood(cloth);
   const yoke = Math.min(
     0.45 * spanOf(sides),
     0.45 * (bottom - top),
@@ -42,7 +50,7 @@ export const hangingBodice = (cloth: Cloth): Bodice => {
       (y) =>
         side * ((extentOf(runsAt(rows, y))?.[at] ?? centre) - centre),
   );
-  const cuffs = reaches.map((reach) => partingOf(reach, cloth, half));
+  const cuffs = reaches.map((reach) => partingOf(reach, { ...cloth, top }, half));
 
   const bodyAt = (y: number): number =>
     sumBy(runsAt(rows, y), ([left, right]) =>
@@ -53,10 +61,9 @@ export const hangingBodice = (cloth: Cloth): Bodice => {
       ? (range(top, bottom + 1).findLast((y) => y > top + half && bodyAt(y) > 0.4 * half) ?? bottom)
       : bottom;
   const showsSleeves = layerOf(cloth) !== 'base' || hem < bottom - 0.3 * half || cuffs.every((y) => y !== undefined);
+  const armholes = reaches.filter((reach) => hasArmhole(reach, top, half)).length;
   const looksSleeveless =
-    cloth.category === 'dress'
-      ? cuffs.every((y) => y === undefined)
-      : reaches.every((reach) => hasArmhole(reach, top, half));
+    cloth.category === 'dress' ? armholes > 0 || cuffs.every((y) => y === undefined) : armholes === 2;
   const isSleeveless = isOneOf(cloth, 'tank top', 'camisole', 'vest') || (!showsSleeves && looksSleeveless);
 
   const width = isSleeveless ? half : bodyShare * half;
@@ -66,7 +73,7 @@ export const hangingBodice = (cloth: Cloth): Bodice => {
     const out = (by: number, y: number): Point => [centre + side * by, y];
     const tip = topAt(cloth, centre + side * (isSleeveless ? 0.8 : 0.76) * half);
     const shoulder: Point = [tip[0], Math.min(tip[1], top + 0.4 * (depth - top))];
-    const cuff = isSleeveless ? depth : (cuffs[at] ?? Math.min(bottom, shoulder[1] + sleeveLength * half));
+    const cuff = isSleeveless ? depth : (cuffs[at] ?? Math.min(bottom + 1, shoulder[1] + sleeveLength * half));
     const seam = steps(depth, hem, 16).map((y) => {
       const seen = reach(Math.min(y, hem - 0.25 * half)) - (y < cuff ? half - width : 0);
       return out(clamp(seen, 0.8 * width, width + (y < cuff ? 0.1 : 0.4) * (y - depth)), y);

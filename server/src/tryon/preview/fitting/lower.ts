@@ -82,7 +82,11 @@ const fitTrousers = (cloth: Cloth, wearer: Wearer, { waistband, scale }: Hang): 
       const isPastGap = lastApart !== undefined && from > lastApart && lastApart > mix(top, bottom, 0.8);
       const source = legsAt(cloth, isPastGap ? lastApart : from)?.[at] ?? halfOf(edgesOf(cloth, from));
       const own = edgesAt(clothed, y);
-      const width = Math.max(spanOf(own), (roundness * spanOf(source) * (hem - waistband)) / (bottom - top));
+      const width = clamp(
+        (roundness * spanOf(source) * (hem - waistband)) / (bottom - top),
+        spanOf(own),
+        spanOf(own) + 0.06 * share * stature,
+      );
       return { from: level(from, source), to: level(y, around(midOf(own), width / 2 + ease * stature)) };
     });
     const rows = [...seat, ...leg];

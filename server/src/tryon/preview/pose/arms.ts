@@ -135,7 +135,9 @@ export const findArms = (map: PartMap, build: Build, torso: Band): Pair<Arm> => 
       beside: points.filter(([x, y]) => side * (x - edgesAt(torso, y)[at]) > 0),
     };
     const joints = searchJoints(build, side, evidence);
-    const hand = handShare(joints, build, evidence) > 0.2 ? palmOf(joints, build) : null;
+    const palm = palmOf(joints, build);
+    const isOtherHand = side * (shoulders[0] - palm[0]) > 0.35 * breadth;
+    const hand = handShare(joints, build, evidence) > 0.2 && !isOtherHand ? palm : null;
     const hip = heightOf(build, 'hip') + 0.02 * stature;
     const pocket: Point = [edgesAt(torso, hip)[at] - side * 0.02 * stature, hip];
     const isHeldAway = side * (joints.wrist[0] - pocket[0]) > 0.08 * stature;

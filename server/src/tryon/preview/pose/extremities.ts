@@ -1,4 +1,4 @@
-import { type Band, level, pointAt, type Rung, smoothed } from '../geometry/band.ts';
+import { type Band, level, pointAt, type Rung, rungAt, smoothed, strip } from '../geometry/band.ts';
 import { across, bothSides, curve, direction, mix, moved, steps } from '../geometry/point.ts';
 import { around } from '../geometry/rows.ts';
 import type { Arm } from './arms.ts';
@@ -23,6 +23,12 @@ export const neckOf = ({ face, shoulders, stature, breadth }: Build): Band => {
       level(shoulders[1] + drop * stature, around(mix(face[0], shoulders[0], lean(drop)), half(drop))),
     ),
   );
+};
+
+/** The part of an arm that is in front of the trunk: none at the shoulder, and all of it from the elbow. */
+export const frontOf = ({ bare }: Arm): Band => {
+  const shown = curve([0.15, 0], [0.5, 1]);
+  return steps(0.15, 1, bare.length).flatMap((share) => strip([rungAt(bare, share)], 0, shown(share)));
 };
 
 /** Where the hand would be if it went straight on from the forearm. */
