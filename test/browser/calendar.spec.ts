@@ -19,7 +19,7 @@ test("Acceptance 5: an outfit planned for today and marked worn counts on the me
   await button(page, 'Add to calendar').click();
   await button(page, 'Plan an outfit').click();
   await tile(page, 'Office').click();
-  await chip(page, 'Today').click();
+  await chip(page, /^Today/).click();
   await page.getByRole('tab', { name: 'Home' }).click();
   await button(page, 'Mark worn').click();
 
@@ -43,7 +43,7 @@ test('Acceptance 6: a future entry cannot be marked, until it is moved to today'
   await button(page, 'Occasion: Work').click();
   await chip(page, 'Party').click();
   await button(page, 'Day: Tomorrow').click();
-  await chip(page, 'Today').click();
+  await chip(page, /^Today/).click();
   await expect(page.getByRole('heading', { name: 'Nothing planned' })).toBeVisible();
   await button(page, 'Close').click();
   await dayCell(page, today).click();
@@ -69,8 +69,7 @@ test('Acceptance 10: in airplane mode the calendar shows cached plans, and marks
   await expect(dayCell(page, yesterday).locator('img')).toHaveCount(3);
 
   await page.getByRole('tab', { name: 'Week' }).click();
-  await expect(dayCell(page, yesterday)).toContainText('Office');
-  await dayCell(page, yesterday).click();
+  await button(page, /Office Work · Planned$/).click();
   await chip(page, 'Worn').click();
   await expect(chip(page, 'Worn')).toBeChecked();
   await phone.goOnline();

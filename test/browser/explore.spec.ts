@@ -22,7 +22,7 @@ test('Acceptance 9: a public outfit appears in another account’s Latest, and g
   await expect(button(theirs, /Every member can see it/)).toBeVisible();
 
   await button(page, 'Refresh').click();
-  await expect(tile(page, 'Harbour walk, by linen.season')).toBeVisible();
+  await expect(tile(page, 'Harbour walk linen.season')).toBeVisible();
   const { coverUrl } = (await member.get(`/explore/${id}`)).body;
   expect((await member.get(coverUrl)).status).toBe(200);
   await button(page, 'Save Harbour walk').click();
@@ -90,7 +90,7 @@ test('a member finds an author, follows them, shares, sends and recreates a look
   await page.getByRole('searchbox').fill('denim');
   await page.getByRole('link', { name: 'slow.denim', exact: true }).click();
   await button(page, 'Follow slow.denim').click();
-  await expect(button(page, 'Followers: 1')).toBeVisible();
+  await expect(button(page, '1 Followers')).toBeVisible();
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Following' }).click();
   await tile(page, 'Drizzle').click();

@@ -31,7 +31,7 @@ test('after a restart, the review leaves a repeat unticked and has an unsure ite
   await button(page, 'Drop: Unnamed piece').click();
   await expect(page.getByText('Needs a category')).toHaveCount(1);
 
-  await button(page, 'Edit: Unnamed piece').click();
+  await button(page, /^Edit Unnamed piece/).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Black-trimmed skirt');
   await button(page, 'Add to closet').click();
   await page.getByRole('switch', { name: 'Remove backgrounds' }).click();

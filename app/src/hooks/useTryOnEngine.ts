@@ -10,3 +10,5 @@ export const useTryOnEngine = (): { state: CapabilityState | undefined; quality:
     quality: capabilities?.photoTryOn === 'ready' ? 'photo' : 'preview',
   };
 };
+
+export const useOffersTryOn = (): boolean => useTryOnEngine().state !== 'unavailable';

@@ -45,6 +45,7 @@ const CalendarScreen = ({ route }: Props): ReactElement => {
       </TitleHeader>
       <SyncNotice />
       <PillRow
+        pinned
         options={views.map((value) => ({
           value,
           label: t(`views.${value}`),

@@ -40,13 +40,13 @@ const ProfileScreen = (): ReactElement => {
           onPress={() => navigation.navigate('StyleProfile')}
         />
         <QueueLink />
-        <PillRow
-          bleed
-          options={pages.map((value) => ({ value, label: t(`pages.${value}`) }))}
-          value={page}
-          onChange={setPage}
-        />
       </View>
+      <PillRow
+        pinned
+        options={pages.map((value) => ({ value, label: t(`pages.${value}`) }))}
+        value={page}
+        onChange={setPage}
+      />
       {page === 'insights' && <InsightsPage />}
       {page === 'looks' && <OwnLooks />}
       {page === 'activity' && <ActivityList />}
@@ -54,6 +54,6 @@ const ProfileScreen = (): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({ top: { padding: gutter, paddingBottom: space.sm, gap: space.md } });
+const styles = StyleSheet.create({ top: { padding: gutter, paddingBottom: space.md, gap: space.md } });
 
 export default ProfileScreen;

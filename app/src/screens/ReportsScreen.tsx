@@ -33,6 +33,7 @@ const ReportsScreen = (): ReactElement => {
       {online && queue.isError && queue.data && <Notice icon="cloud-alert" message={t('queue.stale')} />}
       <View style={styles.pills}>
         <PillRow
+          pinned
           options={reportStatuses.map((value) => ({
             value,
             label: t(`statuses.${value}`),
@@ -66,6 +67,6 @@ const ReportsScreen = (): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({ pills: { paddingVertical: space.md } });
+const styles = StyleSheet.create({ pills: { paddingTop: space.md } });
 
 export default ReportsScreen;

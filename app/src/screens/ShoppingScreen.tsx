@@ -23,13 +23,18 @@ const ShoppingScreen = ({ route: { params } }: Props): ReactElement => {
     <Screen>
       <DetailHeader title={t('title')} />
       <View style={styles.tabs}>
-        <PillRow options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))} value={tab} onChange={setTab} />
+        <PillRow
+          pinned
+          options={tabs.map((value) => ({ value, label: t(`tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
       </View>
       {tab === 'find' ? <FindPage shopping={shopping} /> : <FavoriteGrid onFind={() => setTab('find')} />}
     </Screen>
   );
 };
 
-const styles = StyleSheet.create({ tabs: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({ tabs: { paddingTop: space.sm } });
 
 export default ShoppingScreen;

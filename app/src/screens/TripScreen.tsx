@@ -1,7 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import DetailHeader from '../components/common/DetailHeader.tsx';
 import IconButton from '../components/common/IconButton.tsx';
 import Loading from '../components/common/Loading.tsx';
@@ -17,7 +16,6 @@ import { usePacking } from '../hooks/usePacking.ts';
 import { useRecord } from '../hooks/useRecords.ts';
 import { useFirstPullDone } from '../hooks/useSyncStatus.ts';
 import { useTripEvents } from '../hooks/useTripEvents.ts';
-import { space } from '../styles/metrics.ts';
 
 type Props = StaticScreenProps<{ id: string }>;
 
@@ -44,21 +42,18 @@ const TripScreen = ({ route }: Props): ReactElement => {
       </DetailHeader>
       <SyncNotice />
       <TripSummary trip={trip} />
-      <View style={styles.pills}>
-        <PillRow
-          options={[
-            { value: 'events', label: t('trip.events'), count: events.length },
-            { value: 'packing', label: t('trip.packing'), count: packing.lines.length },
-          ]}
-          value={page}
-          onChange={setPage}
-        />
-      </View>
+      <PillRow
+        pinned
+        options={[
+          { value: 'events', label: t('trip.events'), count: events.length },
+          { value: 'packing', label: t('trip.packing'), count: packing.lines.length },
+        ]}
+        value={page}
+        onChange={setPage}
+      />
       {page === 'events' ? <EventsPage trip={trip} events={events} /> : <PackingPage packing={packing} />}
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({ pills: { paddingBottom: space.sm } });
 
 export default TripScreen;

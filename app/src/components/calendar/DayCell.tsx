@@ -16,8 +16,10 @@ type Props = { day: string; heading: string; looks: DayLook[]; isToday?: boolean
 const DayCell = ({ day, heading, looks, isToday, onOpen }: Props): ReactElement => {
   const summaryOf = useDaySummary();
   const trip = useTripOn()(day);
+  // Voice control finds a button by the words that it shows.
+  const shown = looks.length > 1 ? `${heading} +${looks.length - 1}` : heading;
   return (
-    <Touchable aria-label={summaryOf(day, looks)} onPress={() => onOpen(day)} style={styles.cell}>
+    <Touchable aria-label={`${shown}, ${summaryOf(day, looks)}`} onPress={() => onOpen(day)} style={styles.cell}>
       <View
         style={[
           styles.heading,

@@ -3,7 +3,6 @@ import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDaySummary } from '../../hooks/useDaySummary.ts';
 import { useLookName } from '../../hooks/useLookName.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space, touchTarget } from '../../styles/metrics.ts';
@@ -19,14 +18,13 @@ type Props = { day: string; today: string; looks: DayLook[]; onOpen: (day: strin
 
 const WeekRow = ({ day, today, looks, onOpen }: Props): ReactElement => {
   const { t } = useTranslation(['calendar', 'terms']);
-  const summaryOf = useDaySummary();
   const nameOf = useLookName();
   const trip = useTripOn()(day);
   const events = useRecordMap('tripEvent');
   const undressed = [...events.values()].filter(({ date, approved }) => date === day && !approved);
 
   return (
-    <Touchable aria-label={summaryOf(day, looks)} onPress={() => onOpen(day)} style={[styles.line, styles.row]}>
+    <Touchable onPress={() => onOpen(day)} style={[styles.line, styles.row]}>
       <View style={[styles.date, day === today && styles.today]}>
         <AppText variant="caption" tone={day === today ? 'ink' : 'secondary'}>
           {dayjs(day).format('ddd')}

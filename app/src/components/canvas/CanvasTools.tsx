@@ -1,7 +1,9 @@
 import { layouts } from '@pleat/core/canvas/layouts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Board } from '../../hooks/useBoard.ts';
+import { gutter } from '../../styles/metrics.ts';
 import Button from '../common/Button.tsx';
 import IconButton from '../common/IconButton.tsx';
 import Strip from '../common/Strip.tsx';
@@ -33,11 +35,17 @@ const CanvasTools = ({ board }: Props): ReactElement => {
   const { selectedId } = board;
 
   return selectedId ? (
-    <Strip bleed gap={0} role="toolbar" label={t('tool.title')}>
+    <ScrollView
+      horizontal
+      role="toolbar"
+      aria-label={t('tool.title')}
+      style={styles.bar}
+      contentContainerStyle={styles.nudges}
+    >
       {nudges.map(({ name, icon, by }) => (
         <IconButton key={name} icon={icon} label={t(`tool.${name}`)} onPress={() => board.adjust(selectedId, by)} />
       ))}
-    </Strip>
+    </ScrollView>
   ) : (
     <Strip bleed role="toolbar" label={t('layout.title')}>
       {layouts.map((layout) => (
@@ -53,5 +61,11 @@ const CanvasTools = ({ board }: Props): ReactElement => {
     </Strip>
   );
 };
+
+// Eight buttons fit a narrow phone only without the gutters.
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
+  nudges: { flexGrow: 1, justifyContent: 'space-evenly' },
+});
 
 export default CanvasTools;

@@ -38,6 +38,7 @@ const PieceBasics = ({ form: { draft, change, errors } }: Props): ReactElement =
       </View>
       <ChipGroup
         multiple
+        scroll
         label={t('field.seasons')}
         options={terms.seasons}
         value={draft.seasons}

@@ -24,7 +24,7 @@ import Section from '../common/Section.tsx';
 import TagEditor from '../common/TagEditor.tsx';
 import RelatedOutfits from '../outfit/RelatedOutfits.tsx';
 import SyncNotice from '../sync/SyncNotice.tsx';
-import TryOnButton from '../tryOn/TryOnButton.tsx';
+import PieceActions from './PieceActions.tsx';
 import PieceBasics from './PieceBasics.tsx';
 import PiecePhoto from './PiecePhoto.tsx';
 import PiecePurchase from './PiecePurchase.tsx';
@@ -34,7 +34,7 @@ import WearFigures from './WearFigures.tsx';
 type Props = { piece: Piece };
 
 const PiecePage = ({ piece }: Props): ReactElement => {
-  const { t } = useTranslation(['closet', 'common', 'shop']);
+  const { t } = useTranslation(['closet', 'common']);
   const navigation = useNavigation();
   const terms = useTerms();
   const edits = useEdits();
@@ -92,23 +92,7 @@ const PiecePage = ({ piece }: Props): ReactElement => {
           value={piece.laundry}
           onChange={(laundry) => void update({ laundry })}
         />
-        {piece.laundry === 'clean' && !piece.archived && (
-          <Button
-            kind="secondary"
-            icon="creation"
-            label={t('styleIt')}
-            onPress={() => navigation.navigate('AiOutfit', { pieceId: piece.id })}
-          />
-        )}
-        <TryOnButton subject={{ pieceIds: [piece.id] }} />
-        {!piece.archived && (
-          <Button
-            kind="secondary"
-            icon="shopping-outline"
-            label={t('shop:forPiece')}
-            onPress={() => navigation.navigate('Shopping', { pieceId: piece.id })}
-          />
-        )}
+        <PieceActions piece={piece} />
         <RelatedOutfits pieceId={piece.id} />
         <Section title={t('section.details')}>
           <PieceBasics form={form} />

@@ -1,9 +1,13 @@
 import { pictureOf, type Piece } from '@pleat/core/records/piece';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useCutout } from '../../hooks/useCutout.ts';
 import { useEdits } from '../../hooks/useEdits.ts';
 import { useUpload } from '../../hooks/useUpload.ts';
+import { colors } from '../../styles/colors.ts';
+import { radius, space } from '../../styles/metrics.ts';
+import Button from '../common/Button.tsx';
 import IconButton from '../common/IconButton.tsx';
 import Notice from '../common/Notice.tsx';
 import PhotoSourceSheet from '../common/PhotoSourceSheet.tsx';
@@ -30,12 +34,23 @@ const PiecePhoto = ({ piece }: Props): ReactElement => {
         label={piece.name}
         working={cutout.status === 'waiting' ? t('lens:cutout.working') : undefined}
       >
-        <IconButton
-          icon="camera-retake-outline"
-          fill="page"
-          label={t('photo.change')}
-          onPress={() => setChanging(true)}
-        />
+        <View style={styles.buttons}>
+          {cutout.possible && !piece.cutoutUrl && (
+            <Button
+              kind="secondary"
+              icon="content-cut"
+              label={t('lens:cutout.make')}
+              onPress={cutout.make}
+              style={styles.cutout}
+            />
+          )}
+          <IconButton
+            icon="camera-retake-outline"
+            fill="page"
+            label={t('photo.change')}
+            onPress={() => setChanging(true)}
+          />
+        </View>
       </PieceHero>
       {upload.state === 'uploading' && <ProgressCard title={t('upload.sending')} progress={upload.progress} />}
       {upload.state === 'waiting' && <Notice inline icon="cloud-upload-outline" message={t('upload.waitingNote')} />}
@@ -52,5 +67,10 @@ const PiecePhoto = ({ piece }: Props): ReactElement => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  cutout: { paddingRight: space.lg, borderRadius: radius.round, backgroundColor: colors.page },
+});
 
 export default PiecePhoto;

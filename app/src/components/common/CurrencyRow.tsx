@@ -1,5 +1,6 @@
 import { currencies } from '@pleat/core/money/currency';
 import { foldText } from '@pleat/core/closet/searchText';
+import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DetailRow from './DetailRow.tsx';
@@ -29,7 +30,12 @@ const CurrencyRow = ({ value, onChange }: Props): ReactElement => {
         <Sheet tall title={t('currency')} onClose={() => setSearch(null)}>
           <SearchField label={t('searchCurrencies')} value={search} onChange={setSearch} />
           {found.length > 0 ? (
-            <PickerList label={t('currency')} options={found} value={value} onChange={choose} />
+            <PickerList
+              label={t('currency')}
+              options={partition(found, (option) => option.value === value).flat()}
+              value={value}
+              onChange={choose}
+            />
           ) : (
             <EmptyState icon="magnify" title={t('noCurrency')} />
           )}

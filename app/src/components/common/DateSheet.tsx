@@ -32,7 +32,7 @@ const DateSheet = ({ title, value, min, max, onChange, onClose }: Props): ReactE
           <Touchable
             role="radio"
             aria-checked={day === value}
-            aria-label={day === today ? t('day.today') : dayjs(day).format(t('day.spoken'))}
+            aria-label={dayjs(day).format(t(day === today ? 'day.spokenToday' : 'day.spoken'))}
             disabled={day < (min ?? day) || day > (max ?? day)}
             onPress={() => choose(day)}
             style={[styles.day, day === today && styles.today, day === value && styles.chosen]}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors.ts';
@@ -15,9 +15,8 @@ const DetailHeader = ({ title, children }: Props): ReactElement => {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
-        <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
-      </View>
+      <IconButton icon="arrow-left" label={t('back')} onPress={() => navigation.goBack()} />
+      <View style={styles.slack} />
       <AppText
         variant="sheetTitle"
         role={title ? 'heading' : undefined}
@@ -27,7 +26,8 @@ const DetailHeader = ({ title, children }: Props): ReactElement => {
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{children}</View>
+      {Children.toArray(children).length < 2 && <View style={styles.slack} />}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 };
@@ -41,9 +41,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  side: { minWidth: touchTarget * 2, flexDirection: 'row', alignItems: 'center' },
-  actions: { justifyContent: 'flex-end' },
-  title: { flex: 1 },
+  // Each side has room for two buttons, which centres the title. A long title takes the room that no button needs.
+  slack: { width: touchTarget, flexShrink: 10_000 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  actions: { minWidth: touchTarget, flexDirection: 'row', justifyContent: 'flex-end' },
 });
 
 export default DetailHeader;

@@ -11,7 +11,6 @@ type Props = { figures: readonly { label: string; value: string; onPress?: () =>
 const Figures = ({ figures }: Props): ReactElement => (
   <Card style={styles.card}>
     {figures.map(({ label, value, onPress }) => {
-      const shared = { 'aria-label': `${label}: ${value}`, style: styles.figure };
       const words = (
         <>
           <AppText variant="button" centered>
@@ -23,11 +22,11 @@ const Figures = ({ figures }: Props): ReactElement => (
         </>
       );
       return onPress ? (
-        <Touchable key={label} {...shared} onPress={onPress}>
+        <Touchable key={label} onPress={onPress} style={styles.figure}>
           {words}
         </Touchable>
       ) : (
-        <View key={label} {...shared} accessible role="group">
+        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
           {words}
         </View>
       );

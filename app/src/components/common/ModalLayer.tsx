@@ -1,11 +1,14 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { createLayers, LayersContext } from '../../stores/layers.ts';
 import InnerLayer from './InnerLayer.tsx';
 import InnerLayers from './InnerLayers.tsx';
 
 type Props = { label: string; onRequestClose: () => void; children: ReactNode };
+
+/** Tells the modal around that another one covers it, which hides it from screen readers. */
+const CoverContext = createContext<((covered: boolean) => void) | undefined>(undefined);
 
 /** A modal would stay above a screen that a notification or a link opens, so it waits for the member to come back. */
 const WhileFocused = ({ children }: Pick<Props, 'children'>): ReactNode => useIsFocused() && children;
@@ -18,12 +21,28 @@ const ModalLayer = ({ label, onRequestClose, children }: Props): ReactElement =>
   const outerLayers = use(LayersContext);
   const isInScreen = use(NavigationContext) !== undefined;
   const [layers] = useState(createLayers);
+  const coverOuter = use(CoverContext);
+  const [covered, setCovered] = useState(false);
+  const sharesModal = outerLayers && Platform.OS === 'ios';
 
-  if (outerLayers && Platform.OS === 'ios') return <InnerLayer layers={outerLayers}>{children}</InnerLayer>;
+  useEffect(() => {
+    if (sharesModal) return;
+    coverOuter?.(true);
+    return () => coverOuter?.(false);
+  }, [coverOuter, sharesModal]);
+
+  if (sharesModal) return <InnerLayer layers={outerLayers}>{children}</InnerLayer>;
   const modal = (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onRequestClose} aria-label={label}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+      aria-label={label}
+      aria-hidden={covered}
+    >
       <LayersContext value={layers}>
-        {children}
+        <CoverContext value={setCovered}>{children}</CoverContext>
         <InnerLayers layers={layers} />
       </LayersContext>
     </Modal>

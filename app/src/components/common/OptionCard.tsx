@@ -12,6 +12,8 @@ type Props = {
   leading: IconName | ReactElement;
   title: string;
   description?: string;
+  /** A last line, such as a date, that a long description cannot push out. */
+  footnote?: string;
   trailing?: ReactNode;
   onPress: () => unknown;
   disabled?: boolean;
@@ -22,6 +24,7 @@ const OptionCard = ({
   leading,
   title,
   description,
+  footnote,
   trailing,
   onPress,
   disabled,
@@ -36,6 +39,11 @@ const OptionCard = ({
       {!!description && (
         <AppText variant="detail" tone="secondary" numberOfLines={3}>
           {description}
+        </AppText>
+      )}
+      {!!footnote && (
+        <AppText variant="detail" tone="secondary">
+          {footnote}
         </AppText>
       )}
     </View>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, type Role } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, type Role, type StyleProp, type ViewStyle } from 'react-native';
 import { gutter, space } from '../../styles/metrics.ts';
 
 type Props = {
@@ -9,17 +9,20 @@ type Props = {
   bleed?: boolean;
   role?: Role;
   label?: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<ScrollView>;
 };
 
 /** A row that scrolls sideways. */
-const Strip = ({ children, gap = space.sm, bleed, role, label }: Props): ReactElement => (
+const Strip = ({ children, gap = space.sm, bleed, role, label, style, ref }: Props): ReactElement => (
   <ScrollView
+    ref={ref}
     horizontal
     role={role}
     aria-label={label}
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
-    style={[styles.strip, bleed && styles.bleed]}
+    style={[styles.strip, bleed && styles.bleed, style]}
     contentContainerStyle={[styles.content, { gap }]}
   >
     {children}

@@ -1,6 +1,5 @@
 import type { PublicLook } from '@pleat/core/api/explore';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenLook } from '../../hooks/useLook.ts';
 import Touchable from '../common/Touchable.tsx';
@@ -11,15 +10,10 @@ import SaveLookButton from './SaveLookButton.tsx';
 type Props = { look: PublicLook };
 
 const LookTile = ({ look }: Props): ReactElement => {
-  const { t } = useTranslation('explore');
   const open = useOpenLook();
   return (
     <View>
-      <Touchable
-        role="link"
-        aria-label={t('look.by', { name: look.name, author: look.author.displayName })}
-        onPress={() => open(look)}
-      >
+      <Touchable role="link" onPress={() => open(look)}>
         <FrozenCover url={look.coverUrl} />
         <LookCaption look={look} />
       </Touchable>

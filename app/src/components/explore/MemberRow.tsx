@@ -27,7 +27,7 @@ const MemberRow = ({ member, detail, onPress, trailing }: Props): ReactElement =
   return (
     <View style={styles.row}>
       {onPress ? (
-        <Touchable role="link" aria-label={member.displayName} onPress={onPress} style={[styles.row, styles.words]}>
+        <Touchable role="link" onPress={onPress} style={[styles.row, styles.words]}>
           {who}
         </Touchable>
       ) : (

@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import NamedPiece from '../closet/NamedPiece.tsx';
 import PieceStrip from '../closet/PieceStrip.tsx';
-import Button from '../common/Button.tsx';
 import Section from '../common/Section.tsx';
 import Sheet from '../common/Sheet.tsx';
 import TileGrid from '../common/TileGrid.tsx';
@@ -25,10 +24,10 @@ const PieceRanking = ({ title, hint, pieces, caption }: Props): ReactElement | n
     navigation.navigate('Piece', { id });
   };
 
-  const all = <Button kind="plain" label={t('insights.all', { count: pieces.length })} onPress={() => setOpen(true)} />;
+  const all = { label: t('insights.all', { count: pieces.length }), onPress: () => setOpen(true) };
 
   return (
-    <Section title={title} hint={hint} action={pieces.length > inStrip && all}>
+    <Section title={title} hint={hint} link={pieces.length > inStrip ? all : undefined}>
       <PieceStrip pieces={pieces.slice(0, inStrip)} caption={caption} />
       {open && (
         <Sheet tall title={title} onClose={() => setOpen(false)}>

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { Cutout } from '../../hooks/useCutout.ts';
 import { useEdits } from '../../hooks/useEdits.ts';
 import AiStatus from '../ai/AiStatus.tsx';
-import Button from '../common/Button.tsx';
 import Notice from '../common/Notice.tsx';
 import SwitchRow from '../common/SwitchRow.tsx';
 
 type Props = { piece: Piece; cutout: Cutout };
 
-const CutoutControl = ({ piece, cutout: { possible, make, status, error } }: Props): ReactElement | null => {
+const CutoutControl = ({ piece, cutout: { make, status, error } }: Props): ReactElement | null => {
   const { t } = useTranslation(['lens', 'common']);
   const edits = useEdits();
 
@@ -23,9 +22,7 @@ const CutoutControl = ({ piece, cutout: { possible, make, status, error } }: Pro
     const retry = { label: t('common:retry'), onPress: make };
     return <Notice inline icon="image-search-outline" message={t('cutout.notFound')} action={retry} />;
   }
-  if (!possible) return null;
-  const busy = status === 'waiting';
-  return <Button kind="secondary" icon="content-cut" label={t('cutout.make')} busy={busy} onPress={make} />;
+  return null;
 };
 
 export default CutoutControl;

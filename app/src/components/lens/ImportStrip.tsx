@@ -24,7 +24,7 @@ const ImportStrip = (): ReactElement | null => {
 
   return (
     <Touchable
-      aria-label={t('strip.open', { title })}
+      aria-label={t('strip.open', { title: counted ? `${title}, ${t('ai:progress', counted)}` : title })}
       onPress={() => navigation.navigate('Review')}
       style={styles.strip}
     >

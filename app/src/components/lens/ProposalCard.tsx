@@ -29,13 +29,12 @@ const ProposalCard = ({ item, review, showCutout, onMissed }: Props): ReactEleme
     <Card role="group" aria-label={name} style={styles.card}>
       <View style={styles.row}>
         <Touchable
-          aria-label={t('card.edit', { name })}
           onPress={() => navigation.navigate('NewPiece', { id: proposal.id })}
           style={[styles.row, styles.wide]}
         >
           <View style={styles.picture}>
             <Picture url={pictureOf({ ...proposal.fields, showCutout })} />
-            <View style={styles.pencil}>
+            <View role="img" aria-label={t('card.edit')} style={styles.pencil}>
               <IconDisc icon="pencil" size={28} fill="accentSoft" />
             </View>
           </View>

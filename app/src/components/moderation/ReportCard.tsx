@@ -30,7 +30,8 @@ const ReportCard = ({ report }: Props): ReactElement => {
           </View>
         }
         title={words.reason(report)}
-        description={`${words.target(report)}\n${words.age(report.createdAt)}`}
+        description={words.target(report)}
+        footnote={words.age(report.createdAt)}
         trailing={report.subject.suspended ? <Badge label={t('detail.suspended')} /> : <Icon name="chevron-right" />}
         onPress={() => navigation.navigate('Report', { id: report.id })}
       />
@@ -39,7 +40,7 @@ const ReportCard = ({ report }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: gutter, paddingBottom: space.md },
+  row: { paddingHorizontal: gutter, paddingTop: space.md },
   thumbnail: {
     width: 60,
     aspectRatio: 3 / 4,

@@ -107,6 +107,7 @@ const OutfitPage = ({ outfit }: Props): ReactElement => {
           </View>
           <ChipGroup
             multiple
+            scroll
             label={t('field.seasons')}
             options={terms.seasons}
             value={draft.seasons}

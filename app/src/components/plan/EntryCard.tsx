@@ -41,7 +41,7 @@ const EntryCard = ({ look, coverWidth, trailing, children }: Props): ReactElemen
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: space.lg },
   side: { flex: 1, justifyContent: 'center', gap: space.sm },
-  heading: { flexDirection: 'row', alignItems: 'center' },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: { flex: 1, gap: 2 },
 });
 

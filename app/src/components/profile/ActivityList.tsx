@@ -51,6 +51,8 @@ const ActivityList = (): ReactElement => {
       {(events) =>
         events.length > 0 ? (
           <FlashList
+            // Nothing in the list takes focus, and a keyboard must be able to scroll it.
+            tabIndex={0}
             data={events}
             renderItem={renderEvent}
             keyExtractor={({ id }) => id}

@@ -46,6 +46,17 @@ const ProductCard = ({ product }: Props): ReactElement => {
       <AppText variant="caption" tone="secondary">
         {t(makesLooks(category) ? 'product.newLooks' : 'product.finishes', { count: newLooks })}
       </AppText>
+      <Touchable
+        role="link"
+        aria-label={t('product.open', { title, storeName })}
+        onPress={() => void Linking.openURL(storeUrl).catch(() => toast(t('product.cannotOpen')))}
+        style={styles.row}
+      >
+        <AppText variant="chip" tone="accentText" numberOfLines={1} style={styles.words}>
+          {storeName}
+        </AppText>
+        <Icon name="open-in-new" size={16} color={colors.accentText} />
+      </Touchable>
       {alreadyOwned && (
         <Touchable
           role="link"
@@ -58,17 +69,6 @@ const ProductCard = ({ product }: Props): ReactElement => {
           </AppText>
         </Touchable>
       )}
-      <Touchable
-        role="link"
-        aria-label={t('product.open', { title, storeName })}
-        onPress={() => void Linking.openURL(storeUrl).catch(() => toast(t('product.cannotOpen')))}
-        style={styles.row}
-      >
-        <AppText variant="chip" tone="accentText" numberOfLines={1} style={styles.words}>
-          {storeName}
-        </AppText>
-        <Icon name="open-in-new" size={16} color={colors.accentText} />
-      </Touchable>
     </View>
   );
 };
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   card: { gap: space.xs / 2 },
   title: { marginTop: space.xs },
   row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  warning: { marginTop: space.xs, padding: space.sm, borderRadius: radius.control, backgroundColor: colors.accentSoft },
+  warning: { padding: space.sm, borderRadius: radius.control, backgroundColor: colors.accentSoft },
   words: { flexShrink: 1 },
 });
 

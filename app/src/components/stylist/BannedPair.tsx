@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useEdits } from '../../hooks/useEdits.ts';
 import { usePieces } from '../../hooks/usePieces.ts';
 import { toast } from '../../stores/overlays.ts';
@@ -29,9 +29,13 @@ const BannedPair = ({ feedbackId, pieceIds }: Props): ReactElement => {
       {pieces.map((piece) => (
         <PieceThumbnail key={piece.id} piece={piece} />
       ))}
-      <AppText variant="detail" style={styles.names}>
-        {pair}
-      </AppText>
+      <View style={styles.names}>
+        {[first, second].map((name, index) => (
+          <AppText key={index} variant="caption" numberOfLines={2}>
+            {name}
+          </AppText>
+        ))}
+      </View>
       <Button kind="plain" label={t('ban.lift')} accessibilityLabel={t('ban.liftPair', { pair })} onPress={lift} />
     </Card>
   );
@@ -39,7 +43,7 @@ const BannedPair = ({ feedbackId, pieceIds }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
-  names: { flex: 1 },
+  names: { flex: 1, gap: space.xs },
 });
 
 export default BannedPair;

@@ -5,6 +5,7 @@ import { useDayLabel } from '../../hooks/useDayLabel.ts';
 import { useLookActions } from '../../hooks/useLookActions.ts';
 import { useOnline } from '../../hooks/useOnline.ts';
 import type { OutfitIdeas } from '../../hooks/useOutfitIdeas.ts';
+import { useOffersTryOn } from '../../hooks/useTryOnEngine.ts';
 import AiStatus from '../ai/AiStatus.tsx';
 import OpenInCanvasButton from '../canvas/OpenInCanvasButton.tsx';
 import AppText from '../common/AppText.tsx';
@@ -25,6 +26,7 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
   const { t } = useTranslation(['stylist', 'terms', 'common']);
   const dayLabel = useDayLabel();
   const online = useOnline();
+  const offersTryOn = useOffersTryOn();
   const { savedAs, save } = useLookActions();
   const [wanted, setWanted] = useState(0);
   const [planning, setPlanning] = useState(false);
@@ -53,8 +55,10 @@ const OutfitIdeasPage = ({ ideas }: Props): ReactElement | null => {
             {t('outfit.fewLooks', { count: found })}
           </AppText>
         )}
-        <OpenInCanvasButton look={proposal} />
-        <TryOnButton subject={{ pieceIds: look.pieceIds }} />
+        <ButtonRow>
+          <OpenInCanvasButton look={proposal} />
+          {offersTryOn && <TryOnButton subject={{ pieceIds: look.pieceIds }} />}
+        </ButtonRow>
         <LookDetails look={look} brief={brief} onChange={(replacement) => ideas.replace(look, replacement)} />
         <LookFeedback pieceIds={look.pieceIds} onRejected={() => ideas.replace(look, null)} onBanned={ideas.dropPair} />
         <Button

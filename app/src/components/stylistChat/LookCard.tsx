@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLookActions } from '../../hooks/useLookActions.ts';
 import { usePieces } from '../../hooks/usePieces.ts';
+import { useOffersTryOn } from '../../hooks/useTryOnEngine.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import AppText from '../common/AppText.tsx';
@@ -29,6 +30,7 @@ type Props = {
 const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): ReactElement => {
   const { t } = useTranslation(['chat', 'terms']);
   const pieces = usePieces(pieceIds);
+  const offersTryOn = useOffersTryOn();
   const { savedAs, save } = useLookActions();
   const [sheet, setSheet] = useState<'swap' | 'plan' | null>(null);
   const close = (): void => setSheet(null);
@@ -76,7 +78,7 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
         />
         <Button kind="secondary" icon="refresh" label={t('look.another')} disabled={held} onPress={askForAnother} />
       </ButtonRow>
-      <ButtonRow>
+      <ButtonRow fitted>
         <Button
           kind="secondary"
           icon={saved ? 'check' : 'bookmark-outline'}
@@ -91,8 +93,8 @@ const LookCard = ({ turnId, pieceIds, occasion, date, held, onAsk }: Props): Rea
           disabled={gone > 0}
           onPress={() => setSheet('plan')}
         />
+        {offersTryOn && gone === 0 && <TryOnButton subject={{ pieceIds }} />}
       </ButtonRow>
-      {gone === 0 && <TryOnButton subject={{ pieceIds }} />}
       {gone === 0 && (
         <LookFeedback kind="plain" pieceIds={pieceIds} onRejected={askForAnother} onBanned={askForAnother} />
       )}

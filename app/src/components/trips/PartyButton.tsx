@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useTripParty } from '../../hooks/useCompanions.ts';
 import { useProfile } from '../../hooks/useRecords.ts';
 import { colors } from '../../styles/colors.ts';
-import { radius, space, touchTarget } from '../../styles/metrics.ts';
+import { radius, space } from '../../styles/metrics.ts';
 import Avatar from '../common/Avatar.tsx';
-import IconDisc from '../common/IconDisc.tsx';
-import Touchable from '../common/Touchable.tsx';
+import IconButton from '../common/IconButton.tsx';
 import PartySheet from './PartySheet.tsx';
 
 type Props = { tripId: string };
@@ -21,7 +20,7 @@ const PartyButton = ({ tripId }: Props): ReactElement => {
 
   return (
     <>
-      <Touchable aria-label={t('party.title')} onPress={() => setOpen(true)} style={styles.button}>
+      <View style={styles.party}>
         {travelling
           .filter(({ id }) => id !== me.id)
           .slice(0, 3)
@@ -30,15 +29,20 @@ const PartyButton = ({ tripId }: Props): ReactElement => {
               <Avatar member={member} size={32} />
             </View>
           ))}
-        <IconDisc icon="account-multiple-outline" size={touchTarget} fill="tile" />
-      </Touchable>
+        <IconButton
+          icon="account-multiple-outline"
+          fill="tile"
+          label={t('party.title')}
+          onPress={() => setOpen(true)}
+        />
+      </View>
       {open && <PartySheet tripId={tripId} onClose={() => setOpen(false)} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center' },
+  party: { flexDirection: 'row', alignItems: 'center' },
   face: { marginRight: -space.sm, borderRadius: radius.round, borderWidth: 2, borderColor: colors.page },
 });
 

@@ -26,7 +26,8 @@ const TripCard = ({ trip }: Props): ReactElement => {
     <OptionCard
       leading={shared ? <Avatar member={shared.owner} /> : 'bag-suitcase-outline'}
       title={trip.name}
-      description={`${trip.destination}\n${dateRange(trip)}`}
+      description={trip.destination}
+      footnote={dateRange(trip)}
       trailing={!!badge && <Badge label={badge} />}
       onPress={() => navigation.navigate(shared ? 'SharedTrip' : 'Trip', { id: trip.id })}
     />

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { pickBy } from 'es-toolkit';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTryOnEngine } from '../../hooks/useTryOnEngine.ts';
+import { useOffersTryOn } from '../../hooks/useTryOnEngine.ts';
 import Button from '../common/Button.tsx';
 
 type Props = Partial<Pick<ComponentProps<typeof Button>, 'kind' | 'label' | 'accessibilityLabel' | 'style'>> & {
@@ -14,7 +14,7 @@ type Props = Partial<Pick<ComponentProps<typeof Button>, 'kind' | 'label' | 'acc
 const TryOnButton = ({ subject, ...button }: Props): ReactElement | null => {
   const { t } = useTranslation('tryOn');
   const navigation = useNavigation();
-  if (useTryOnEngine().state === 'unavailable') return null;
+  if (!useOffersTryOn()) return null;
 
   const params = pickBy(subject, (value) => Boolean(value?.length));
   return (

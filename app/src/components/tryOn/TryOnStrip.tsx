@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTryOns } from '../../hooks/useTryOns.ts';
 import { space } from '../../styles/metrics.ts';
-import Button from '../common/Button.tsx';
 import Section from '../common/Section.tsx';
 import Strip from '../common/Strip.tsx';
 import TryOnTile from './TryOnTile.tsx';
@@ -18,10 +17,10 @@ const TryOnStrip = ({ outfitId }: Props): ReactElement | null => {
   const { data: tryOns = [] } = useTryOns(outfitId);
   if (tryOns.length === 0) return null;
 
-  const seeAll = <Button kind="plain" label={t('history.all')} onPress={() => navigation.navigate('TryOnHistory')} />;
+  const seeAll = { label: t('history.all'), onPress: () => navigation.navigate('TryOnHistory') };
   const heading = outfitId
     ? { title: t('history.onOutfit'), hint: t('history.onOutfitHint') }
-    : { title: t('history.recent'), action: seeAll };
+    : { title: t('history.recent'), link: seeAll };
 
   return (
     <Section {...heading}>
