@@ -64,12 +64,15 @@ export const describeProduct = (facts: Facts): Look | Unwanted | 'children' | 'u
   const inColor = [...read(facts.color), ...readerFor(facts.color ?? '')(facts.color)];
   const [stated, second] = audiences.filter((audience) => audience !== 'children');
   const usual: WearPreference = womensKinds.test(kind) ? 'womenswear' : 'unisex';
+  // A dress or a clutch that is tagged for women alone has been filed under the wrong gender.
+  const isMisfiled = usual === 'womenswear' && firstSaid('audience', inTitle, inTags).join() === usual;
+  const filed = second ? 'unisex' : (stated ?? usual);
   return {
     category: groupOf(kind),
     subcategory: knownSubcategory(kind),
     colors: firstSaid('color', inColor, inTitle).slice(0, 3),
     pattern: firstSaid('pattern', read(facts.pattern), inTitle, inColor)[0] ?? null,
     material,
-    wearPreference: second ? 'unisex' : (stated ?? usual),
+    wearPreference: isMisfiled ? usual : filed,
   };
 };
