@@ -74,8 +74,9 @@ const colorStory: Reason = (_scorer, look) => {
   if (star) return say('reason.pattern', { piece: mention(star) });
   if (clothes.length < 2 || clothes.some(({ colors }) => colors.length === 0)) return undefined;
 
-  const [accent] = accents;
-  if (accent) return say('reason.accent', { pieces: listOf(clothes.filter((garment) => garment.accent).map(mention)) });
+  const bright = clothes.filter(({ accent }) => accent);
+  if (bright.length > 0 && bright.length < clothes.length)
+    return say('reason.accent', { pieces: listOf(bright.map(mention)) });
   const colors = uniq(clothes.flatMap((garment) => garment.colors.slice(0, 1))).map(colorName);
   if (colors.length > 3) return undefined;
   return say(colors.length === 1 ? 'reason.tonal' : 'reason.neutrals', { colors: listOf(colors) });
