@@ -48,6 +48,8 @@ export type ShopSet = z.infer<typeof setSchema>;
 
 export const shopOutputSchema = z.object({
   sets: z.array(setSchema),
+  /** The member's pieces in every set: those they chose, then any that stand in for what no store sells. */
+  basePieceIds: z.array(z.uuid()),
   budget: amount,
   currency: z.string(),
   /** When no set fits the budget, what the cheapest costs. */

@@ -1,6 +1,6 @@
 import { type ShopInput, shopInputSchema, shopOutputSchema } from '@pleat/core/api/shop';
 import { findSets } from '@pleat/core/shop/sets';
-import { type Errand, errandFor } from '@pleat/core/shop/errand';
+import { type Errand, errandFor, withOwnStopgaps } from '@pleat/core/shop/errand';
 import { type Garment, idsOf } from '@pleat/core/stylist/garment';
 import { categoriesLacking, nameLack } from '@pleat/core/stylist/missing';
 import { pairsOf } from '@pleat/core/stylist/pairMap';
@@ -51,10 +51,11 @@ export const shopKind = defineAiKind({
   },
   async run({ db }, request) {
     const { ownerId, input, signal } = request;
-    const errand = await errandOf(db, request);
-    const { stylist } = errand.scorer;
+    const asked = await errandOf(db, request);
+    const { stylist } = asked.scorer;
     const { currency } = stylist.profile;
-    const onSale = await offersFor(db, errand);
+    const onSale = await offersFor(db, asked);
+    const errand = withOwnStopgaps(asked, onSale);
     const { sets, cheapest } = await inTurns(findSets(errand, onSale, input.budget), signal);
     if (sets.length === 0 && cheapest === null) throw noSet([...errand.base, ...onSale], currency);
 
@@ -65,6 +66,7 @@ export const shopKind = defineAiKind({
         ...set,
         products: offers.map((offer) => cardOf(offer, favorites.has(offer.id))),
       })),
+      basePieceIds: idsOf(errand.base),
       budget: input.budget,
       currency,
       cheapest,

@@ -78,6 +78,14 @@ test('finishing pieces count their new looks, and warn of one that is owned', as
   ]);
 });
 
+test('where no store sells shoes, the member’s best pair for the occasion finishes the set', async () => {
+  await sell(tee, jeans);
+  const ana = await shopper();
+  await ana.own('Grey slippers', 'shoes');
+  const trainers = await ana.own('White trainers', 'shoes');
+  expect((await ana.shop()).output).toMatchObject({ basePieceIds: [trainers.id], sets: [{ total: '59.95' }] });
+});
+
 test('a request that cannot be met is refused with its cause, and is free', async () => {
   const [ana, yuki] = await Promise.all([shopper(), shopper({ currency: 'JPY' })]);
   const basePieceIds = [(await ana.own('Jeans', 'bottom')).id, (await ana.own('Skirt', 'bottom')).id];

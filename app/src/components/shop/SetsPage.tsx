@@ -3,9 +3,11 @@ import { formatMoney } from '@pleat/core/money/format';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePieces } from '../../hooks/usePieces.ts';
 import type { Shopping } from '../../hooks/useShopping.ts';
 import AiStatus from '../ai/AiStatus.tsx';
 import PieceStrip from '../closet/PieceStrip.tsx';
+import AppText from '../common/AppText.tsx';
 import DetailRow from '../common/DetailRow.tsx';
 import ProgressBar from '../common/ProgressBar.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
@@ -16,8 +18,10 @@ import ProductGrid from './ProductGrid.tsx';
 
 type Props = { shopping: Shopping; output: ShopOutput };
 
-const SetsPage = ({ shopping: { wish, base, request }, output: { sets, budget, currency } }: Props): ReactElement => {
+const SetsPage = ({ shopping: { wish, base: chosen, request }, output }: Props): ReactElement => {
   const { t } = useTranslation(['shop', 'terms', 'stylist']);
+  const { sets, basePieceIds, budget, currency } = output;
+  const base = usePieces(basePieceIds);
   const money = (amount: string): string => formatMoney(amount, currency);
   const asked = [
     t(`terms:occasion.${wish.occasion}`),
@@ -29,6 +33,9 @@ const SetsPage = ({ shopping: { wish, base, request }, output: { sets, budget, c
     <ScrollPage>
       <AiStatus request={request} />
       <DetailRow label={compact(asked).join(' · ')} value={t('change')} onPress={request.reset} />
+      {base.length > chosen.length && (
+        <AppText tone="secondary">{t('ownStopgaps', { count: base.length - chosen.length })}</AppText>
+      )}
       {base.length > 0 && <PieceStrip pieces={base} />}
       {sets.map(({ total, products, reasons }, index) => (
         <Section
