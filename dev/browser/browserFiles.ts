@@ -52,6 +52,7 @@ export const browserImages: ImageCache = {
     removals = Promise.allSettled(unwanted.map(images.remove));
     await removals;
   },
+  forget: ({ uri }) => images.remove(uri),
   clear: images.clear,
 };
 

@@ -62,6 +62,7 @@ export const testPhone = async ({ url: baseUrl, token, store = memoryStore(), sk
         keepOnly: async (images) => {
           world.cachedImages = new Set(images.map(({ uri }) => uri).filter((uri) => world.cachedImages.has(uri)));
         },
+        forget: async ({ uri }) => void world.cachedImages.delete(uri),
         prefetch: async ({ uri, headers = {} }) => {
           if (world.cachedImages.has(uri)) return;
           const reply = await transport(uri, { method: 'GET', headers, signal: new AbortController().signal });

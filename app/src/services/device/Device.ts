@@ -66,6 +66,8 @@ export interface ImageCache {
   prefetch: (image: ImageSource) => Promise<void>;
   /** Removes every other stored image, so that a deleted photo leaves the phone too. */
   keepOnly: (images: ImageSource[]) => Promise<void>;
+  /** Removes a photo of the member at once, with the copies that picking and showing it left behind. */
+  forget: (image: ImageSource) => Promise<void>;
   clear: () => Promise<void>;
 }
 

@@ -45,6 +45,11 @@ export const phoneImages: ImageCache = {
     }
     return Promise.resolve();
   },
+  forget: async (image) => {
+    if (storedUris().delete(nameOf(image))) new File(folder(), nameOf(image)).delete();
+    clearScratchPhotos();
+    await Image.clearMemoryCache();
+  },
   clear: async () => {
     storedUris().clear();
     folder().delete();

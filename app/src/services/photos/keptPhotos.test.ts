@@ -111,3 +111,35 @@ it("caches the thumbnails of another phone's pieces, until they are deleted", as
   await other.sync();
   expect(other.cachedImages.size).toBe(0);
 });
+
+it.each(['here, offline', 'elsewhere'])('lets go at once of a try-on photo that is deleted %s', async (where) => {
+  const { phone, member } = await newMember();
+  await phone.sync();
+  await phone.update('profile', member.user.id, { tryOnPhotoUrl: await phone.keepPhoto(await plainPhoto(), 'tryon') });
+  await phone.sync();
+  await vi.waitFor(() => expect([phone.files.size, phone.cachedImages.size]).toEqual([1, 1]), 10_000);
+
+  if (where === 'elsewhere') {
+    await member.delete(phone.find('profile', member.user.id).tryOnPhotoUrl);
+    await phone.sync();
+  } else {
+    phone.goOffline();
+    await phone.update('profile', member.user.id, { tryOnPhotoUrl: null });
+  }
+  await vi.waitFor(() => expect([phone.files.size, phone.cachedImages.size]).toEqual([0, 0]));
+});
+
+it('never uploads a try-on photo that was replaced before the phone came online', async () => {
+  const { phone, member } = await newMember();
+  await phone.sync();
+  for (const color of ['#111111', '#222222']) {
+    const tryOnPhotoUrl = await phone.keepPhoto(await plainPhoto(color), 'tryon');
+    await phone.update('profile', member.user.id, { tryOnPhotoUrl });
+  }
+  await phone.restart();
+  expect(phone.files.size).toBe(1);
+  await phone.sync();
+  expect(uploads(phone)).toHaveLength(1);
+  expect(phone.status().notSaved).toEqual([]);
+  expect((await member.get(phone.find('profile', member.user.id).tryOnPhotoUrl)).status).toBe(200);
+});

@@ -21,6 +21,8 @@ export interface KeptPhotos {
   markReplaced: (url: string) => Promise<void>;
   /** The server no longer has this upload, so the next `upload` of its copy sends it again. */
   markLost: (url: string) => Promise<void>;
+  /** Deletes the phone's copy now, where others wait for the next start. */
+  drop: (address: string) => Promise<void>;
   uploads: () => [url: string, purpose: MediaPurpose][];
   addresses: () => string[];
 }
@@ -98,6 +100,12 @@ export const createKeptPhotos = ({ store, stored, files, api, signal, phoneTime 
     markLost: async (url) => {
       const photo = byUrl.get(url);
       if (photo && byAddress.get(photo.address)?.url === url) await save({ ...photo, uploadedAt: 0, replaced: false });
+    },
+    drop: async (address) => {
+      byAddress.delete(address);
+      for (const [url, photo] of byUrl) if (photo.address === address) byUrl.delete(url);
+      await files.remove(address);
+      await store.commit({ dropPhotos: [address] });
     },
     uploads: () => [...byUrl].map(([url, { purpose = 'general' }]) => [url, purpose]),
     addresses: () => [...byAddress.keys()],

@@ -2,13 +2,15 @@ import type { Change } from '@pleat/core/sync/registry';
 import { attemptAsync, once } from 'es-toolkit';
 import type { ApiClient } from '../api/client.ts';
 import type { Device } from '../device/Device.ts';
+import { isLocalPhoto } from '../device/localPhoto.ts';
 import { createCutouts, type Cutouts } from '../lens/cutouts.ts';
 import { createImports, type Imports } from '../lens/imports.ts';
 import { createOutbox, type Outbox } from '../messages/outbox.ts';
 import { createKeptPhotos, type KeptPhotos } from '../photos/keptPhotos.ts';
-import { liveMediaUrls, mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
+import { liveMediaUrls, localPhotosOf, mediaUrlsOf, withMediaUrls } from '../photos/mediaFields.ts';
 import { sortPhotos } from '../photos/spentPhotos.ts';
 import { createThumbnails } from '../photos/thumbnails.ts';
+import { onTryOnPhotoGone } from '../photos/tryOnPhoto.ts';
 import type { LocalStore } from '../storage/LocalStore.ts';
 import type { Edit } from './drafts.ts';
 import { isNetworkFailure, needsSession, wentBack, withoutContent } from './failures.ts';
@@ -51,7 +53,7 @@ export interface AccountParts {
   store: LocalStore;
   api: ApiClient;
   device: Pick<Device, 'photos' | 'newId' | 'reportError'> & {
-    images: Pick<Device['images'], 'load' | 'prefetch' | 'keepOnly'>;
+    images: Pick<Device['images'], 'load' | 'prefetch' | 'keepOnly' | 'forget'>;
   };
   phoneTime: () => number;
   isAwake: () => boolean;
@@ -88,6 +90,19 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     device.images
       .keepOnly([...onServer, ...queued, ...proposedUrls()].map((url) => api.image(url, 'thumb')))
       .catch(report);
+  });
+
+  const forgetPhoto = async (url: string): Promise<void> => {
+    const address = photos.localCopy(url) ?? url;
+    // The member may still retry an edit that the server refused.
+    if (ledger.entries().some(({ write, refusal }) => refusal && localPhotosOf(write).includes(address))) return;
+    const thumbnail = api.image(photos.uploadedUrl(url) ?? url, 'thumb');
+    if (isLocalPhoto(address)) await photos.drop(address);
+    await device.images.forget(thumbnail);
+  };
+  let forgetting: Promise<unknown> = sweep;
+  onTryOnPhotoGone(ledger.replica, photos, (url) => {
+    forgetting = Promise.all([forgetting, forgetPhoto(url).catch(report)]);
   });
 
   const exchange = async (): Promise<void> => {
@@ -169,7 +184,7 @@ export const loadAccount = async ({ store, api, device, phoneTime, isAwake }: Ac
     stop: async () => {
       // The API client outlives the account, and must not carry this queue under the next member's token.
       lifetime.abort();
-      await Promise.all([scheduler.stop(), imports.reading.stop(), sweep, ledger.refresh()]);
+      await Promise.all([scheduler.stop(), imports.reading.stop(), forgetting, ledger.refresh()]);
     },
   };
 };

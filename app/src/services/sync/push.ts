@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { ApiClient } from '../api/client.ts';
 import type { KeptPhotos } from '../photos/keptPhotos.ts';
 import { localPhotosOf, withMediaUrls } from '../photos/mediaFields.ts';
+import { withoutDeletedPhoto } from '../photos/tryOnPhoto.ts';
 import type { QueueEntry } from '../storage/LocalStore.ts';
 import { followDependants } from './dependants.ts';
 import { isFinalRefusal } from './failures.ts';
@@ -59,14 +60,16 @@ export const push = async (parts: PushParts): Promise<void> => {
   const dependants = followDependants(ledger.replica.onServer);
   const failures: unknown[] = [];
 
+  const toSend = ({ write }: QueueEntry): Write => withoutDeletedPhoto(withServerValues(ledger, write), photos);
+
   const settle = async (entry: QueueEntry, index: number): Promise<QueueEntry> => {
-    const write = withServerValues(ledger, entry.write);
+    const write = toSend(entry);
     const refusal = dependants.refusalFor({ ...entry, write });
     if (refusal) return { ...entry, refusal };
     // The rest of the queue is still walked, so that a refused write takes all of its dependants along.
     if (failures.length > 0) return entry;
     for (const next of entries.slice(index, index + 1 + uploadsAhead).filter(isWaiting)) {
-      for (const address of localPhotosOf(withServerValues(ledger, next.write))) photos.upload(address).catch(noop);
+      for (const address of localPhotosOf(toSend(next))) photos.upload(address).catch(noop);
     }
     return deliver(parts, entry, write).catch((error: unknown) => {
       failures.push(error);
