@@ -5,7 +5,7 @@ import { useAccount } from './useAccount.ts';
 import { useDevice } from './useDevice.ts';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery.ts';
 
-type KeptList<Item> = Pick<PagedQuery<Item>, 'data' | 'error' | 'isPaused' | 'refetch' | 'loadMore'>;
+export type KeptList<Item> = Omit<PagedQuery<Item>, 'status'>;
 
 const keptItems = 200;
 

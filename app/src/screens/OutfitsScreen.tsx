@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AddMenu from '../components/common/AddMenu.tsx';
 import Button from '../components/common/Button.tsx';
-import ButtonRow from '../components/common/ButtonRow.tsx';
 import FloatingBar from '../components/common/FloatingBar.tsx';
 import GridHeader from '../components/common/GridHeader.tsx';
 import Screen from '../components/common/Screen.tsx';
 import OutfitBrowser from '../components/outfit/OutfitBrowser.tsx';
 import SyncNotice from '../components/sync/SyncNotice.tsx';
-import TryOnButton from '../components/tryOn/TryOnButton.tsx';
+import TryOnBadge from '../components/tryOn/TryOnBadge.tsx';
 import { useOutfitDeletion } from '../hooks/useOutfitDeletion.ts';
 import { useOutfitsView } from '../hooks/useOutfitsView.ts';
 import { useSelection } from '../hooks/useSelection.ts';
-import { useTryOnEngine } from '../hooks/useTryOnEngine.ts';
+import { space } from '../styles/metrics.ts';
 
 const OutfitsScreen = (): ReactElement => {
   const { t } = useTranslation(['outfits', 'common']);
@@ -22,7 +22,6 @@ const OutfitsScreen = (): ReactElement => {
   const selection = useSelection(view.shown);
   const deleteOutfits = useOutfitDeletion();
   const count = selection.chosen.length;
-  const toTryOn = useTryOnEngine().state !== 'unavailable' && count === 1 && selection.chosen[0];
   const openCanvas = (): void => navigation.navigate('Canvas');
 
   return (
@@ -40,20 +39,19 @@ const OutfitsScreen = (): ReactElement => {
           onPress: () => (selection.active ? selection.toggle(id) : navigation.navigate('Outfit', { id })),
           onLongPress: () => selection.toggle(id),
         })}
+        overlayOf={({ id, name }) =>
+          !selection.active && <TryOnBadge subject={{ outfitId: id }} name={name} style={styles.tryOn} />
+        }
         onCreate={openCanvas}
       />
       {selection.active ? (
         <FloatingBar>
-          <ButtonRow>
-            {toTryOn && <TryOnButton kind="primary" subject={{ outfitId: toTryOn.id }} />}
-            <Button
-              kind="danger"
-              icon="trash-can-outline"
-              label={toTryOn ? t('common:delete') : t('delete.selected', { count })}
-              accessibilityLabel={t('delete.selected', { count })}
-              onPress={() => deleteOutfits(selection.chosen, selection.clear)}
-            />
-          </ButtonRow>
+          <Button
+            kind="danger"
+            icon="trash-can-outline"
+            label={t('delete.selected', { count })}
+            onPress={() => deleteOutfits(selection.chosen, selection.clear)}
+          />
         </FloatingBar>
       ) : (
         <AddMenu
@@ -67,5 +65,7 @@ const OutfitsScreen = (): ReactElement => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ tryOn: { top: 0, right: space.sm } });
 
 export default OutfitsScreen;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PagedQuery } from '../../hooks/usePagedQuery.ts';
+import type { KeptList } from '../../hooks/useKeptList.ts';
 import { space } from '../../styles/metrics.ts';
 import Loading from '../common/Loading.tsx';
 import Notice from '../common/Notice.tsx';
@@ -9,7 +9,7 @@ import QueryState from '../common/QueryState.tsx';
 import TileGrid from '../common/TileGrid.tsx';
 
 type Props<Item> = {
-  query: PagedQuery<Item>;
+  query: KeptList<Item>;
   renderTile: (item: Item) => ReactElement;
   empty: ReactElement;
   header?: ReactNode;

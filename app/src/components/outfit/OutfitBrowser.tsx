@@ -1,6 +1,6 @@
 import { noOutfitFilter } from '@pleat/core/outfits/browse';
 import type { Outfit } from '@pleat/core/records/outfit';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { OutfitsView } from '../../hooks/useOutfitsView.ts';
@@ -14,10 +14,16 @@ import TagFilter from '../common/TagFilter.tsx';
 import TileGrid from '../common/TileGrid.tsx';
 import OutfitTile from './OutfitTile.tsx';
 
-type Props = { view: OutfitsView; behaviorOf: (outfit: Outfit) => TileBehavior; onCreate: () => void };
+type Props = {
+  view: OutfitsView;
+  behaviorOf: (outfit: Outfit) => TileBehavior;
+  onCreate: () => void;
+  /** A control that lies over each tile. */
+  overlayOf?: (outfit: Outfit) => ReactNode;
+};
 
 /** Tags and the grid, as the Outfits tab and the outfit picker both show them. */
-const OutfitBrowser = ({ view, behaviorOf, onCreate }: Props): ReactElement => {
+const OutfitBrowser = ({ view, behaviorOf, onCreate, overlayOf }: Props): ReactElement => {
   const { t } = useTranslation('outfits');
   const loaded = useFirstPullDone();
 
@@ -40,7 +46,12 @@ const OutfitBrowser = ({ view, behaviorOf, onCreate }: Props): ReactElement => {
           items={view.shown}
           columns={2}
           query={view.filter}
-          renderTile={(outfit) => <OutfitTile outfit={outfit} {...behaviorOf(outfit)} />}
+          renderTile={(outfit) => (
+            <View>
+              <OutfitTile outfit={outfit} {...behaviorOf(outfit)} />
+              {overlayOf?.(outfit)}
+            </View>
+          )}
         />
       ) : (
         <EmptyState

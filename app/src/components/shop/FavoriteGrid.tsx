@@ -2,8 +2,8 @@ import { favoritePageSchema } from '@pleat/core/api/shop';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { favoritesPath } from '../../hooks/useFavoriteProduct.ts';
+import { useKeptList } from '../../hooks/useKeptList.ts';
 import { useOnline } from '../../hooks/useOnline.ts';
-import { usePagedQuery } from '../../hooks/usePagedQuery.ts';
 import EmptyState from '../common/EmptyState.tsx';
 import Notice from '../common/Notice.tsx';
 import LookGrid from '../explore/LookGrid.tsx';
@@ -14,7 +14,7 @@ type Props = { onFind: () => void };
 const FavoriteGrid = ({ onFind }: Props): ReactElement => {
   const { t } = useTranslation('shop');
   const online = useOnline();
-  const query = usePagedQuery(favoritesPath, favoritePageSchema);
+  const query = useKeptList(favoritesPath, favoritePageSchema);
 
   return (
     <>

@@ -1,25 +1,21 @@
 import type { ShopProduct } from '@pleat/core/api/shop';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFavoriteProduct } from '../../hooks/useFavoriteProduct.ts';
-import { useTryOnEngine } from '../../hooks/useTryOnEngine.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space, touchTarget } from '../../styles/metrics.ts';
-import Badge from '../common/Badge.tsx';
 import Icon from '../common/Icon.tsx';
 import IconDisc from '../common/IconDisc.tsx';
 import Picture from '../common/Picture.tsx';
 import Touchable from '../common/Touchable.tsx';
+import TryOnBadge from '../tryOn/TryOnBadge.tsx';
 
 type Props = { product: ShopProduct; faded: boolean };
 
 /** A product's picture, with its heart and its way into try-on. */
 const ProductTile = ({ product, faded }: Props): ReactElement => {
-  const { t } = useTranslation(['shop', 'tryOn']);
-  const navigation = useNavigation();
-  const engine = useTryOnEngine();
+  const { t } = useTranslation('shop');
   const { favorite, toggle } = useFavoriteProduct(product);
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const { id, title, imageUrl, tryOnEligible } = product;
@@ -33,19 +29,11 @@ const ProductTile = ({ product, faded }: Props): ReactElement => {
       <Touchable
         aria-label={t(favorite ? 'product.unfavorite' : 'product.favorite', { title })}
         onPress={toggle}
-        style={[styles.corner, styles.heart]}
+        style={styles.heart}
       >
         <IconDisc icon={favorite ? 'heart' : 'heart-outline'} fill={favorite ? 'accent' : 'page'} size={34} />
       </Touchable>
-      {tryOnEligible && engine.state !== 'unavailable' && (
-        <Touchable
-          aria-label={t('product.tryOn', { title })}
-          onPress={() => navigation.navigate('TryOn', { productIds: [id] })}
-          style={[styles.corner, styles.tryOn]}
-        >
-          <Badge icon="human" label={t('tryOn:action')} />
-        </Touchable>
-      )}
+      {tryOnEligible && <TryOnBadge subject={{ productIds: [id] }} name={title} style={styles.tryOn} />}
     </View>
   );
 };
@@ -60,14 +48,15 @@ const styles = StyleSheet.create({
   },
   picture: { position: 'absolute', inset: space.md },
   faded: { opacity: 0.4 },
-  corner: {
+  heart: {
     position: 'absolute',
+    top: 0,
+    right: 0,
     minWidth: touchTarget,
     minHeight: touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  heart: { top: 0, right: 0 },
   tryOn: { bottom: 0, left: space.sm },
 });
 

@@ -56,7 +56,7 @@ const TryOnBoxes = ({ subject, onChange, onNewPhoto, disabled }: Props): ReactEl
           disabled={disabled}
           onPress={() => setChoosing('photo')}
         >
-          {!!photo.url && <Picture url={photo.url} fit="cover" personal />}
+          {!!photo.url && <Picture url={photo.url} personal />}
         </PhotoBox>
       </View>
       <AppText variant="caption" tone="secondary" centered>
