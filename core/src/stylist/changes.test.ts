@@ -62,6 +62,15 @@ describe('an outfit check', () => {
       setting,
     );
 
+  it('suggests rain boots only for rain', () => {
+    const clothes = ['White tee', 'Blue jeans'];
+    const pieces = closetOf({ top: [clothes[0]], bottom: [clothes[1]], shoes: ['Green rain boots'] });
+    expect(check(pieces, clothes, {}).suggestions).toEqual([]);
+    expect(check(pieces, clothes, { conditions: 'rain' }).suggestions).toMatchObject([
+      { addPieceId: 'Green rain boots' },
+    ]);
+  });
+
   it('grades a sound look high, and a muddled one low with its fault and its fix', () => {
     expect(check(hers, look, { occasion: 'work' }).score).toBeGreaterThan(8);
     const muddled = check(hers, ['Burgundy gown', 'Running shoes'], { occasion: 'formal' });

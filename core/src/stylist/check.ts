@@ -11,6 +11,7 @@ import { isClothed } from './rules.ts';
 import { mention, say } from './say.ts';
 import scale from './score/checkScale.json' with { type: 'json' };
 import { habitsOf } from './score/habits.ts';
+import { dryFit } from './score/weather.ts';
 import { createScorer, type Scorer } from './scorer.ts';
 import type { Stylist } from './stylist.ts';
 import { rankAdditions, standInsFor } from './swaps.ts';
@@ -67,7 +68,8 @@ const verdictOn = (grade: number): string => {
 
 /** For each piece its best swap and its removal, and for each category its best addition. */
 const changesTo = (scorer: Scorer, look: Garment[]): Change[] => {
-  const pool = poolFor(scorer, idsOf(look));
+  // With no weather to go by, the score holds nothing against rain gear.
+  const pool = poolFor(scorer, idsOf(look)).filter((garment) => scorer.climate ?? dryFit(garment) === 0);
   const best = (rest: Garment[], candidates: Garment[], removed?: Garment): Change[] =>
     rankAdditions(scorer, rest, candidates)
       .slice(0, 1)
