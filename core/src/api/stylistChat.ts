@@ -60,7 +60,7 @@ const replySchema = z.object({
   /** What keeps the closet from making a look. */
   lack: missingCategoriesSchema.optional(),
   /** The screen that does what was asked for. */
-  link: z.enum(['week', 'trip', 'check']).optional(),
+  link: z.enum(['week', 'trip', 'check', 'shop']).optional(),
   /** Messages that the member might send next. */
   suggestions: z.array(z.string()).optional(),
 });

@@ -48,6 +48,7 @@ test('a planned day is answered from the calendar, and a week with the way to it
   await ana.savePlan({ date: '2099-03-05', outfitId: (await ana.saveOutfit(names.map(ana.piece))).id });
   expect((await ana.say('what am I wearing on 5 March 2099?')).names).toEqual(names);
   expect(await ana.say('style my week')).toMatchObject({ link: 'week', names: undefined });
+  expect(await ana.say('a party outfit, my budget is 100')).toMatchObject({ link: 'shop', names: undefined });
 });
 
 test('a day of a trip is dressed from the suitcase, and the day after from the closet', async () => {

@@ -6,7 +6,7 @@ import Button from '../common/Button.tsx';
 
 type Props = { link: NonNullable<ChatReply['link']> };
 
-const screens = { week: 'StyleWeek', trip: 'EditTrip', check: 'OutfitCheck' } as const;
+const screens = { week: 'StyleWeek', trip: 'EditTrip', check: 'OutfitCheck', shop: 'Shopping' } as const;
 
 const ReplyLink = ({ link }: Props): ReactElement => {
   const { t } = useTranslation('chat');

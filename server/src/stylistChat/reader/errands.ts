@@ -3,7 +3,18 @@ import { phraseTable } from './phraseTable.ts';
 
 /** Things that members ask for in set words, and that a new look would be the wrong answer to. */
 export type Errand =
-  'keep' | 'first' | 'previous' | 'ban' | 'check' | 'planned' | 'week' | 'trip' | 'resting' | 'versatile' | 'gap';
+  | 'keep'
+  | 'first'
+  | 'previous'
+  | 'ban'
+  | 'check'
+  | 'planned'
+  | 'week'
+  | 'trip'
+  | 'resting'
+  | 'versatile'
+  | 'gap'
+  | 'shop';
 
 const errands = new Map(
   phraseTable<Errand>({
@@ -18,6 +29,7 @@ const errands = new Map(
     resting: 'worn in ages, worn in a while, worn in forever, worn for ages',
     versatile: 'most versatile, goes with everything, goes with the most',
     gap: 'should i buy, what to buy, missing from my, gap in my, gaps in my',
+    shop: 'buy me, buy an outfit, buy a new outfit, shop for an outfit, my budget, a budget of, where can i buy',
   }),
 );
 

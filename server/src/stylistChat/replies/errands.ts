@@ -72,7 +72,9 @@ export const errandAnswers: Record<Errand, Answer> = {
     return (
       gap && {
         text: `The piece that would add most: **${plain(gap.name)}**, for about ${countOf(gap.looks, 'new look')}.`,
+        link: 'shop',
       }
     );
   },
+  shop: () => ({ text: 'Shopping finds a full outfit, or finishing pieces, within your budget.', link: 'shop' }),
 };
