@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { costPerWear } from '../money/costPerWear.ts';
 import { pieceDefaults } from '../records/piece.ts';
+import { brandsOf, suggestBrands } from './brands.ts';
 import { duplicatePiece } from './duplicate.ts';
 import { filterPieces, noFilter } from './filter.ts';
 import { orderPieces } from './order.ts';
@@ -67,4 +68,11 @@ test('cost per wear is the price over at least one wear, and an unpriced piece h
   expect(costPerWear({ price: '100.00', currency: 'EUR', wearCount: 3 })).toBe('33.33');
   expect(costPerWear({ price: '5000', currency: 'JPY', wearCount: 0 })).toBe('5000');
   expect(costPerWear({ price: null, currency: 'EUR', wearCount: 2 })).toBeNull();
+});
+
+test('a half-typed brand is completed from the closet, in its commonest spelling', () => {
+  const brands = brandsOf(['sezane', 'Selected', 'Sézane', null, 'Sézane', 'COS'].map((brand) => ({ brand })));
+  expect(suggestBrands(brands, 'se')).toEqual(['Sézane', 'Selected']);
+  expect(suggestBrands(brands, 'cos')).toEqual(['COS']);
+  expect(['COS', ' '].flatMap((typed) => suggestBrands(brands, typed))).toEqual([]);
 });

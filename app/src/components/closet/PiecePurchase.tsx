@@ -7,6 +7,7 @@ import CurrencyRow from '../common/CurrencyRow.tsx';
 import InputRow from '../common/InputRow.tsx';
 import Section from '../common/Section.tsx';
 import TextField from '../common/TextField.tsx';
+import BrandSuggestions from './BrandSuggestions.tsx';
 import PurchaseMonthRow from './PurchaseMonthRow.tsx';
 
 type Props = { form: PieceForm };
@@ -25,6 +26,7 @@ const PiecePurchase = ({ form: { draft, change, errors } }: Props): ReactElement
           onChangeText={(brand) => change({ brand: brand || null })}
           error={errors.brand?.message}
         />
+        {!!draft.brand && <BrandSuggestions typed={draft.brand} onChoose={(brand) => change({ brand })} />}
         <InputRow
           label={t('field.size')}
           placeholder={placeholder}
