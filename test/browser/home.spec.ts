@@ -25,6 +25,10 @@ test('Acceptance 1: a new account has an empty closet, and Get started shows 0/5
     await button(page, 'Back').click();
   }
   await button(page, 'Plan a day').click();
+  await expect(button(page, 'Plan an outfit')).toBeVisible();
+  await page.evaluate(`dispatchEvent(new CustomEvent('notificationtap', { detail: '/messages' }))`);
+  await button(page, 'Back').click();
+  await button(page, 'Close').click();
   await expect(heading(page, 'Calendar')).toBeVisible();
 
   await tab(page, 'Home').click();

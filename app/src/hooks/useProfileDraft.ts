@@ -1,4 +1,4 @@
-import type { ProfileFields } from '@pleat/core/records/profile';
+import { profileFields, type ProfileFields } from '@pleat/core/records/profile';
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
@@ -10,6 +10,7 @@ type ProfileDraft = {
   draft: ProfileFields;
   change: (changes: Partial<ProfileFields>) => void;
   edited: boolean;
+  hasName: boolean;
   /** Saves what was changed, and goes Home. */
   save: () => Promise<void>;
 };
@@ -26,6 +27,7 @@ export const useProfileDraft = (): ProfileDraft => {
   return {
     draft,
     edited,
+    hasName: profileFields.shape.displayName.safeParse(draft.displayName).success,
     change: (changes) => setChanged((before) => ({ ...before, ...changes })),
     save: async () => {
       await edits.update('profile', profile.id, changed);

@@ -24,7 +24,7 @@ const StyleProfileScreen = (): ReactElement => {
   const { t } = useTranslation(['profile', 'stylist', 'common']);
   const navigation = useNavigation();
   const terms = useTerms();
-  const { draft, change, edited, save } = useProfileDraft();
+  const { draft, change, edited, hasName, save } = useProfileDraft();
   const [choosingCity, setChoosingCity] = useState(false);
 
   return (
@@ -32,6 +32,14 @@ const StyleProfileScreen = (): ReactElement => {
       <DetailHeader title={t('style.title')} />
       <SyncNotice />
       <ScrollPage>
+        <TextField
+          label={t('style.name')}
+          autoComplete="name"
+          selectTextOnFocus
+          value={draft.displayName}
+          onChangeText={(displayName) => change({ displayName })}
+          error={hasName ? undefined : t('settings.nameLength')}
+        />
         <ChipGroup
           label={t('style.wear')}
           options={terms.wearPreferences}
@@ -93,7 +101,7 @@ const StyleProfileScreen = (): ReactElement => {
       </ScrollPage>
       {edited && (
         <FloatingBar>
-          <Button label={t('common:save')} onPress={save} />
+          <Button label={t('common:save')} disabled={!hasName} onPress={save} />
         </FloatingBar>
       )}
       {choosingCity && (

@@ -1,8 +1,10 @@
+import { addDays } from '@pleat/core/dates';
 import { piecesToStart } from '@pleat/core/records/onboarding';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Checklist } from '../../hooks/useChecklist.ts';
+import { useToday } from '../../hooks/useToday.ts';
 import { colors } from '../../styles/colors.ts';
 import AppText from '../common/AppText.tsx';
 import Badge from '../common/Badge.tsx';
@@ -18,11 +20,15 @@ type Props = { checklist: Checklist; onDismiss: () => unknown };
 const ChecklistPage = ({ checklist: { steps, doneCount, pieceCount, figure }, onDismiss }: Props): ReactElement => {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const tomorrow = { day: addDays(useToday(), 1) };
   const links = {
     pieces: { icon: 'camera-plus-outline', open: () => navigation.navigate('AddPiece') },
     profile: { icon: 'palette-outline', open: () => navigation.navigate('StyleProfile') },
     outfit: { icon: 'cards-outline', open: () => navigation.navigate('Canvas') },
-    plan: { icon: 'calendar-plus', open: () => navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true }) },
+    plan: {
+      icon: 'calendar-plus',
+      open: () => navigation.navigate('Tabs', { screen: 'Calendar', params: tomorrow }, { pop: true }),
+    },
     chat: { icon: 'chat-processing-outline', open: () => navigation.navigate('StylistChat') },
   } as const;
 
