@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
-import { phonePhotos } from '@pleat/app/src/services/device/phoneFiles.ts';
+import { clearScratchPhotos, phonePhotos } from '@pleat/app/src/services/device/phoneFiles.ts';
 import { phoneImages } from '@pleat/app/src/services/device/phoneImages.ts';
 
 const keepPicked = async () => {
@@ -55,4 +55,13 @@ test("signing out removes the picker's copies, and leaves photos that await uplo
   const kept = new File(await phonePhotos.read(await phonePhotos.keep(original.uri)));
   await phoneImages.clear();
   expect([original.exists, kept.exists]).toEqual([false, true]);
+});
+
+test('a launch removes old copies, and spares the photo that the camera has just written', () => {
+  const copies = new Directory(Paths.cache, 'ImagePicker');
+  copies.create({ idempotent: true });
+  const [old, fresh] = ['old.jpg', 'fresh.jpg'].map((name) => new File(copies, name));
+  for (const file of [old, fresh]) file.write('pixels');
+  clearScratchPhotos(fresh.lastModified);
+  expect([old.exists, fresh.exists]).toEqual([false, true]);
 });

@@ -73,7 +73,7 @@ const PhotoFramer = ({ photo, label, part, onChange }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  room: { flex: 1, alignItems: 'center', justifyContent: 'center', userSelect: 'none' },
   photo: { position: 'absolute', overflow: 'hidden', borderRadius: radius.control, pointerEvents: 'box-only' },
   frame: {
     position: 'absolute',
