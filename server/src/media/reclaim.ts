@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { mediaIdOf, type Reclaim } from '@pleat/core/api/media';
 import type { Context } from '../context.ts';
+import { queuedJobs } from '../jobs/queuedJobs.ts';
 import { fileKey, findImage } from './images.ts';
 import { media } from './tables.ts';
 
@@ -11,6 +13,11 @@ const reclaim = async ({ db, mediaStore }: Context, ownerId: string, { url, purp
   if (!id) return false;
   const known = await findImage(db, id);
   if (known) return known.ownerId === ownerId;
+  // A deleted image has files and no row too, until a worker has removed them.
+  const removals = await db.execute(
+    sql`select from ${queuedJobs} where strpos(payload, ${id}::uuid::text) > 0 limit 1`,
+  );
+  if (removals.rowCount) return false;
 
   const file = await mediaStore.get(fileKey(id, 'full'));
   // A backup that was copied during the upload may hold one size alone.
