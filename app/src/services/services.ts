@@ -23,20 +23,20 @@ export const createServices = (device: Device, startsAfresh: () => Promise<boole
   const services = { device, session, api };
   const report = (error: unknown): void => device.reportError(withoutContent(error), { area: 'storage' });
 
-  session.subscribe(({ user, unerased, markErased }, before) => {
+  session.subscribe(({ user, unerased, markErased, succession, markSucceeded }, before) => {
     for (const id of difference(unerased, before.unerased)) {
       clearAccount(services, id, { evenUnsent: true })
         .then(() => markErased(id))
         .catch(report);
     }
+    // Also at the next start, if the app was closed over the question.
+    if (succession && succession.to === user?.id && succession.to !== before.user?.id) {
+      succeedAccount(services, succession, startsAfresh).then(markSucceeded).catch(report);
+    }
     // A member leaves the phone by signing out, suspended or not, or when another signs in over their expired session.
     const left = before.user?.id;
-    if (!left || left === user?.id || unerased.includes(left)) return;
-    if (user?.email && user.email === before.user?.email) {
-      succeedAccount(services, { from: left, to: user.id }, startsAfresh).catch(report);
-    } else {
-      clearAccount(services, left).catch(report);
-    }
+    if (!left || [user?.id, succession?.from, ...unerased].includes(left)) return;
+    clearAccount(services, left).catch(report);
   });
   return services;
 };

@@ -13,6 +13,8 @@ const savedSchema = z.object({
   unrevoked: z.array(z.string()).default([]),
   /** Deleted accounts that have yet to be taken off the phone. */
   unerased: z.array(z.string()).default([]),
+  /** The same address has signed in as a new account, and has yet to decide about its earlier wardrobe. */
+  succession: z.object({ from: z.string(), to: z.string() }).optional(),
 });
 type Saved = z.infer<typeof savedSchema>;
 
@@ -23,6 +25,7 @@ export interface SessionState extends Saved {
   signOut: () => Promise<void>;
   markRevoked: (token: string) => Promise<void>;
   markErased: (userId: string) => Promise<void>;
+  markSucceeded: () => Promise<void>;
   noteDeletion: (token: string | undefined) => void;
   noteRefusal: (error: ApiError, token: string | undefined) => void;
 }
@@ -51,7 +54,11 @@ export const createSessionStore = ({ vault, reportError }: Pick<Device, 'vault' 
         }
         set({ restored: true });
       },
-      signIn: (token, user, status = 'signedIn') => save({ status, token, user }),
+      signIn: (token, user, status = 'signedIn') => {
+        const earlier = get().user;
+        const succeeds = !!earlier?.email && earlier.email === user.email && earlier.id !== user.id;
+        return save({ status, token, user, ...(succeeds && { succession: { from: earlier.id, to: user.id } }) });
+      },
       signOut: () => {
         const { token, unrevoked } = get();
         return save({
@@ -63,6 +70,7 @@ export const createSessionStore = ({ vault, reportError }: Pick<Device, 'vault' 
       },
       markRevoked: (token) => save({ unrevoked: get().unrevoked.filter((other) => other !== token) }),
       markErased: (userId) => save({ unerased: get().unerased.filter((other) => other !== userId) }),
+      markSucceeded: () => save({ succession: undefined }),
       noteDeletion: (token) => {
         const { user, unerased } = get();
         if (!user || token !== get().token) return;

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { afterAll, expect, it, vi } from 'vitest';
 import { nodeDatabase } from '../../../../test/support/nodeDatabase.ts';
+import { itemsOf } from '../../../../test/support/wardrobe.ts';
 import { ApiError } from '../api/ApiError.ts';
 import { createServices } from '../services.ts';
 import { holdAccount } from './holdAccount.ts';
@@ -106,6 +107,36 @@ it('goes on forgetting a deleted account at the next start', async () => {
     .session.getState()
     .restore();
   expect(await isOnPhone(id)).toBe(false);
+});
+
+it('offers a wardrobe to the same address alone, again after a restart, and with its looks private', async () => {
+  const member = (email) => ({
+    id: randomUUID(),
+    displayName: 'Member',
+    email,
+    role: 'member',
+    createdAt: new Date().toISOString(),
+  });
+  const signInOver = async (email) => {
+    const [earlier, next] = [member('ana@pleat.test'), member(email)];
+    await visit(earlier.id, async (account) => {
+      await addPiece(account);
+      const fields = { name: 'Look', items: itemsOf([pieces(account)[0].id]), visibility: 'public' };
+      await account.edit([{ action: 'create', type: 'outfit', id: randomUUID(), fields }]);
+    });
+    let secret = JSON.stringify({ status: 'expired', user: earlier });
+    const vault = { read: async () => secret, write: async (saved) => (secret = saved) };
+    const start = async (startsAfresh) => {
+      const { session } = createServices({ ...device, vault }, startsAfresh);
+      await session.getState().restore();
+      return session.getState();
+    };
+    await (await start(() => Promise.reject(new Error('Closed')))).signIn('token', next);
+    await start(async () => false);
+    return visit(next.id, (account) => account.records.list('outfit'));
+  };
+  expect(await signInOver('ben@pleat.test')).toEqual([]);
+  expect(await signInOver('ana@pleat.test')).toMatchObject([{ name: 'Look', visibility: 'private' }]);
 });
 
 it('syncs at start, on reconnecting and on coming to the front', async () => {
