@@ -20,11 +20,11 @@ test('Acceptance 1: a new account has an empty closet, and Get started shows 0/5
     'Build an outfit': '/canvas',
     'Try the AI chat': '/stylist',
   })) {
-    await button(page, step).click();
+    await button(page, new RegExp(`^${step}`)).click();
     await expect(page).toHaveURL(path);
     await button(page, 'Back').click();
   }
-  await button(page, 'Plan a day').click();
+  await button(page, /^Plan a day/).click();
   await expect(button(page, 'Plan an outfit')).toBeVisible();
   await page.evaluate(`dispatchEvent(new CustomEvent('notificationtap', { detail: '/messages' }))`);
   await button(page, 'Back').click();
@@ -59,14 +59,14 @@ test('three pieces from one phone and two from another tick "Add 5 pieces" on bo
     await expect(page).not.toHaveURL(`/pieces/${first.id}`);
   }
   await page.goto('/');
-  await button(page, 'Get started, 1/5').click();
-  await expect(button(page, 'Add 5 pieces, done')).toBeVisible();
+  await button(page, /^Get started, 1\/5/).click();
+  await expect(button(page, /^Add 5 pieces.*, done$/)).toBeVisible();
 
   await phone.goOnline();
   await expect.poll(async () => (await member.get('/pieces')).body.items).toHaveLength(5);
   await member.delete(`/pieces/${first.id}`);
   await other.restart();
-  await expect(button(other.page, 'Get started, 1/5')).toBeVisible();
+  await expect(button(other.page, /^Get started, 1\/5/)).toBeVisible();
 });
 
 test('a dirty piece flags its days, and one tap repairs one of them offline', async ({ page, member, phone }) => {

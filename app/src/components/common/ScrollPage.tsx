@@ -8,6 +8,8 @@ type Props = { children: ReactNode };
 /** A screen's scrolling body. It keeps the focused field above the keyboard and a floating bar. */
 const ScrollPage = ({ children }: Props): ReactElement => (
   <KeyboardAwareScrollView
+    // A keyboard must be able to scroll a page that has no control.
+    tabIndex={0}
     bottomOffset={floatingClearance}
     keyboardShouldPersistTaps="handled"
     style={styles.scroll}

@@ -18,7 +18,10 @@ const ChecklistCard = ({ checklist: { steps, doneCount, figure, dismissed } }: P
   const next = steps.find(({ done }) => !done);
   if (dismissed || !next) return null;
   return (
-    <Touchable aria-label={t('start.card', { figure })} onPress={() => navigation.navigate('GetStarted')}>
+    <Touchable
+      aria-label={t('start.card', { figure, step: next.title })}
+      onPress={() => navigation.navigate('GetStarted')}
+    >
       <ProgressCard title={t('start.title')} figure={figure} progress={doneCount / steps.length}>
         <View style={styles.next}>
           <AppText variant="detail" tone="secondary" style={styles.words}>

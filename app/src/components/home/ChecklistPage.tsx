@@ -45,7 +45,10 @@ const ChecklistPage = ({ checklist: { steps, doneCount, pieceCount, figure }, on
           leading={done ? <IconDisc icon="check" fill="accent" /> : links[step].icon}
           title={title}
           description={t(`start.steps.${step}.hint`)}
-          accessibilityLabel={done ? t('start.stepDone', { step: title }) : title}
+          accessibilityLabel={t(done ? 'start.stepDone' : 'start.stepOpen', {
+            step: title,
+            hint: t(`start.steps.${step}.hint`),
+          })}
           onPress={links[step].open}
           trailing={
             step === 'pieces' && !done && pieceCount > 0 ? (
