@@ -3,13 +3,14 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { frameBytes } from '@pleat/core/api/socket';
 import { limits } from '@pleat/core/limits';
 import { requireMembers } from '../access/member.ts';
 import type { Context } from '../context.ts';
 import { handleError } from './errorHandler.ts';
 import { notFound } from './errors.ts';
+import { replyWriter } from './replyWriter.ts';
 import { describeRoutes } from './openApi.ts';
 import { RequestLog } from './requestLog.ts';
 import { dropSilentConnectionsOnClose } from './silentConnections.ts';
@@ -29,7 +30,7 @@ export const createApp = async (context: Context): Promise<App> => {
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(replyWriter);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => reply.code(404).send(notFound().reply));
 
