@@ -27,6 +27,7 @@ export const aiSessions = pgTable(
   },
   (table) => [
     index().on(table.ownerId, table.createdAt, table.id),
+    index().on(table.ownerId, table.kind, table.createdAt, table.id),
     index().on(table.ownerId, table.countsUntil),
     index('ai_sessions_pending_index')
       .on(table.ownerId)

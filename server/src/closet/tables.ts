@@ -1,4 +1,4 @@
-import { boolean, date, integer, jsonb, numeric, pgTable, smallint, text } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, numeric, pgTable, smallint, text } from 'drizzle-orm/pg-core';
 import type { Piece } from '@pleat/core/records/piece';
 import { syncedColumns, syncedIndexes } from '../sync/columns.ts';
 
@@ -38,5 +38,5 @@ export const pieces = pgTable(
     wearCount: integer().notNull(),
     lastWornOn: date(),
   },
-  syncedIndexes,
+  (table) => [...syncedIndexes(table), index().on(table.imageUrl)],
 );

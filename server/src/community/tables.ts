@@ -63,6 +63,7 @@ export const follows = pgTable(
   { followerId: userId(), followeeId: userId(), createdAt: stamp().notNull().default(now) },
   (table) => [
     primaryKey({ columns: [table.followerId, table.followeeId] }),
+    index().on(table.followerId, table.createdAt, table.followeeId),
     index().on(table.followeeId, table.createdAt, table.followerId),
   ],
 );

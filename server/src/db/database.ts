@@ -10,6 +10,8 @@ export type Queries = Db | Tx;
 const sessionSettings = [
   // Every query here is short, so compiling one that the planner overrates takes far longer than running it.
   'jit=off',
+  // The default is for spinning disks, and has a table of a few thousand rows read whole to find one of them.
+  'random_page_cost=1.1',
   // A machine that vanishes in mid-transaction would otherwise hold its member's lock for two hours.
   'tcp_keepalives_idle=15',
   'tcp_keepalives_interval=5',
