@@ -1,4 +1,4 @@
-import { bigint, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, jsonb, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import type { SyncedType } from '@pleat/core/sync/registry';
 import { userId } from '../auth/tables.ts';
 import { createdAt, moment } from '../db/columns.ts';
@@ -13,7 +13,13 @@ export const syncStates = pgTable('sync_states', {
 
 export const appliedWrites = pgTable(
   'applied_writes',
-  { ownerId: userId(), writeId: uuid().notNull(), createdAt: createdAt() },
+  {
+    ownerId: userId(),
+    writeId: uuid().notNull(),
+    /** Its stamp lay in the future when it arrived. */
+    postdated: boolean().notNull().default(false),
+    createdAt: createdAt(),
+  },
   (table) => [primaryKey({ columns: [table.ownerId, table.writeId] })],
 );
 

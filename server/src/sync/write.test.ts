@@ -8,7 +8,8 @@ import { draftEdit } from '@pleat/core/sync/write';
 import { startTestServer } from '../../../test/support/testServer.ts';
 import { itemsOf, minute } from '../../../test/support/wardrobe.ts';
 import { wardrobeClient } from '../../../test/support/wardrobeClient.ts';
-import { syncStates } from './tables.ts';
+import { appliedWrites, syncStates } from './tables.ts';
+import { forgetOldWrites } from './write.ts';
 
 let server, ana;
 beforeAll(async () => void (server = await startTestServer()));
@@ -83,11 +84,13 @@ test('a deletion older than the last edit loses', async () => {
   expect(await ana.read(`/pieces/${piece.id}`)).toEqual(piece);
 });
 
-test('a future stamp counts as now, and its repeat cannot undo a later edit', async () => {
+test('a future stamp counts as now, and its repeat cannot undo a later edit, even months on', async () => {
   const wrongClock = { id: randomUUID(), name: 'Early', updatedAt: '2999-01-01T00:00:00Z', writeId: randomUUID() };
   const { id, updatedAt } = await ana.savePiece(wrongClock);
   expect(Date.parse(updatedAt)).toBeLessThanOrEqual(Date.now());
   await ana.savePiece({ id, name: 'Renamed', updatedAt: new Date(Date.parse(updatedAt) + 1).toISOString() });
+  await server.db.update(appliedWrites).set({ createdAt: new Date(0) });
+  await forgetOldWrites(server.context);
   expect((await ana.savePiece(wrongClock)).name).toBe('Renamed');
 });
 

@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
-import { eq, lt } from 'drizzle-orm';
+import { and, lt, not } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import { type Edit, mergeDeletion, mergeEdit } from '@pleat/core/sync/merge';
 import { type RecordOf, registry, type SyncedType } from '@pleat/core/sync/registry';
 import { clampStamp, stampAfter } from '@pleat/core/sync/stamps';
+import type { WriteStamp } from '@pleat/core/sync/write';
 import { assertMayChange } from '../access/gate.ts';
 import { pieceHooks } from '../closet/hooks.ts';
 import type { Context } from '../context.ts';
@@ -47,19 +48,23 @@ const heldRecord = async <T extends SyncedType>(
   return held?.record;
 };
 
-const noteWrite = prepared((db, ownerId: Slot, writeId: Slot) =>
-  db.insert(appliedWrites).values({ ownerId, writeId }).onConflictDoNothing(),
+const noteWrite = prepared((db, ownerId: Slot, writeId: Slot, postdated: Slot<boolean>) =>
+  db.insert(appliedWrites).values({ ownerId, writeId, postdated }).onConflictDoNothing(),
 );
 
-const isRepeat = async ({ tx, ownerId }: Writing, writeId: string | undefined): Promise<boolean> => {
+const isRepeat = async (
+  { tx, ownerId }: Writing,
+  { writeId, updatedAt = '' }: Partial<WriteStamp>,
+): Promise<boolean> => {
   if (!writeId) return false;
-  const { rowCount } = await noteWrite(tx, ownerId, writeId);
+  const { rowCount } = await noteWrite(tx, ownerId, writeId, updatedAt > new Date().toISOString());
   return rowCount === 0;
 };
 
-/** A repeat that comes later than this still loses on its stamp, unless that had to be clamped. */
+/** A repeat that comes later than this still loses on its stamp. A postdated one would win, so its id is kept. */
 export const forgetOldWrites = async ({ db }: Context): Promise<void> => {
-  await db.delete(appliedWrites).where(lt(appliedWrites.createdAt, dayjs().subtract(30, 'day').toDate()));
+  const old = lt(appliedWrites.createdAt, dayjs().subtract(30, 'day').toDate());
+  await db.delete(appliedWrites).where(and(old, not(appliedWrites.postdated)));
 };
 
 const save = async <T extends SyncedType>(
@@ -80,7 +85,7 @@ export const saveEdit = async <T extends SyncedType>(
 ): Promise<RecordOf<T>> => {
   const before = await heldRecord(writing, type, sent.id);
   if (!before && registry[type].comesWithAccount) throw forbidden();
-  if ((await isRepeat(writing, sent.writeId)) && before) return before;
+  if ((await isRepeat(writing, sent)) && before) return before;
 
   const now = new Date();
   const edit = { ...sent, updatedAt: clampStamp(sent.updatedAt, now, before?.updatedAt) };
@@ -105,7 +110,7 @@ export const saveDeletion = async (
   { id, updatedAt, writeId }: { id: string; updatedAt?: string; writeId?: string },
 ): Promise<void> => {
   const before = await heldRecord(writing, type, id);
-  if ((await isRepeat(writing, writeId)) || !before) return;
+  if ((await isRepeat(writing, { writeId, updatedAt })) || !before) return;
 
   const now = new Date();
   const at = updatedAt ? clampStamp(updatedAt, now, before.updatedAt) : stampAfter(now, before.updatedAt);
