@@ -2,7 +2,6 @@ import { arrange } from '@pleat/core/canvas/layouts';
 import { holdsExactly } from '@pleat/core/closet/outfitPieces';
 import { limits } from '@pleat/core/limits';
 import type { Outfit } from '@pleat/core/records/outfit';
-import type { Piece } from '@pleat/core/records/piece';
 import type { Category, Occasion } from '@pleat/core/vocabulary/terms';
 import { sortBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';

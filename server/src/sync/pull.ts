@@ -35,7 +35,7 @@ const readPage = async (
   ownerId: string,
   { since, limit }: PullQuery,
 ): Promise<Omit<Pull, 'serverTime'>> => {
-  const [{ latest = 0, versions = [] } = {}] = await waiting(db, ownerId, since, limit);
+  const { latest, versions } = (await waiting(db, ownerId, since, limit))[0] ?? { latest: 0, versions: [] };
   // A phone is ahead only after the database was restored from a backup. It would then miss changes, so it starts over.
   if (since > latest) return readPage(db, ownerId, { since: 0, limit });
   // A page ends with the change that fills it. What one write changed is never split.

@@ -37,7 +37,7 @@ export const heldRecords = <T extends SyncedType>(
   db: Queries,
   type: T,
   ids: string[],
-): Promise<{ ownerId: string; record: RecordOf<T> }[]> => byIds(type)(db, ids) as ReturnType<typeof heldRecords<T>>;
+): Promise<{ ownerId: string; record: RecordOf<T> }[]> => byIds(type)(db, ids);
 
 /** Those of the records that are the member's, tombstones included. */
 export const recordsWithIds = async <T extends SyncedType>(

@@ -60,5 +60,5 @@ export const recoverPhotos = async (
   }
 
   const mended = (value: unknown): unknown => (copies.has(value) ? copies.get(value) : value);
-  return (write) => ({ ...write, fields: write.fields && mapValues(write.fields, mended) }) as Write;
+  return (write) => ({ ...write, fields: write.fields && mapValues(write.fields, mended) });
 };

@@ -72,7 +72,10 @@ const qualifiers: Partial<Record<Kind, Phrases<Subcategory>>> = {
   jewelry: { earrings: 'stud, studs, hoop', bracelet: 'cuff', necklace: 'chain' },
 };
 
-const qualifierPhrases = mapValues(qualifiers, (phrases = {}) => new Map(entriesOf(phrases, (kind) => kind)));
+const qualifierPhrases: Partial<Record<Kind, Map<string, Kind>>> = mapValues(
+  qualifiers,
+  (phrases = {}) => new Map(entriesOf(phrases, (kind) => kind)),
+);
 
 export const narrowed = (kind: Kind, text: string): Kind => {
   const phrases = qualifierPhrases[kind];
