@@ -13,7 +13,6 @@ import TryOnBadge from '../components/tryOn/TryOnBadge.tsx';
 import { useOutfitDeletion } from '../hooks/useOutfitDeletion.ts';
 import { useOutfitsView } from '../hooks/useOutfitsView.ts';
 import { useSelection } from '../hooks/useSelection.ts';
-import { space } from '../styles/metrics.ts';
 
 const OutfitsScreen = (): ReactElement => {
   const { t } = useTranslation(['outfits', 'common']);
@@ -39,7 +38,7 @@ const OutfitsScreen = (): ReactElement => {
           onPress: () => (selection.active ? selection.toggle(id) : navigation.navigate('Outfit', { id })),
           onLongPress: () => selection.toggle(id),
         })}
-        overlayOf={({ id, name }) =>
+        actionOf={({ id, name }) =>
           !selection.active && <TryOnBadge subject={{ outfitId: id }} name={name} style={styles.tryOn} />
         }
         onCreate={openCanvas}
@@ -66,6 +65,6 @@ const OutfitsScreen = (): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({ tryOn: { top: 0, right: space.sm } });
+const styles = StyleSheet.create({ tryOn: { bottom: 0, right: 0 } });
 
 export default OutfitsScreen;

@@ -18,12 +18,11 @@ type Props = {
   view: OutfitsView;
   behaviorOf: (outfit: Outfit) => TileBehavior;
   onCreate: () => void;
-  /** A control that lies over each tile. */
-  overlayOf?: (outfit: Outfit) => ReactNode;
+  actionOf?: (outfit: Outfit) => ReactNode;
 };
 
 /** Tags and the grid, as the Outfits tab and the outfit picker both show them. */
-const OutfitBrowser = ({ view, behaviorOf, onCreate, overlayOf }: Props): ReactElement => {
+const OutfitBrowser = ({ view, behaviorOf, onCreate, actionOf }: Props): ReactElement => {
   const { t } = useTranslation('outfits');
   const loaded = useFirstPullDone();
 
@@ -46,12 +45,7 @@ const OutfitBrowser = ({ view, behaviorOf, onCreate, overlayOf }: Props): ReactE
           items={view.shown}
           columns={2}
           query={view.filter}
-          renderTile={(outfit) => (
-            <View>
-              <OutfitTile outfit={outfit} {...behaviorOf(outfit)} />
-              {overlayOf?.(outfit)}
-            </View>
-          )}
+          renderTile={(outfit) => <OutfitTile outfit={outfit} action={actionOf?.(outfit)} {...behaviorOf(outfit)} />}
         />
       ) : (
         <EmptyState
