@@ -1,4 +1,4 @@
-import { clamp, maxBy, meanBy, range } from 'es-toolkit';
+import { clamp, maxBy, meanBy } from 'es-toolkit';
 import { type Band, pointAt, smoothed } from '../geometry/band.ts';
 import {
   across,

@@ -30,6 +30,9 @@ export const fitOutfit = (clothes: Cloth[], wearer: Wearer): Outfit => {
     })),
     bottoms: fitted(sortBy(among('bottom'), [({ kind }) => Number(kind !== 'leggings')]), fitLower),
     shoes: fitted(among('shoes').slice(0, isInView(wearer, 'ankle') ? 1 : 0), fitShoes),
-    extras: fitted([...among('accessory'), ...among('bag')], fitExtra),
+    extras: fitted(
+      [...sortBy(among('accessory'), [({ kind }) => Number(kind === 'scarf')]), ...among('bag')],
+      fitExtra,
+    ),
   };
 };

@@ -21,7 +21,7 @@ const heights: Partial<Record<Subcategory, number>> = {
 const nearerShoe = ({ rows, top, bottom, sides }: Cloth): Band => {
   const widest = 0.5 * Math.max(spanOf(sides), bottom - top);
   const toe = bottom - 0.05 * (bottom - top);
-  let last: Run = widestOf(runsAt(rows, toe)) ?? sides;
+  let last = widestOf(runsAt(rows, toe)) ?? sides;
   const rungs = steps(toe, top + 0.2 * (bottom - top), 40).flatMap((y) => {
     const shared = ([left, right]: Run): number => Math.min(right, last[1]) - Math.max(left, last[0]);
     const run = maxBy(runsAt(rows, y), shared);

@@ -18,9 +18,10 @@ import { type Sitter, undress } from './undress.ts';
 /** A sleeve shows only if it is longer than every one over it. */
 const shownSleeves = (uppers: FittedUpper[], at: number): Fitted[] => {
   const reaches = uppers.map(({ sleeves }) => Math.round(lengthOf(sleeves[at]?.to ?? [])));
-  return uppers.flatMap(({ cloth, sleeves: { [at]: sleeve } }, depth) =>
-    sleeve && (reaches[depth] ?? 0) > Math.max(...reaches.slice(depth + 1)) ? [{ cloth, panels: [sleeve] }] : [],
-  );
+  return uppers.flatMap(({ cloth, sleeves }, depth) => {
+    const sleeve = sleeves[at];
+    return sleeve && (reaches[depth] ?? 0) > Math.max(...reaches.slice(depth + 1)) ? [{ cloth, panels: [sleeve] }] : [];
+  });
 };
 
 /** Paints the outfit from the back to the front. */
@@ -37,7 +38,8 @@ export const dress = (studio: Studio, sitter: Sitter, outfit: Outfit): void => {
       meanColorOf(cloth.texture),
       panels.map((panel) => strip(section(panel.to, from, to), 0.06, 0.94)),
     );
-  const [onHead, carried] = partition(outfit.extras, ({ cloth }) => isOnHead(cloth));
+  const [onHead, onBody] = partition(outfit.extras, ({ cloth }) => isOnHead(cloth));
+  const [belts, carried] = partition(onBody, ({ cloth }) => isOneOf(cloth, 'belt'));
   const { kept, armTone } = undress(studio, sitter, outfit);
 
   arms.forEach(({ bare }, at) => {
@@ -49,10 +51,12 @@ export const dress = (studio: Studio, sitter: Sitter, outfit: Outfit): void => {
   for (const bottom of outfit.bottoms) line(bottom, 0.05, 0.3);
   put(outfit.bottoms);
   if (uppers.length === 0) studio.restore(within(kept, partMask(map, 'upper')));
+  put(belts);
   uppers.forEach(({ cloth, body, trim }, depth) => {
     const isOpen = depth > 0 && (cloth.category === 'outerwear' || isOneOf(cloth, 'cardigan')) && !liesOpen(cloth);
     if (depth === 0 && cloth.category !== 'outerwear') line({ cloth, panels: [body] }, 0.12, 0.8);
     put([{ cloth, panels: isOpen ? opened(body) : [body] }], trim);
+    if (cloth.category === 'dress') put(belts);
   });
   if (wearer.carriesBag) studio.restore(within(kept, partMask(map, 'bag')));
 
