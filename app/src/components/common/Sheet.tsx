@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.pill,
     backgroundColor: colors.page,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
