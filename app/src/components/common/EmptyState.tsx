@@ -22,7 +22,7 @@ const EmptyState = ({ icon, title, message, action, children }: Props): ReactEle
       {title}
     </AppText>
     {!!message && (
-      <AppText tone="secondary" centered>
+      <AppText tone="secondary" centered style={styles.message}>
         {message}
       </AppText>
     )}
@@ -33,6 +33,7 @@ const EmptyState = ({ icon, title, message, action, children }: Props): ReactEle
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xl },
+  message: { maxWidth: 272 },
   action: { marginTop: space.sm, paddingHorizontal: space.xl },
 });
 

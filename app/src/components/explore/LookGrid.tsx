@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeptList } from '../../hooks/useKeptList.ts';
 import { space } from '../../styles/metrics.ts';
 import Loading from '../common/Loading.tsx';
@@ -18,6 +18,7 @@ type Props<Item> = {
 /** Two endless columns that can be pulled to refresh. */
 const LookGrid = <Item extends { id: string }>({ query, renderTile, empty, header }: Props<Item>): ReactElement => {
   const { t } = useTranslation(['explore', 'common']);
+  const { height } = useWindowDimensions();
   const [pulled, setPulled] = useState(false);
 
   const pull = (): void => {
@@ -40,7 +41,7 @@ const LookGrid = <Item extends { id: string }>({ query, renderTile, empty, heade
         refreshing={pulled && !query.isPaused}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={
-          <View style={styles.state}>
+          <View style={{ minHeight: height * (header ? 0.4 : 0.55) }}>
             <QueryState query={query}>{() => empty}</QueryState>
           </View>
         }
@@ -52,7 +53,6 @@ const LookGrid = <Item extends { id: string }>({ query, renderTile, empty, heade
 
 const styles = StyleSheet.create({
   header: { padding: space.md / 2, gap: space.md },
-  state: { paddingTop: 2 * space.xl },
 });
 
 export default LookGrid;
