@@ -43,8 +43,8 @@ export const browserImages: ImageCache = {
   load: async (image) => {
     shown.add(image.uri);
     await removals;
-    await prefetch(image);
-    return { uri: await images.uriOf(image.uri) };
+    const stored = (): Promise<string> => images.uriOf(image.uri);
+    return { uri: await stored().catch(() => prefetch(image).then(stored)) };
   },
   prefetch,
   keepOnly: async (wanted) => {

@@ -1,5 +1,5 @@
 import { createStylist, type Stylist } from '@pleat/core/stylist/stylist';
-import { useMemo } from 'react';
+import { useDerived } from './useDerived.ts';
 import { useProfile, useRecords } from './useRecords.ts';
 
 /** The same stylist that the server runs, over the records on this phone. */
@@ -9,8 +9,5 @@ export const useStylist = (): Stylist => {
   const plan = useRecords('plan');
   const feedback = useRecords('feedback');
   const profile = useProfile();
-  return useMemo(
-    () => createStylist({ pieces, outfits, plan, feedback, profile }),
-    [pieces, outfits, plan, feedback, profile],
-  );
+  return useDerived(createStylist, { pieces, outfits, plan, feedback, profile });
 };

@@ -3,6 +3,7 @@ import { compact } from 'es-toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isLocalPhoto } from '../../services/device/localPhoto.ts';
 import { colors } from '../../styles/colors.ts';
 import { radius, space } from '../../styles/metrics.ts';
 import Badge from '../common/Badge.tsx';
@@ -34,7 +35,7 @@ const PieceTile = ({ piece, note, ...behavior }: Props): ReactElement => {
           </View>
         )}
         <View style={styles.badges}>
-          <UploadBadge url={piece.imageUrl} />
+          {isLocalPhoto(piece.imageUrl) && <UploadBadge url={piece.imageUrl} />}
           {!!laundry && <Badge label={laundry} />}
         </View>
       </View>

@@ -43,10 +43,11 @@ const MonthGrid = ({ initialDay, renderDay, sixWeeks }: Props): ReactElement => 
           </AppText>
         ))}
       </View>
-      {weeks.map((week) => (
-        <View key={week[0]} style={[styles.week, styles.days]}>
-          {week.map((day) => (
-            <View key={day} style={styles.column}>
+      {/* Keyed by place, so that the next month reuses the cells. */}
+      {weeks.map((week, row) => (
+        <View key={row} style={[styles.week, styles.days]}>
+          {week.map((day, column) => (
+            <View key={column} style={styles.column}>
               {inMonth(day) && renderDay(day)}
             </View>
           ))}

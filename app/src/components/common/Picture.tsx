@@ -1,5 +1,5 @@
 import { Image, type ImageContentFit, type ImageLoadEventData, type ImageStyle } from 'expo-image';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp } from 'react-native';
 import { useImageSource } from '../../hooks/useImageSource.ts';
 import { useLocalPhoto } from '../../hooks/useLocalPhoto.ts';
@@ -28,11 +28,11 @@ const Picture = ({
   const address = useLocalPhoto(url);
   const source = useImageSource(address, size);
   // Thumbnails are kept for offline use, so one stands in until the full image arrives.
-  const thumbnail = useImageSource(address, 'thumb');
+  const thumbnail = useImageSource(size === 'full' && !personal ? address : null, 'thumb');
   return (
     <Image
       source={source}
-      placeholder={size === 'full' && !personal ? thumbnail : undefined}
+      placeholder={thumbnail}
       placeholderContentFit={fit}
       cachePolicy={personal ? 'memory' : undefined}
       recyclingKey={address}
@@ -47,4 +47,4 @@ const Picture = ({
 
 const styles = StyleSheet.create({ picture: { width: '100%', height: '100%' } });
 
-export default Picture;
+export default memo(Picture);

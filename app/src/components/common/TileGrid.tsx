@@ -23,6 +23,8 @@ const TileGrid = <T extends { id: string }>({ items, columns, renderTile, query,
       ref={ref}
       data={items}
       numColumns={columns}
+      // A phone's default. A browser's is twice that, for a mouse wheel on a wide window.
+      drawDistance={250}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{renderTile(item)}</View>}
       // A new first tile should come into view, not push the grid down behind the header.

@@ -1,6 +1,7 @@
 import { analyzeCloset } from '@pleat/core/stylist/analysis';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDerived } from '../../hooks/useDerived.ts';
 import { usePieces } from '../../hooks/usePieces.ts';
 import { useStylist } from '../../hooks/useStylist.ts';
 import TipsCard from '../common/TipsCard.tsx';
@@ -11,7 +12,7 @@ import PieceRanking from './PieceRanking.tsx';
 const ClosetTeamwork = (): ReactElement => {
   const { t } = useTranslation('profile');
   const stylist = useStylist();
-  const { versatile, orphanIds, gap, estimated } = useMemo(() => analyzeCloset(stylist), [stylist]);
+  const { versatile, orphanIds, gap, estimated } = useDerived(analyzeCloset, stylist);
   const versatilePieces = usePieces(versatile.map(({ pieceId }) => pieceId));
   const orphans = usePieces(orphanIds);
   const looks = (count = 0): string => t(estimated ? 'insights.aboutLooks' : 'insights.looks', { count });

@@ -7,7 +7,6 @@ import { useRecords } from '../../hooks/useRecords.ts';
 import { useToday } from '../../hooks/useToday.ts';
 import AppText from '../common/AppText.tsx';
 import EmptyState from '../common/EmptyState.tsx';
-import Loading from '../common/Loading.tsx';
 import ProgressCard from '../common/ProgressCard.tsx';
 import ScrollPage from '../common/ScrollPage.tsx';
 import CategoryBalance from './CategoryBalance.tsx';
@@ -22,7 +21,7 @@ const InsightsPage = (): ReactElement => {
   const pieces = useRecords('piece');
   const today = useToday();
   const insights = useMemo(() => wearInsights(pieces, today), [pieces, today]);
-  // Counting looks is the slow part and lies below the fold, so the rest is drawn first.
+  // What lies below the fold, where counting looks is the slow part, is drawn after the first frame.
   const drawn = useDeferredValue(true, false);
 
   if (insights.size === 0) {
@@ -57,13 +56,17 @@ const InsightsPage = (): ReactElement => {
       </ProgressCard>
       <PieceRanking title={t('insights.mostWorn')} pieces={insights.mostWorn} caption={wears} />
       <PieceRanking title={t('insights.leastWorn')} pieces={insights.leastWorn} caption={wears} />
-      <PieceRanking title={t('insights.neverWorn')} pieces={insights.neverWorn} />
-      {insights.spending.map((spending) => (
-        <CostPerWear key={spending.currency} spending={spending} />
-      ))}
-      <CategoryBalance counts={insights.categories} />
-      {insights.palette.length > 0 && <ColorPalette palette={insights.palette} />}
-      {drawn ? <ClosetTeamwork /> : <Loading />}
+      {drawn && (
+        <>
+          <PieceRanking title={t('insights.neverWorn')} pieces={insights.neverWorn} />
+          {insights.spending.map((spending) => (
+            <CostPerWear key={spending.currency} spending={spending} />
+          ))}
+          <CategoryBalance counts={insights.categories} />
+          {insights.palette.length > 0 && <ColorPalette palette={insights.palette} />}
+          <ClosetTeamwork />
+        </>
+      )}
     </ScrollPage>
   );
 };

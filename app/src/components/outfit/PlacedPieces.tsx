@@ -23,11 +23,12 @@ const placed = (item: OutfitItem): ViewStyle => {
 /** Puts each piece in its place on a 3:4 parent. */
 const PlacedPieces = ({ items, draw }: Props): ReactNode => {
   const closet = useRecordMap('piece');
-  return sortBy(items, ['z']).map((item) => {
+  // Keyed by layer, so that a recycled tile reuses its views for another outfit.
+  return sortBy(items, ['z']).map((item, layer) => {
     const piece = closet.get(item.pieceId);
     return (
       piece && (
-        <View key={piece.id} style={placed(item)}>
+        <View key={layer} style={placed(item)}>
           {draw(piece)}
         </View>
       )
