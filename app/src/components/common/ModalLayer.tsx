@@ -23,15 +23,15 @@ const ModalLayer = ({ label, onRequestClose, children }: Props): ReactElement =>
   const [layers] = useState(createLayers);
   const coverOuter = use(CoverContext);
   const [covered, setCovered] = useState(false);
-  const sharesModal = outerLayers && Platform.OS === 'ios';
 
   useEffect(() => {
-    if (sharesModal) return;
+    // A phone's screen reader keeps to the topmost modal by itself.
+    if (Platform.OS !== 'web') return;
     coverOuter?.(true);
     return () => coverOuter?.(false);
-  }, [coverOuter, sharesModal]);
+  }, [coverOuter]);
 
-  if (sharesModal) return <InnerLayer layers={outerLayers}>{children}</InnerLayer>;
+  if (outerLayers && Platform.OS === 'ios') return <InnerLayer layers={outerLayers}>{children}</InnerLayer>;
   const modal = (
     <Modal
       transparent
