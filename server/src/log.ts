@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import { noop, pick } from 'es-toolkit';
+import type { FastifyRequest } from 'fastify';
 import { type DestinationStream, levels, type Logger, type LoggerOptions, pino } from 'pino';
 import type { CrashReports } from './crashes/reports.ts';
 
@@ -10,6 +11,15 @@ const describeError = (error: unknown): unknown => {
   const { name, message, stack, cause } = error;
   return { type: name, message, code: 'code' in error ? error.code : undefined, stack, cause: describeError(cause) };
 };
+
+/** Queries hold socket tokens, coordinates and searches. */
+const withoutQuery = (url: unknown): string | undefined => String(url).split('?')[0];
+
+const describeRequest = ({ method, url, ip }: FastifyRequest): object => ({
+  method,
+  url: withoutQuery(url),
+  remoteAddress: ip,
+});
 
 /** The fields of a log line that name a part of the program, and never a member or their data. */
 const tagNames = ['route', 'job', 'kind'];
@@ -38,9 +48,7 @@ export const createLog = (level: string, destination?: DestinationStream, report
       level,
       ...(report && { hooks: reportingTo(report) }),
       // At the trace level, the upload parser logs its options, and the request's headers are among them.
-      serializers: { err: describeError, busboyOptions: () => undefined },
-      // Queries hold socket tokens, coordinates and searches.
-      redact: { paths: ['req.url', 'path'], censor: (url) => String(url).split('?')[0] },
+      serializers: { err: describeError, req: describeRequest, path: withoutQuery, busboyOptions: () => undefined },
     },
     destination,
   );

@@ -1,7 +1,7 @@
 import { mediaUrlOf } from '@pleat/core/api/media';
 import type { Context } from '../context.ts';
 import { forbidden, notFound } from '../http/errors.ts';
-import { findImage } from '../media/images.ts';
+import { findAskedImage } from '../media/images.ts';
 import type { MediaRow } from '../media/tables.ts';
 import type { Member } from './member.ts';
 
@@ -12,7 +12,7 @@ export const assertMayChange = (memberId: string, record: { ownerId: string }): 
 
 /** An image is its owner's alone unless a feature grants it, and try-on images can't be granted. */
 export const imageSeenBy = async (context: Context, member: Member, id: string): Promise<MediaRow> => {
-  const image = await findImage(context.db, id);
+  const image = await findAskedImage(context.db, id);
   if (image?.ownerId === member.id) return image;
   if (image?.purpose === 'general') {
     for (const feature of context.features) {

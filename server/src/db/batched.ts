@@ -1,4 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
+import { memoize } from 'es-toolkit';
+import type { Db } from './database.ts';
 
 /** Look-ups made in one turn of the event loop share a query. It starts after all of them, so none reads stale rows. */
 export const batched = <Value>(
@@ -14,4 +16,12 @@ export const batched = <Value>(
     });
     return (await batch).get(key);
   };
+};
+
+/** The same, for a look-up that is declared before there is a database. */
+export const batchedOn = <Value>(
+  load: (db: Db, keys: string[]) => Promise<Map<string, Value>>,
+): ((db: Db, key: string) => Promise<Value | undefined>) => {
+  const on = memoize((db: Db) => batched((keys: string[]) => load(db, keys)));
+  return (db, key) => on(db)(key);
 };

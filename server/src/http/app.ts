@@ -1,6 +1,5 @@
 import type { IncomingMessage, Server, ServerResponse } from 'node:http';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -13,6 +12,7 @@ import { notFound } from './errors.ts';
 import { replyWriter } from './replyWriter.ts';
 import { describeRoutes } from './openApi.ts';
 import { RequestLog } from './requestLog.ts';
+import { securityHeaders } from './securityHeaders.ts';
 import { dropSilentConnectionsOnClose } from './silentConnections.ts';
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
@@ -54,7 +54,7 @@ export const createApp = async (context: Context): Promise<App> => {
     options: { maxPayload: frameBytes },
     errorHandler: (err, _socket, request) => request.log.info({ err }, 'A socket was closed'),
   });
-  await app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.addHook('onRequest', securityHeaders);
   // Any origin may call: there are no cookies, so a page can send only a token that it was given.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],

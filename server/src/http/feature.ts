@@ -1,5 +1,6 @@
 import { type Health, healthSchema } from '@pleat/core/api/health';
 import type { Context } from '../context.ts';
+import { trueLately } from '../db/lately.ts';
 import type { Feature } from '../feature.ts';
 import { ApiError } from './errors.ts';
 import { forgetLapsedLimits } from './rateLimit.ts';
@@ -7,10 +8,10 @@ import { forgetLapsedLimits } from './rateLimit.ts';
 const merged = <Value>(parts: (Record<string, Value> | undefined)[]): Record<string, Value> =>
   Object.fromEntries(parts.flatMap((part) => Object.entries(part ?? {})));
 
+const answers = trueLately(({ $client }) => $client.query('select 1').then(Boolean, () => false));
+
 const checkHealth = async (context: Context): Promise<Health> => {
-  await context.db.$client.query('select 1').catch(() => {
-    throw new ApiError(503, 'unavailable', 'The database cannot be reached.');
-  });
+  if (!(await answers(context.db))) throw new ApiError(503, 'unavailable', 'The database cannot be reached.');
   const reports = await Promise.all(context.features.map(async (feature) => feature.capabilities?.(context)));
   return {
     capabilities: merged(reports),

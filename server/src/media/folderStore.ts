@@ -1,6 +1,11 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { readFile } from 'node:fs';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import type { MediaStore } from './store.ts';
+
+// Node's documentation advises the callback form where speed matters.
+const read = promisify(readFile);
 
 export const folderStore = (folder: string): MediaStore => {
   // 256 subfolders keep each one small.
@@ -11,7 +16,7 @@ export const folderStore = (folder: string): MediaStore => {
       await writeFile(pathOf(key), bytes, { flush: true });
     },
     get: (key) =>
-      readFile(pathOf(key)).catch((error: unknown) => {
+      read(pathOf(key)).catch((error: unknown) => {
         if ((error as NodeJS.ErrnoException).code === 'ENOENT') return undefined;
         throw error;
       }),

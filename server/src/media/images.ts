@@ -10,8 +10,9 @@ import {
   type StoredImage,
 } from '@pleat/core/api/media';
 import type { Context } from '../context.ts';
+import { batchedOn } from '../db/batched.ts';
 import type { Queries, Tx } from '../db/database.ts';
-import { prepared, type Slot } from '../db/prepared.ts';
+import { isAnyOf, prepared, type Slot } from '../db/prepared.ts';
 import { notFound } from '../http/errors.ts';
 import { addJob } from '../jobs/addJob.ts';
 import { encodeImage } from './encode.ts';
@@ -21,9 +22,15 @@ export type ImageStorage = Pick<Context, 'mediaStore'> & { db: Queries };
 
 export const fileKey = (id: string, size: MediaSize): string => `${id}-${size}.webp`;
 
-const imageById = prepared((db, id: Slot) => db.select().from(media).where(eq(media.id, id)));
+const imagesByIds = prepared((db, ids: Slot<string[]>) => db.select().from(media).where(isAnyOf(media.id, ids)));
 
-export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> => (await imageById(db, id))[0];
+export const findImage = async (db: Queries, id: string): Promise<MediaRow | undefined> =>
+  (await imagesByIds(db, [id]))[0];
+
+/** A screen asks for dozens of pictures at once. */
+export const findAskedImage = batchedOn(
+  async (db, ids) => new Map((await imagesByIds(db, ids)).map((image) => [image.id, image])),
+);
 
 /** Keeps an upload, or an image that a feature made. It is readable when this returns. */
 export const storeImage = async (

@@ -1,4 +1,5 @@
 import { type ChildProcess, fork } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
 import { debounce } from 'es-toolkit';
 import pLimit from 'p-limit';
 
@@ -54,6 +55,8 @@ export const createRunner = <Input, Output>(options: RunnerOptions): Runner<Inpu
   const start = (): ChildProcess => {
     const execArgv = file.endsWith('.ts') ? ['--import', 'tsx'] : [];
     const started = fork(file, args, { serialization: 'advanced', execArgv });
+    // Models take every core they can get, so requests go first.
+    if (started.pid) setPriority(started.pid, constants.priority.PRIORITY_LOW);
     const failIfCurrent = (error: Error): void => {
       if (child === started) fail(isReady ? error : new StartError(error.message));
     };

@@ -1,12 +1,12 @@
 import { retry } from 'es-toolkit';
 import { z } from 'zod';
 import { placeListSchema } from '@pleat/core/api/places';
-import type { Db } from '../db/database.ts';
+import { trueLately } from '../db/lately.ts';
 import type { Feature } from '../feature.ts';
 import { hasPlaces, loadPlaces } from './load.ts';
 import { searchPlaces } from './search.ts';
 
-const filled = new WeakSet<Db>();
+const isFilled = trueLately(hasPlaces);
 
 export const placesFeature: Feature = {
   routes: (app, { db }) => {
@@ -16,10 +16,7 @@ export const placesFeature: Feature = {
       async ({ query }) => ({ items: await searchPlaces(db, query.q), nextCursor: null }),
     );
   },
-  capabilities: async ({ db }) => {
-    if (!filled.has(db) && (await hasPlaces(db))) filled.add(db);
-    return { places: filled.has(db) ? 'ready' : 'loading' };
-  },
+  capabilities: async ({ db }) => ({ places: (await isFilled(db)) ? 'ready' : 'loading' }),
   start: ({ db, log, stopping: signal }) => {
     retry(() => loadPlaces(db, { signal }), {
       retries: 5,
