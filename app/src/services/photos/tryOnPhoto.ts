@@ -20,5 +20,5 @@ export const onTryOnPhotoGone = (records: LiveRecords, photos: KeptPhotos, liste
 export const withoutDeletedPhoto = (write: Write, photos: KeptPhotos): Write => {
   const address = write.type === 'profile' && localPhotosOf(write).find((one) => one === write.fields?.tryOnPhotoUrl);
   if (!address || photos.addresses().includes(address)) return write;
-  return { ...write, fields: { ...write.fields, tryOnPhotoUrl: null } } as Write;
+  return { ...write, fields: { ...write.fields, tryOnPhotoUrl: null } };
 };
