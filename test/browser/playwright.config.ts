@@ -2,7 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, phoneScreen } from './harness/chromium.ts';
 
 export default defineConfig({
-  testMatch: '*.spec.ts',
+  // The tour is by far the longest test, so it starts first.
+  projects: [
+    { name: 'tour', testMatch: 'everyScreen.spec.ts' },
+    { name: 'flows', testMatch: '*.spec.ts', testIgnore: 'everyScreen.spec.ts' },
+  ],
   outputDir: '../../test-results',
   globalSetup: './harness/globalSetup.ts',
   forbidOnly: !!process.env.CI,

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { retry } from 'es-toolkit';
 import type pg from 'pg';
 import { openDatabase } from '@pleat/server/db/database';
 import { migrateDatabase } from '@pleat/server/db/migrate';
@@ -47,7 +48,9 @@ export const createTestDatabase = async (): Promise<TestDatabase> => {
   return {
     url: databaseUrl(name),
     drop: async () => {
-      await administer((admin) => admin.query(`drop database ${name} with (force)`));
+      // An ordinary role may not end an autovacuum worker, so it has to wait for one.
+      const drop = () => administer((admin) => admin.query(`drop database ${name} with (force)`));
+      await retry(drop, { retries: 20, delay: 500 });
     },
   };
 };

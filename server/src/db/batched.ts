@@ -22,6 +22,6 @@ export const batched = <Value>(
 export const batchedOn = <Value>(
   load: (db: Db, keys: string[]) => Promise<Map<string, Value>>,
 ): ((db: Db, key: string) => Promise<Value | undefined>) => {
-  const on = memoize((db: Db) => batched((keys: string[]) => load(db, keys)));
+  const on = memoize((db: Db) => batched((keys) => load(db, keys)));
   return (db, key) => on(db)(key);
 };

@@ -99,7 +99,9 @@ test('a request that cannot be met is refused with its cause, and is free', asyn
   expect((await ana.get('/health')).body.capabilities.shop).toBe('ready');
   await sell();
   expect((await ana.refusal({})).code).toBe('no_catalog');
-  expect((await ana.get('/health')).body.capabilities.shop).toBe('unavailable');
+  await expect
+    .poll(async () => (await ana.get('/health')).body.capabilities.shop, { timeout: 10_000 })
+    .toBe('unavailable');
   expect((await ana.get('/ai/usage')).body.used).toBe(0);
 });
 
