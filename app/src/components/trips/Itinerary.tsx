@@ -30,6 +30,7 @@ const Itinerary = <Event extends SharedEvent>({
   const nextDay = nearestDayOf(trip, useToday());
   return (
     <FlashList
+      tabIndex={0}
       data={events}
       keyExtractor={({ id }) => id}
       maintainVisibleContentPosition={{ disabled: true }}
